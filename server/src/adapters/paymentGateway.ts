@@ -1,0 +1,7 @@
+import type { Config } from '../config.ts'
+
+export type PaymentGateway = { config: Config }
+
+export function createPaymentGateway(config: Config): PaymentGateway {
+  return { config }
+}

@@ -1,0 +1,55 @@
+import type { Context } from '../../context.ts'
+import { createId } from '../../database/ids.ts'
+import { runInTransaction } from '../../database/transaction.ts'
+import { commonErrors, requireFound } from '../../http/errors.ts'
+import {
+  hasPermission,
+  type WorkspacePermission,
+  type WorkspaceRole
+} from '../../rules/workspaces.ts'
+import * as queries from './queries.ts'
+
+/** Creates a solo workspace with `ownerId` as its admin, and returns its id. */
+export function createWorkspace(context: Context, ownerId: string, name: string): Promise<string> {
+  return runInTransaction(context, async ({ db, clock }) => {
+    const id = createId()
+    const createdAt = clock.now()
+    await queries.insertWorkspace(db, { id, name, ownerId, createdAt })
+    await queries.insertMember(db, { workspaceId: id, userId: ownerId, role: 'admin', createdAt })
+    return id
+  })
+}
+
+export async function listMemberships(
+  { db, subscriptions }: Context,
+  userId: string
+): Promise<queries.MembershipRow[]> {
+  const memberships = await queries.selectMemberships(db, userId)
+  return Promise.all(
+    memberships.map(async (row) => ({ ...row, plan: await subscriptions.getPlan(row) }))
+  )
+}
+
+export async function findMemberRole(
+  { db }: Context,
+  userId: string,
+  workspaceId: string
+): Promise<WorkspaceRole | undefined> {
+  return (await queries.selectMember(db, workspaceId, userId))?.role
+}
+
+/** Returns the user's role. Throws 404 for a non-member and 403 for a role without `permission`. */
+export async function requirePermission(
+  context: Context,
+  userId: string,
+  workspaceId: string,
+  permission: WorkspacePermission
+): Promise<WorkspaceRole> {
+  const role = requireFound(await findMemberRole(context, userId, workspaceId))
+  if (!hasPermission(role, permission)) throw commonErrors.forbidden()
+  return role
+}
+
+export async function listAdminIds({ db }: Context, workspaceId: string): Promise<string[]> {
+  return (await queries.selectAdmins(db, workspaceId)).map(({ userId }) => userId)
+}

@@ -1,0 +1,3 @@
+import { loadEnvironment } from '../../dev/config.ts'
+
+loadEnvironment()

@@ -1,0 +1,28 @@
+import { updateAssignee } from '../../src/modules/inquiries/queries.ts'
+import {
+  getInquiryRecord,
+  openInquiry,
+  recordStageMove,
+  type InquiryRecord
+} from '../../src/modules/inquiries/service.ts'
+import { listAdminIds } from '../../src/modules/workspaces/service.ts'
+import type { Stage } from '../../src/rules/pipeline.ts'
+import type { LaunchedServer } from './launchServer.ts'
+
+/** Puts the renter's inquiry at `stage` with no rule check. `declined` is declined by an admin. */
+export async function createInquiry(
+  { context }: LaunchedServer,
+  propertyId: string,
+  renter: { id: string },
+  { stage = 'inquiry', assigneeId }: { stage?: Stage; assigneeId?: string } = {}
+): Promise<InquiryRecord> {
+  const openingStage = stage === 'declined' ? 'applied' : stage
+  const id = await openInquiry(context, propertyId, renter.id, openingStage)
+  if (assigneeId) await updateAssignee(context.db, id, assigneeId)
+  if (stage === 'declined') {
+    const inquiry = await getInquiryRecord(context, id)
+    const [adminId = renter.id] = await listAdminIds(context, inquiry.workspaceId)
+    await recordStageMove(context, inquiry, stage, adminId)
+  }
+  return getInquiryRecord(context, id)
+}

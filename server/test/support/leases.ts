@@ -1,0 +1,52 @@
+import { createId } from '../../src/database/ids.ts'
+import { runInTransaction } from '../../src/database/transaction.ts'
+import { publishEvent } from '../../src/events.ts'
+import { requireFound } from '../../src/http/errors.ts'
+import { getLeaseRecord, type LeaseRecord } from '../../src/modules/leases/access.ts'
+import * as queries from '../../src/modules/leases/queries.ts'
+import { DAY_MS } from '../../src/rules/calendar.ts'
+import { LEASE_HOLD_DAYS, type LeaseStatus, type LeaseTerms } from '../../src/rules/leases.ts'
+import type { LaunchedServer } from './launchServer.ts'
+
+export const DEFAULT_LEASE_TERMS: LeaseTerms = {
+  startDate: '2027-01-01',
+  endDate: '2027-12-31',
+  rentPhp: 5000,
+  depositPhp: 10_000,
+  dueDay: 5,
+  unitLabel: null
+}
+
+type LeaseOverrides = Partial<LeaseTerms> & { status?: LeaseStatus; inquiryId?: string }
+
+/** Inserts a lease, active and signed by default, without a capacity check or notifications. */
+export function createLease(
+  server: LaunchedServer,
+  propertyId: string,
+  tenant: { id: string },
+  { status = 'active', inquiryId, ...terms }: LeaseOverrides = {}
+): Promise<LeaseRecord> {
+  return runInTransaction(server.context, async (context) => {
+    const { db, clock } = context
+    const { workspaceId } = requireFound(
+      await db.selectOne<{ workspaceId: string }>(
+        'SELECT workspace_id FROM properties WHERE id = ?',
+        [propertyId]
+      )
+    )
+    const id = createId()
+    await queries.insertLease(db, {
+      ...{ ...DEFAULT_LEASE_TERMS, ...terms, id, workspaceId, propertyId },
+      tenantId: tenant.id,
+      inquiryId: inquiryId ?? null,
+      previousLeaseId: null,
+      holdExpiresAt: new Date(clock.now().getTime() + LEASE_HOLD_DAYS * DAY_MS),
+      createdAt: clock.now()
+    })
+    if (status !== 'invited') await queries.updateLeaseSigned(db, id, clock.now())
+    if (status === 'active') await publishEvent(context, 'leaseSigned', { leaseId: id })
+    if (status === 'ended') await queries.updateLeaseEnded(db, id, 'completed')
+    await publishEvent(context, 'propertyChanged', { propertyId })
+    return getLeaseRecord(context, id)
+  })
+}

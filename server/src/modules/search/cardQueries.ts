@@ -1,0 +1,38 @@
+import type { Database } from '../../database/database.ts'
+import type { CalendarDate } from '../../rules/calendar.ts'
+import type { GenderPolicy, PropertyType } from '../../rules/properties.ts'
+
+export type CardRow = {
+  id: string
+  publishSequence: number
+  title: string
+  address: string
+  cityName: string
+  type: PropertyType
+  genderPolicy: GenderPolicy
+  pricePhp: number
+  depositPhp: number
+  vacancyCount: number
+  vacantFrom: CalendarDate | null
+  coverPhotoId: string | null
+  isVerified: boolean
+  isPromoted: boolean
+  isSaved: boolean
+}
+
+/** Selects a `CardRow` from `property_search s`. Its one parameter is the viewer's id, or null. */
+export const CARD_COLUMNS = `s.property_id AS id, s.publish_sequence, s.title, s.address,
+  s.city_name, s.type, s.gender_policy, s.price_php, s.deposit_php, s.vacancy_count, s.vacant_from,
+  s.cover_photo_id, s.is_verified, s.is_promoted,
+  EXISTS (SELECT 1 FROM saved_properties WHERE user_id = ? AND property_id = s.property_id) AS is_saved`
+
+export function selectCardsByIds(
+  db: Database,
+  propertyIds: string[],
+  viewerId: string | null
+): Promise<CardRow[]> {
+  return db.selectAll(`SELECT ${CARD_COLUMNS} FROM property_search s WHERE s.property_id IN (?)`, [
+    viewerId,
+    propertyIds
+  ])
+}

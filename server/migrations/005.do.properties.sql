@@ -19,6 +19,8 @@ CREATE TABLE properties (
   -- The first photo's media id, so that lists need no join for a thumbnail.
   cover_photo_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin,
   status ENUM('draft', 'review', 'published', 'paused') NOT NULL DEFAULT 'draft',
+  reject_reason VARCHAR(500),
+  submitted_at DATETIME(3),
   is_promoted BOOLEAN NOT NULL DEFAULT FALSE,
   is_ai_enabled BOOLEAN NOT NULL DEFAULT FALSE,
   -- These three are derived. The search module rewrites them on every `propertyChanged` event.
@@ -28,6 +30,8 @@ CREATE TABLE properties (
   created_at DATETIME(3) NOT NULL,
   updated_at DATETIME(3) NOT NULL,
   KEY (workspace_id, id),
+  KEY (workspace_id, status, id),
+  KEY (status, submitted_at),
   FOREIGN KEY (workspace_id) REFERENCES workspaces (id),
   FOREIGN KEY (city_code) REFERENCES cities (code)
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
@@ -37,6 +41,6 @@ CREATE TABLE property_photos (
   position INT NOT NULL,
   media_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   PRIMARY KEY (property_id, position),
-  KEY (media_id),
-  FOREIGN KEY (property_id) REFERENCES properties (id)
+  FOREIGN KEY (property_id) REFERENCES properties (id) ON DELETE CASCADE,
+  FOREIGN KEY (media_id) REFERENCES media (id)
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;

@@ -34,3 +34,58 @@ export function encodeAmenities(amenities: readonly Amenity[]): number {
 export function decodeAmenities(mask: number): Amenity[] {
   return AMENITIES.filter((_, index) => mask & (1 << index))
 }
+
+export const MAX_TITLE_LENGTH = 100
+export const MAX_ADDRESS_LENGTH = 200
+export const MAX_DESCRIPTION_LENGTH = 3000
+export const MAX_RULES_LENGTH = 3000
+export const MAX_PHOTO_COUNT = 20
+export const MAX_CAPACITY = 500
+
+/** Encloses the Philippines, Kalayaan included. */
+export const PIN_BOUNDS = { south: 4, north: 21.5, west: 114, east: 127 }
+
+export function getMoveInTotal(terms: { pricePhp: number; depositPhp: number }): number {
+  return terms.pricePhp + terms.depositPhp
+}
+
+/** Each requirement is an error code, with the request field that satisfies it. */
+export const PUBLISH_REQUIREMENT_FIELDS = {
+  photo_required: 'photos',
+  price_required: 'pricePhp',
+  pin_required: 'lat',
+  title_required: 'title',
+  city_required: 'cityCode'
+} as const
+
+export type PublishRequirement = keyof typeof PUBLISH_REQUIREMENT_FIELDS
+
+type Pin = { lat: number | null; lng: number | null }
+
+/** Returns what a property still lacks before it can be sent to review. */
+export function listUnmetRequirements(
+  property: Pin & { hasPhoto: boolean; pricePhp: number; title: string; cityCode: string | null }
+): PublishRequirement[] {
+  const checks: [PublishRequirement, boolean][] = [
+    ['photo_required', property.hasPhoto],
+    ['price_required', property.pricePhp > 0],
+    ['pin_required', property.lat !== null && property.lng !== null],
+    ['title_required', property.title !== ''],
+    ['city_required', property.cityCode !== null]
+  ]
+  return checks.filter(([, isMet]) => !isMet).map(([requirement]) => requirement)
+}
+
+/** The fields that a moderator vouches for. */
+export type ReviewedFields = Pin & { address: string; cityCode: string | null; photoIds: string[] }
+
+/** Whether an edit sends an approved property back to review. */
+export function requiresReview(before: ReviewedFields, after: ReviewedFields): boolean {
+  return (
+    before.address !== after.address ||
+    before.cityCode !== after.cityCode ||
+    before.lat !== after.lat ||
+    before.lng !== after.lng ||
+    after.photoIds.some((photoId) => !before.photoIds.includes(photoId))
+  )
+}

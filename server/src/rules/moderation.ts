@@ -1,0 +1,1 @@
+export const MAX_REJECT_REASON_LENGTH = 500

@@ -1,0 +1,122 @@
+import type { Database, SqlValue } from '../../database/database.ts'
+import type { ConversationSide, SenderType } from '../../rules/chat.ts'
+import type { InboxCounts } from './schemas.ts'
+
+/** `agentId` limits the scope to the conversations assigned to that agent. */
+export type WorkspaceScope = { workspaceId: string; agentId: string | null }
+type PageBounds = { beforeActivityId: string; rowCount: number }
+
+export type InboxRow = {
+  id: string
+  activityId: string
+  side: ConversationSide
+  userName: string | null
+  avatarId: string | null
+  workspaceName: string | null
+  propertyTitle: string | null
+  coverPhotoId: string | null
+  sequence: number
+  senderType: SenderType | null
+  senderId: string | null
+  body: string | null
+  isRemoved: boolean
+  unreadCount: number
+  isFlagged: boolean
+  updatedAt: Date
+}
+
+const PREVIEW_LENGTH = 120
+
+/** Returns a query for one page of the conversations that match `condition`, seen from `side`. */
+function buildPageQuery(side: ConversationSide, condition: string): string {
+  const isFirstSide = side === 'first'
+  return `
+    SELECT c.id, c.activity_id, '${side}' AS side, c.property_id, c.last_sequence, c.created_at,
+      ${isFirstSide ? 'c.second_user_id' : 'c.first_user_id'} AS counterpart_user_id,
+      ${isFirstSide ? 'c.workspace_id' : 'NULL'} AS counterpart_workspace_id,
+      ${isFirstSide ? 'FALSE' : 'c.flag_reason IS NOT NULL'} AS is_flagged,
+      c.${side}_unread_count AS unread_count
+    FROM conversations c WHERE ${condition} AND c.activity_id < ?
+    ORDER BY c.activity_id DESC LIMIT ?`
+}
+
+function selectInboxRows(db: Database, pageQuery: string, values: SqlValue[]): Promise<InboxRow[]> {
+  return db.selectAll(
+    `SELECT c.id, c.activity_id, c.side, c.unread_count, c.is_flagged, c.last_sequence AS sequence,
+       u.name AS user_name, u.avatar_id, w.name AS workspace_name,
+       p.title AS property_title, p.cover_photo_id, m.sender_type, m.sender_id, m.is_removed,
+       LEFT(m.body, ${PREVIEW_LENGTH}) AS body, COALESCE(m.created_at, c.created_at) AS updated_at
+     FROM (${pageQuery}) c
+     LEFT JOIN users u ON u.id = c.counterpart_user_id
+     LEFT JOIN workspaces w ON w.id = c.counterpart_workspace_id
+     LEFT JOIN properties p ON p.id = c.property_id
+     LEFT JOIN messages m ON m.conversation_id = c.id AND m.sequence = c.last_sequence
+     ORDER BY c.activity_id DESC`,
+    values
+  )
+}
+
+function buildScopeCondition({ workspaceId, agentId }: WorkspaceScope): [string, SqlValue[]] {
+  if (!agentId) return ['c.workspace_id = ?', [workspaceId]]
+  return [
+    `c.workspace_id = ? AND (c.first_user_id, c.property_id) IN (
+       SELECT i.renter_id, i.property_id FROM inquiries i
+       WHERE i.workspace_id = ? AND i.assignee_id = ? AND i.id = (
+         SELECT MAX(id) FROM inquiries WHERE renter_id = i.renter_id AND property_id = i.property_id))`,
+    [workspaceId, workspaceId, agentId]
+  ]
+}
+
+export function selectPersonalInbox(
+  db: Database,
+  userId: string,
+  { beforeActivityId, rowCount }: PageBounds
+): Promise<InboxRow[]> {
+  const sideValues = [userId, beforeActivityId, rowCount]
+  return selectInboxRows(
+    db,
+    `(${buildPageQuery('first', 'c.first_user_id = ?')}) UNION ALL
+     (${buildPageQuery('second', 'c.second_user_id = ?')}) ORDER BY activity_id DESC LIMIT ?`,
+    [...sideValues, ...sideValues, rowCount]
+  )
+}
+
+export function selectWorkspaceInbox(
+  db: Database,
+  scope: WorkspaceScope,
+  isFlaggedOnly: boolean,
+  { beforeActivityId, rowCount }: PageBounds
+): Promise<InboxRow[]> {
+  const [scopeCondition, scopeValues] = buildScopeCondition(scope)
+  const condition = `${scopeCondition} ${isFlaggedOnly ? 'AND c.flag_reason IS NOT NULL' : ''}`
+  const values = [...scopeValues, beforeActivityId, rowCount]
+  return selectInboxRows(db, buildPageQuery('second', condition), values)
+}
+
+export function selectPersonalCounts(
+  db: Database,
+  userId: string
+): Promise<InboxCounts | undefined> {
+  return db.selectOne(
+    `SELECT 0 AS flagged_count,
+       (SELECT COALESCE(SUM(first_unread_count), 0) FROM conversations WHERE first_user_id = ?) +
+       (SELECT COALESCE(SUM(second_unread_count), 0) FROM conversations WHERE second_user_id = ?)
+       AS unread_count`,
+    [userId, userId]
+  )
+}
+
+export function selectWorkspaceCounts(
+  db: Database,
+  scope: WorkspaceScope
+): Promise<InboxCounts | undefined> {
+  const [condition, values] = buildScopeCondition(scope)
+  return db.selectOne(
+    `SELECT
+       (SELECT COALESCE(SUM(c.second_unread_count), 0) FROM conversations c
+        WHERE ${condition} AND c.second_unread_count > 0) AS unread_count,
+       (SELECT COUNT(*) FROM conversations c
+        WHERE ${condition} AND c.flag_reason IS NOT NULL) AS flagged_count`,
+    [...values, ...values]
+  )
+}

@@ -1,0 +1,85 @@
+import type { Context } from '../../context.ts'
+import { runInTransaction } from '../../database/transaction.ts'
+import { defineOutboxTask } from '../../jobs/outbox.ts'
+import { getOppositeSide, type ConversationSide } from '../../rules/chat.ts'
+import { sendNotifications, type NotificationTemplate } from '../notifications/delivery.ts'
+import { canReply, getPrincipal, getThread, type Thread } from './access.ts'
+import { getConversationRoom } from './broadcast.ts'
+import { getCounterpart } from './counterpart.ts'
+import { selectMessage } from './messageQueries.ts'
+import type { Message } from './schemas.ts'
+
+const PREVIEW_LENGTH = 140
+
+const newMessageTemplate: NotificationTemplate<{ name: string; preview: string | null }> = {
+  category: 'messages',
+  en: ({ name, preview }) => ({ title: name, body: preview ?? 'Sent you a message' }),
+  fil: ({ name, preview }) => ({ title: name, body: preview ?? 'Nag-message sa iyo' })
+}
+
+const flagTemplate: NotificationTemplate<{ name: string }> = {
+  category: 'messages',
+  en: ({ name }) => ({
+    title: `${name} needs your reply`,
+    body: 'The assistant could not answer their question.'
+  }),
+  fil: ({ name }) => ({
+    title: `Kailangan ni ${name} ang reply mo`,
+    body: 'Hindi nasagot ng assistant ang tanong niya.'
+  })
+}
+
+function listReplierIds({ participants }: Thread, side: ConversationSide): string[] {
+  return participants
+    .filter((participant) => participant.side === side && canReply(participant))
+    .map(({ userId }) => userId)
+}
+
+/** A notification has no room for a caution, so a message that carries one is not quoted. */
+function getPreview({ body, caution }: Message): string | null {
+  if (caution) return null
+  const characters = [...body]
+  if (characters.length <= PREVIEW_LENGTH) return body
+  return `${characters.slice(0, PREVIEW_LENGTH).join('')}…`
+}
+
+async function notifyUnreadMessage(context: Context, messageId: string): Promise<void> {
+  const message = await selectMessage(context.db, messageId)
+  if (!message || message.isRemoved) return
+  const thread = await getThread(context, message.conversationId)
+  const side = getOppositeSide(message.side)
+  if (thread.conversation[`${side}ReadSequence`] >= message.sequence) return
+
+  const sockets = await context.io.in(getConversationRoom(message.conversationId)).fetchSockets()
+  const presentUserIds = new Set<string>(sockets.map(({ data }) => data.user.id))
+  const recipientIds = listReplierIds(thread, side).filter((id) => !presentUserIds.has(id))
+  if (recipientIds.length === 0) return
+
+  const { counterpart } = await getCounterpart(context, thread, side)
+  const requests = recipientIds.map((userId) => ({
+    userId,
+    params: { name: counterpart.name, preview: getPreview(message) },
+    path: `/conversations/${message.conversationId}`,
+    actorId: message.senderId ?? counterpart.userId
+  }))
+  await runInTransaction(context, (transaction) =>
+    sendNotifications(transaction, newMessageTemplate, requests)
+  )
+}
+
+/** Notifies the other side, except those who have read the message or have the thread open. */
+export const notifyUnreadMessageTask = defineOutboxTask<{ messageId: string }>(
+  'notify-unread-message',
+  (context, { messageId }) => notifyUnreadMessage(context, messageId)
+)
+
+export function notifyStaffOfFlag(context: Context, thread: Thread): Promise<void> {
+  const renter = getPrincipal(thread, 'first')
+  const requests = listReplierIds(thread, 'second').map((userId) => ({
+    userId,
+    params: { name: renter.name },
+    path: `/conversations/${thread.conversation.id}`,
+    actorId: renter.userId
+  }))
+  return sendNotifications(context, flagTemplate, requests)
+}

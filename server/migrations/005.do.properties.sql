@@ -19,7 +19,7 @@ CREATE TABLE properties (
   -- The first photo's media id, so that lists need no join for a thumbnail.
   cover_photo_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin,
   status ENUM('draft', 'review', 'published', 'paused') NOT NULL DEFAULT 'draft',
-  reject_reason VARCHAR(500),
+  reject_reason VARCHAR(1000),
   submitted_at DATETIME(3),
   is_promoted BOOLEAN NOT NULL DEFAULT FALSE,
   is_ai_enabled BOOLEAN NOT NULL DEFAULT FALSE,
@@ -29,8 +29,8 @@ CREATE TABLE properties (
   vacant_from DATE,
   created_at DATETIME(3) NOT NULL,
   updated_at DATETIME(3) NOT NULL,
-  KEY (workspace_id, id),
-  KEY (workspace_id, status, id),
+  KEY by_workspace (workspace_id, id),
+  KEY by_workspace_status (workspace_id, status, id, capacity, vacancy_count),
   KEY (status, submitted_at),
   FOREIGN KEY (workspace_id) REFERENCES workspaces (id),
   FOREIGN KEY (city_code) REFERENCES cities (code)

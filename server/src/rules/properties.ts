@@ -49,16 +49,16 @@ export function getMoveInTotal(terms: { pricePhp: number; depositPhp: number }):
   return terms.pricePhp + terms.depositPhp
 }
 
-/** Each requirement is an error code, with the request field that satisfies it. */
-export const PUBLISH_REQUIREMENT_FIELDS = {
-  photo_required: 'photos',
-  price_required: 'pricePhp',
-  pin_required: 'lat',
-  title_required: 'title',
-  city_required: 'cityCode'
-} as const
+/** Each requirement is also an error code. */
+export const PUBLISH_REQUIREMENTS = [
+  'photo_required',
+  'price_required',
+  'pin_required',
+  'title_required',
+  'city_required'
+] as const
 
-export type PublishRequirement = keyof typeof PUBLISH_REQUIREMENT_FIELDS
+export type PublishRequirement = (typeof PUBLISH_REQUIREMENTS)[number]
 
 type Pin = { lat: number | null; lng: number | null }
 
@@ -66,14 +66,14 @@ type Pin = { lat: number | null; lng: number | null }
 export function listUnmetRequirements(
   property: Pin & { hasPhoto: boolean; pricePhp: number; title: string; cityCode: string | null }
 ): PublishRequirement[] {
-  const checks: [PublishRequirement, boolean][] = [
-    ['photo_required', property.hasPhoto],
-    ['price_required', property.pricePhp > 0],
-    ['pin_required', property.lat !== null && property.lng !== null],
-    ['title_required', property.title !== ''],
-    ['city_required', property.cityCode !== null]
-  ]
-  return checks.filter(([, isMet]) => !isMet).map(([requirement]) => requirement)
+  const isMet: Record<PublishRequirement, boolean> = {
+    photo_required: property.hasPhoto,
+    price_required: property.pricePhp > 0,
+    pin_required: property.lat !== null && property.lng !== null,
+    title_required: property.title !== '',
+    city_required: property.cityCode !== null
+  }
+  return PUBLISH_REQUIREMENTS.filter((requirement) => !isMet[requirement])
 }
 
 /** The fields that a moderator vouches for. */

@@ -10,7 +10,7 @@ export const propertyErrors = defineErrors({
   pin_outside_philippines: [400, 'Place the pin in the Philippines'],
   occupants_exceed_capacity: [400, 'There are more occupants than spaces'],
   capacity_below_leases: [409, 'Your leases and other occupants need more spaces than this'],
-  property_not_approved: [409, 'Only an approved listing can be paused or resumed'],
+  property_not_published: [409, 'Only a published listing can be paused'],
   property_edited: [409, 'The owner has edited this listing. Check it again'],
   property_in_use: [409, 'Only a draft with no inquiries, viewings or tenants can be deleted']
 })

@@ -1,6 +1,7 @@
 import type { Database } from '../../database/database.ts'
 import type { CalendarDate } from '../../rules/calendar.ts'
 import type { GenderPolicy, PropertyStatus, PropertyType } from '../../rules/properties.ts'
+import type { DateRange } from '../../rules/vacancy.ts'
 
 /** The columns that a workspace edits. */
 export type PropertyContent = {
@@ -135,4 +136,30 @@ export async function replacePhotos(db: Database, id: string, mediaIds: string[]
     mediaIds[0] ?? null,
     id
   ])
+}
+
+export async function deleteProperty(db: Database, id: string): Promise<void> {
+  await db.execute('DELETE FROM properties WHERE id = ?', [id])
+}
+
+/** The date ranges of the leases that hold a bed on or after `today`. */
+export function selectHeldRanges(
+  db: Database,
+  propertyId: string,
+  today: CalendarDate
+): Promise<DateRange[]> {
+  return db.selectAll(
+    `SELECT start_date, end_date FROM leases
+     WHERE property_id = ? AND status IN ('invited', 'active') AND end_date >= ?`,
+    [propertyId, today]
+  )
+}
+
+export async function selectOwnedPropertyIds(db: Database, ownerId: string): Promise<string[]> {
+  const rows = await db.selectAll<{ id: string }>(
+    `SELECT p.id FROM workspaces w JOIN properties p ON p.workspace_id = w.id
+     WHERE w.owner_id = ? ORDER BY p.id`,
+    [ownerId]
+  )
+  return rows.map(({ id }) => id)
 }

@@ -1,3 +1,26 @@
 import type { Module } from '../../module.ts'
+import { deleteProfile } from './profileQueries.ts'
+import { findProfile } from './profiles.ts'
+import {
+  deletePendingRequestsBetween,
+  deleteUserRequests,
+  selectUserRequests
+} from './requestQueries.ts'
+import { roommateRoutes } from './routes.ts'
 
-export const roommatesModule: Module = { name: 'roommates' }
+export const roommatesModule: Module = {
+  name: 'roommates',
+  routes: roommateRoutes,
+  listeners: {
+    userBlocked: ({ db }, { blockerId, blockedId }) =>
+      deletePendingRequestsBetween(db, [blockerId, blockedId]),
+    async userErased({ db }, { userId }) {
+      await deleteProfile(db, userId)
+      await deleteUserRequests(db, userId)
+    }
+  },
+  exportUserData: async (context, userId) => ({
+    lifestyleProfile: (await findProfile(context, userId)) ?? null,
+    roommateRequests: await selectUserRequests(context.db, userId)
+  })
+}

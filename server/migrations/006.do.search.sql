@@ -21,7 +21,9 @@ CREATE TABLE property_search (
   address VARCHAR(200) NOT NULL,
   city_name VARCHAR(80) NOT NULL,
   deposit_php INT NOT NULL,
+  capacity INT NOT NULL,
   vacancy_count INT NOT NULL,
+  photo_count INT NOT NULL,
   cover_photo_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin,
   KEY by_sequence (publish_sequence, price_php,
     type, gender_policy, is_verified, amenity_mask, vacant_from, lat_e6, lng_e6),
@@ -33,6 +35,7 @@ CREATE TABLE property_search (
     type, gender_policy, is_verified, amenity_mask, vacant_from, lat_e6, lng_e6),
   KEY by_area (lat_band, lng_e6, lat_e6, price_php,
     type, gender_policy, is_verified, amenity_mask, vacant_from),
+  KEY promoted (is_promoted, publish_sequence),
   FOREIGN KEY (property_id) REFERENCES properties (id) ON DELETE CASCADE
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 

@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import type { Context } from '../../context.ts'
 import { dateOutput, idOutput } from '../../http/fields.ts'
+import { formatLocality } from '../../rules/addresses.ts'
 import { GENDER_POLICIES, PROPERTY_TYPES } from '../../rules/properties.ts'
 import { getMediaUrl } from '../media/urls.ts'
 import { selectCardsByIds, type CardRow } from './cardQueries.ts'
@@ -10,15 +11,16 @@ export const propertyCardSchema = z
   .object({
     id: idOutput,
     title: z.string(),
-    address: z.string(),
-    cityName: z.string(),
+    locality: z.string(),
     type: z.enum(PROPERTY_TYPES),
     genderPolicy: z.enum(GENDER_POLICIES),
     pricePhp: z.number(),
     moveInTotalPhp: z.number(),
+    capacity: z.number(),
     vacancyCount: z.number(),
     vacantFrom: dateOutput.nullable(),
     photoUrl: z.string().nullable(),
+    photoCount: z.number(),
     verified: z.boolean(),
     promoted: z.boolean(),
     isSaved: z.boolean()
@@ -31,15 +33,16 @@ export function toCard(context: Context, row: CardRow): ListingCard {
   return {
     id: row.id,
     title: row.title,
-    address: row.address,
-    cityName: row.cityName,
+    locality: formatLocality(row.address, row.cityName),
     type: row.type,
     genderPolicy: row.genderPolicy,
     pricePhp: row.pricePhp,
     moveInTotalPhp: row.pricePhp + row.depositPhp,
+    capacity: row.capacity,
     vacancyCount: row.vacancyCount,
     vacantFrom: row.vacantFrom,
     photoUrl: row.coverPhotoId && getMediaUrl(context, row.coverPhotoId, 'card'),
+    photoCount: row.photoCount,
     verified: row.isVerified,
     promoted: row.isPromoted,
     isSaved: row.isSaved

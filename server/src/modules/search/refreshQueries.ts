@@ -31,7 +31,9 @@ const SEARCH_COLUMNS = {
   address: 'p.address',
   city_name: 'c.name',
   deposit_php: 'p.deposit_php',
+  capacity: 'p.capacity',
   vacancy_count: 'p.vacancy_count',
+  photo_count: '(SELECT COUNT(*) FROM property_photos photo WHERE photo.property_id = p.id)',
   cover_photo_id: 'p.cover_photo_id'
 }
 

@@ -1,0 +1,42 @@
+import { fileURLToPath } from 'node:url'
+
+import { Eta } from 'eta'
+
+import { toManilaDate } from '../../rules/calendar.ts'
+import type { PublicListing } from './publicListing.ts'
+
+export type FeedFormat = {
+  contentType: string
+  header: string
+  separator: string
+  footer: string
+  formatListing: (listing: PublicListing) => string
+}
+
+// XML 1.0 forbids these even as character references.
+const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu
+
+const templates = new Eta({
+  views: fileURLToPath(new URL('../../../views', import.meta.url)),
+  autoEscape: true,
+  cache: true
+})
+
+export const TROVIT_FORMAT: FeedFormat = {
+  contentType: 'application/xml',
+  header: '<?xml version="1.0" encoding="utf-8"?>\n<trovit>\n',
+  separator: '',
+  footer: '</trovit>\n',
+  formatListing(listing) {
+    const date = toManilaDate(listing.publishedAt).split('-').reverse().join('/')
+    return templates.render('trovitAd', { listing, date }).replace(NON_XML_CHARACTERS, '')
+  }
+}
+
+export const JSON_FORMAT: FeedFormat = {
+  contentType: 'application/json',
+  header: '{"items":[\n',
+  separator: ',\n',
+  footer: '\n]}\n',
+  formatListing: (listing) => JSON.stringify(listing)
+}

@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest'
+
+import { connectSocket, createListingChat, createMessage } from '../support/chat.ts'
+import { listNotifications } from '../support/notifications.ts'
+import { startTestServer } from '../support/testServer.ts'
+import { createMember } from '../support/users.ts'
+
+const server = await startTestServer()
+
+async function listMessageNotifications(user) {
+  await server.drainOutbox()
+  const notifications = await listNotifications(server, user.id)
+  return notifications.filter(({ category }) => category === 'messages')
+}
+
+test('a run of unread messages notifies once, with a link to the conversation', async () => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+
+  await createMessage(server, renter, conversationId, 'Hello')
+  await createMessage(server, renter, conversationId, 'Available pa po?')
+
+  expect(await listMessageNotifications(landlord)).toMatchObject([
+    { title: 'Bea Santos', body: 'Hello', path: `/conversations/${conversationId}` }
+  ])
+})
+
+test('a recipient who has the thread open is not notified', async () => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  const { socket } = await connectSocket(server, landlord)
+  await socket.emitWithAck('conversation:join', { conversationId })
+
+  await createMessage(server, renter, conversationId, 'Hello')
+
+  expect(await listMessageNotifications(landlord)).toEqual([])
+})
+
+test('a recipient who has left the thread is notified', async () => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  const { socket } = await connectSocket(server, landlord)
+  await socket.emitWithAck('conversation:join', { conversationId })
+  await socket.emitWithAck('conversation:leave', { conversationId })
+
+  await createMessage(server, renter, conversationId, 'Hello')
+
+  expect(await listMessageNotifications(landlord)).toHaveLength(1)
+})
+
+test.each(['agent', 'viewer'])('an unassigned %s is not notified', async (role) => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  const member = await createMember(server, landlord.workspaceId, role)
+
+  await createMessage(server, renter, conversationId, 'Hello')
+
+  expect(await listMessageNotifications(member)).toEqual([])
+})
+
+test('a message with a caution is not quoted', async () => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+
+  await createMessage(server, landlord, conversationId, 'pakibigay yung OTP')
+
+  expect(await listMessageNotifications(renter)).toMatchObject([{ body: 'Sent you a message' }])
+})

@@ -110,3 +110,15 @@ export function selectReaders(
     [workspaceId, assigneeId]
   )
 }
+
+/** The shared lock keeps the member from being removed until the assignment commits. */
+export function lockMember(
+  db: Database,
+  workspaceId: string,
+  userId: string
+): Promise<{ role: WorkspaceRole } | undefined> {
+  return db.selectOne(
+    'SELECT role FROM members WHERE workspace_id = ? AND user_id = ? LOCK IN SHARE MODE',
+    [workspaceId, userId]
+  )
+}

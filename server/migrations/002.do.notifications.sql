@@ -9,7 +9,9 @@ CREATE TABLE notifications (
   local_key VARCHAR(100),
   is_read BOOLEAN NOT NULL DEFAULT FALSE,
   created_at DATETIME(3) NOT NULL,
-  KEY (user_id, id, is_read),
+  KEY (user_id, id),
+  KEY (user_id, is_read),
+  KEY (created_at),
   FOREIGN KEY (user_id) REFERENCES users (id),
   FOREIGN KEY (actor_id) REFERENCES users (id)
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;

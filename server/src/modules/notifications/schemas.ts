@@ -19,3 +19,11 @@ export const notificationSchema = z
   .meta({ id: 'Notification' })
 
 export type Notification = z.output<typeof notificationSchema>
+
+export const preferenceSchema = z
+  .object({
+    category: z.enum(NOTIFICATION_CATEGORIES),
+    isPushEnabled: z.boolean(),
+    isEmailEnabled: z.boolean()
+  })
+  .meta({ id: 'NotificationPreference' })

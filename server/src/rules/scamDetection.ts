@@ -32,7 +32,10 @@ const BEFORE_VIEWING = matchAny(
   `(?:${VIEW})${GAP} (?:once|later|only after)`,
   `(?:then|saka|tsaka|tapos)${GAP} (?:${VIEW}|show|schedule)`,
   `(?:${PAY}|amount)${GAP} viewing`,
-  'upfront|unahan|last slot|abroad|overseas|no need to view|mareserve'
+  'upfront|unahan|last slot|abroad|overseas|no need to view|mareserve',
+  `bago${GAP} (?:pa){0,2}pas[ou]k\\w*`,
+  `(?:courier|deliver|ship|lbc)${GAP} (?:keys?|susi)`,
+  'reservation(?: is)? amount'
 )
 const VIEWING_WITHHELD = matchAny(
   `no${GAP} (?:fee|deposit|payment) no view\\w*`,

@@ -67,7 +67,7 @@ CREATE TABLE tenant_invitations (
   workspace_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   property_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   inviter_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
-  -- The recipient. Both are NULL once the invitation is used or revoked.
+  -- The recipient. Both are NULL once the status is not pending.
   email VARCHAR(254) COLLATE utf8mb4_bin,
   phone VARCHAR(16),
   unit_label VARCHAR(40),
@@ -77,7 +77,7 @@ CREATE TABLE tenant_invitations (
   deposit_php INT NOT NULL,
   due_day INT NOT NULL,
   file_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin,
-  status ENUM('pending', 'used', 'revoked') NOT NULL DEFAULT 'pending',
+  status ENUM('pending', 'used', 'expired', 'revoked') NOT NULL DEFAULT 'pending',
   lease_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin,
   sent_at DATETIME(3) NOT NULL,
   expires_at DATETIME(3) NOT NULL,

@@ -9,13 +9,17 @@ export const LEASE_END_REASONS = [
   'expired'
 ] as const
 export const INVITATION_STATUSES = ['pending', 'used', 'expired', 'revoked'] as const
+export const TENANT_FILTERS = ['current', 'unsigned', 'ending', 'past'] as const
 
 export type LeaseStatus = (typeof LEASE_STATUSES)[number]
 export type LeaseEndReason = (typeof LEASE_END_REASONS)[number]
 export type InvitationStatus = (typeof INVITATION_STATUSES)[number]
+export type TenantFilter = (typeof TENANT_FILTERS)[number]
 
 export const LEASE_HOLD_DAYS = 14
 export const INVITATION_VALID_DAYS = 14
+export const ENDING_SOON_DAYS = 30
+export const DEFAULT_LEASE_MONTHS = 12
 export const MAX_DUE_DAY = 28
 export const MAX_UNIT_LABEL_LENGTH = 40
 export const MAX_LEASE_FILE_BYTES = 10 * 1024 * 1024

@@ -1,9 +1,10 @@
 import { createId } from '../../src/database/ids.ts'
 import { runInTransaction } from '../../src/database/transaction.ts'
 import { publishEvent } from '../../src/events.ts'
-import { requireFound } from '../../src/http/errors.ts'
 import { getLeaseRecord, type LeaseRecord } from '../../src/modules/leases/access.ts'
+import { createLeaseDocument } from '../../src/modules/leases/documents.ts'
 import * as queries from '../../src/modules/leases/queries.ts'
+import { getPropertyRecord } from '../../src/modules/properties/access.ts'
 import { DAY_MS } from '../../src/rules/calendar.ts'
 import { LEASE_HOLD_DAYS, type LeaseStatus, type LeaseTerms } from '../../src/rules/leases.ts'
 import type { LaunchedServer } from './launchServer.ts'
@@ -28,12 +29,8 @@ export function createLease(
 ): Promise<LeaseRecord> {
   return runInTransaction(server.context, async (context) => {
     const { db, clock } = context
-    const { workspaceId } = requireFound(
-      await db.selectOne<{ workspaceId: string }>(
-        'SELECT workspace_id FROM properties WHERE id = ?',
-        [propertyId]
-      )
-    )
+    const property = await getPropertyRecord(context, propertyId)
+    const { workspaceId } = property
     const id = createId()
     await queries.insertLease(db, {
       ...{ ...DEFAULT_LEASE_TERMS, ...terms, id, workspaceId, propertyId },
@@ -43,6 +40,8 @@ export function createLease(
       holdExpiresAt: new Date(clock.now().getTime() + LEASE_HOLD_DAYS * DAY_MS),
       createdAt: clock.now()
     })
+    const source = { property, issuerName: property.workspaceName, fileId: null }
+    await createLeaseDocument(context, await getLeaseRecord(context, id), source)
     if (status !== 'invited') await queries.updateLeaseSigned(db, id, clock.now())
     if (status === 'active') await publishEvent(context, 'leaseSigned', { leaseId: id })
     if (status === 'ended') await queries.updateLeaseEnded(db, id, 'completed')

@@ -1,5 +1,5 @@
 import type { Context } from '../../context.ts'
-import { requireFound } from '../../http/errors.ts'
+import { commonErrors, requireFound } from '../../http/errors.ts'
 import type { WorkspacePermission } from '../../rules/workspaces.ts'
 import { requirePermission } from '../workspaces/service.ts'
 import { selectLease, type LeaseRecord } from './queries.ts'
@@ -22,4 +22,15 @@ export async function requireLeaseParty(
   if (lease.tenantId === userId) return { lease, party: 'tenant' }
   await requirePermission(context, userId, lease.workspaceId, permission)
   return { lease, party: 'workspace' }
+}
+
+/** Admits an admin of the lease's workspace. Its tenant gets 403. */
+export async function requireManagedLease(
+  context: Context,
+  userId: string,
+  leaseId: string
+): Promise<LeaseRecord> {
+  const { lease, party } = await requireLeaseParty(context, userId, leaseId, 'manage')
+  if (party === 'tenant') throw commonErrors.forbidden()
+  return lease
 }

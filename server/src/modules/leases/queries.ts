@@ -28,7 +28,7 @@ export type NewLease = Omit<LeaseRow, 'originalEndDate' | 'status' | 'endReason'
 type Occupancy = Pick<LeaseRow, 'tenantId' | 'unitLabel' | 'startDate' | 'endDate'>
 
 /** Matches a lease `l` that holds a bed between its dates: awaiting signature, or was in force. */
-export const HOLDS_BED = `(l.status <> 'ended' OR l.tenant_signed_at IS NOT NULL)
+const HOLDS_BED = `(l.status <> 'ended' OR l.tenant_signed_at IS NOT NULL)
   AND l.end_date >= l.start_date`
 
 export function selectLease(db: Database, leaseId: string): Promise<LeaseRecord | undefined> {
@@ -155,4 +155,11 @@ export function selectCurrentLeasesOfParty(
      WHERE w.owner_id = ? AND l.is_current = TRUE`,
     [userId, userId]
   )
+}
+
+export function selectActiveUser(
+  db: Database,
+  userId: string
+): Promise<{ id: string } | undefined> {
+  return db.selectOne("SELECT id FROM users WHERE id = ? AND status = 'active'", [userId])
 }

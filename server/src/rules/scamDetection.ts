@@ -7,8 +7,9 @@ function matchAny(...alternatives: string[]): RegExp {
   return new RegExp(`\\b(?:${alternatives.join('|')})\\b`)
 }
 
-// Filipino verbs take prefixes, so their patterns start with \w{0,6}.
+/** Up to four other words. */
 const GAP = '(?: \\w+){0,4}'
+// Filipino verbs take prefixes, so their patterns start with \w{0,6}.
 const PAY = 'pay|paid|payment|settle|\\w{0,6}baya[dr]\\w*'
 const GIVE =
   '\\w{0,6}send|sned|transfer|wire|remit|give|\\w{0,6}padala\\w*|\\w{0,6}bigay|\\w{0,3}hulog'
@@ -50,7 +51,7 @@ const PAYMENT_REASSURANCE = matchAny(
 const RENTER_QUESTION = matchAny(
   'magkano|how much|(?:do|should|can) (?:i|we) (?:need|have|pay)|is there|may (?:\\w+ ){1,3}ba'
 )
-const WARNING = matchAny('ingat|beware|careful|scam\\w*')
+const WARNING = matchAny('ingat (?:\\w+ )?sa|beware of|watch out for|someone asked|may nanghingi')
 
 const SECRET_CODE = matchAny(
   'otp|o t p|mpin|one time (?:pin|password|passcode|code)',
@@ -77,8 +78,9 @@ function splitClauses(text: string): string[] {
       /(?:₱|\bphp|\bp|\b)(?:\d{1,3}(?:,\d{3}){1,2}|\d{3,6}|\d{1,2}(?:\.\d)?k)\b/g,
       ' amount '
     )
-    .split(/[.!?\n]|\b(?:but|pero)\b/)
+    .split(/[.,;!?\n]|\b(?:but|pero)\b/)
     .map((clause) => clause.replace(/[^a-z0-9]+/g, ' ').trim())
+    .filter(Boolean)
 }
 
 function mentionsPayment(text: string): boolean {
@@ -91,7 +93,7 @@ function mentionsPayment(text: string): boolean {
 }
 
 function asksForPayment(clauses: string[]): boolean {
-  if (clauses.some((clause) => VIEWING_WITHHELD.test(clause))) return true
+  if (VIEWING_WITHHELD.test(clauses.join(' '))) return true
   const demandText = clauses
     .filter((clause) => ![PAYMENT_REASSURANCE, RENTER_QUESTION].some((rule) => rule.test(clause)))
     .join(' ')
@@ -105,10 +107,7 @@ function asksForCode(clauses: string[]): boolean {
 
 /** Classifies a message that asks for a one-time code, or for money before a viewing. */
 export function detectScam(text: string): ScamKind | null {
-  // Only the clause that warns is dropped, so "this is not a scam" cannot hide the request.
-  const clauses = splitClauses(text)
-    .flatMap((clause) => clause.split(/\b(?:not a|no|hindi \w+|di \w+|hindi) scam\w*\b/))
-    .filter((clause) => !WARNING.test(clause))
+  const clauses = splitClauses(text).filter((clause) => !WARNING.test(clause))
   if (asksForCode(clauses)) return 'otp'
   return asksForPayment(clauses) ? 'payment' : null
 }

@@ -15,10 +15,19 @@ export type FeedFormat = {
 
 // XML 1.0 forbids these even as character references.
 const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu
+const XML_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' }
+
+/** Escapes element text with named entities only, since some feed parsers decode no others. */
+function escapeXmlText(value: unknown): string {
+  return String(value)
+    .replace(NON_XML_CHARACTERS, '')
+    .replace(/[&<>]/g, (character) => XML_ENTITIES[character] ?? '')
+}
 
 const templates = new Eta({
   views: fileURLToPath(new URL('../../../views', import.meta.url)),
   autoEscape: true,
+  escapeFunction: escapeXmlText,
   cache: true
 })
 
@@ -29,7 +38,7 @@ export const TROVIT_FORMAT: FeedFormat = {
   footer: '</trovit>\n',
   formatListing(listing) {
     const date = toManilaDate(listing.publishedAt).split('-').reverse().join('/')
-    return templates.render('trovitAd', { listing, date }).replace(NON_XML_CHARACTERS, '')
+    return templates.render('trovitAd', { listing, date })
   }
 }
 

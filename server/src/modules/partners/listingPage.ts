@@ -6,7 +6,7 @@ import { sendPage } from '../../http/pages.ts'
 import { formatAddress } from '../../rules/addresses.ts'
 import { TIME_ZONE, toInstant, toManilaDate, type CalendarDate } from '../../rules/calendar.ts'
 import { formatPesos } from '../../rules/money.ts'
-import type { Amenity, GenderPolicy } from '../../rules/properties.ts'
+import { getMoveInTotal, type Amenity, type GenderPolicy } from '../../rules/properties.ts'
 import { selectPublicListing } from './listingQueries.ts'
 import { toPublicListing } from './publicListing.ts'
 
@@ -56,6 +56,7 @@ export async function sendListingPage(
   sendPage(context, response, 'listing', {
     listing,
     formatPesos,
+    moveInTotalPhp: getMoveInTotal(listing),
     address: formatAddress(listing.address, listing.city),
     genderLabel: GENDER_LABELS[listing.genderPolicy],
     amenityLabels: listing.amenities.map((amenity) => AMENITY_LABELS[amenity]),

@@ -3,7 +3,7 @@ import { z } from 'zod'
 import type { Context } from '../../context.ts'
 import { dateOutput, idOutput } from '../../http/fields.ts'
 import { formatLocality } from '../../rules/addresses.ts'
-import { GENDER_POLICIES, PROPERTY_TYPES } from '../../rules/properties.ts'
+import { GENDER_POLICIES, getMoveInTotal, PROPERTY_TYPES } from '../../rules/properties.ts'
 import { getMediaUrl } from '../media/urls.ts'
 import { selectCardsByIds, type CardRow } from './cardQueries.ts'
 
@@ -37,7 +37,7 @@ export function toCard(context: Context, row: CardRow): ListingCard {
     type: row.type,
     genderPolicy: row.genderPolicy,
     pricePhp: row.pricePhp,
-    moveInTotalPhp: row.pricePhp + row.depositPhp,
+    moveInTotalPhp: getMoveInTotal(row),
     capacity: row.capacity,
     vacancyCount: row.vacancyCount,
     vacantFrom: row.vacantFrom,

@@ -48,6 +48,12 @@ export type ConversationDetailsRow = {
   flaggedQuestion: string | null
 }
 
+/** Returns a subquery for `column` of a renter's open inquiry, or else of their latest one. */
+export function buildCurrentInquiryQuery(column: string, renter: string, property: string): string {
+  return `(SELECT ${column} FROM inquiries WHERE renter_id = ${renter} AND property_id = ${property}
+    ORDER BY is_open DESC, id DESC LIMIT 1)`
+}
+
 export function selectConversation(db: Database, id: string): Promise<ConversationRow | undefined> {
   return db.selectOne('SELECT * FROM conversations WHERE id = ?', [id])
 }
@@ -82,7 +88,7 @@ export async function insertConversation(
   )
 }
 
-/** Returns everyone who may read the conversation. An agent needs the renter's latest inquiry. */
+/** Returns everyone who may read the conversation. An agent needs the renter's current inquiry. */
 export function selectParticipants(
   db: Database,
   { firstUserId, secondUserId, workspaceId, propertyId }: ConversationParties
@@ -97,9 +103,8 @@ export function selectParticipants(
      UNION ALL
      SELECT u.id, u.name, 'second', m.role, u.id = w.owner_id, u.status = 'active', ${blockerColumn}
      FROM workspaces w JOIN members m ON m.workspace_id = w.id JOIN users u ON u.id = m.user_id
-     WHERE w.id = ? AND u.id <> ? AND (m.role <> 'agent' OR u.id = (
-       SELECT assignee_id FROM inquiries WHERE renter_id = ? AND property_id = ?
-       ORDER BY id DESC LIMIT 1))`,
+     WHERE w.id = ? AND u.id <> ? AND
+       (m.role <> 'agent' OR u.id = ${buildCurrentInquiryQuery('assignee_id', '?', '?')})`,
     [
       ...[firstUserId, firstUserId, firstUserId, firstUserId, [firstUserId, secondUserId]],
       ...[firstUserId, firstUserId, workspaceId, firstUserId, firstUserId, propertyId]
@@ -120,8 +125,8 @@ export function selectConversationDetails(
      LEFT JOIN workspaces w ON w.id = c.workspace_id
      LEFT JOIN properties p ON p.id = c.property_id
      LEFT JOIN messages m ON m.conversation_id = c.id AND m.sequence = c.flagged_sequence
-     LEFT JOIN inquiries i ON i.id = (
-       SELECT MAX(id) FROM inquiries WHERE renter_id = c.first_user_id AND property_id = c.property_id)
+     LEFT JOIN inquiries i ON i.id =
+       ${buildCurrentInquiryQuery('id', 'c.first_user_id', 'c.property_id')}
      WHERE c.id = ?`,
     [counterpartId, conversationId]
   )

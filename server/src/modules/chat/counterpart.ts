@@ -1,16 +1,11 @@
 import type { Context } from '../../context.ts'
 import { requireFound } from '../../http/errors.ts'
 import { getOppositeSide, type ConversationSide } from '../../rules/chat.ts'
+import { abbreviateName } from '../../rules/names.ts'
 import { getMediaUrl } from '../media/urls.ts'
 import { getPrincipal, type Thread } from './access.ts'
 import { selectConversationDetails, type ConversationDetailsRow } from './conversationQueries.ts'
 import type { Conversation } from './schemas.ts'
-
-function abbreviateName(name: string): string {
-  const [firstName = '', ...otherNames] = name.split(' ')
-  const [initial] = otherNames.at(-1) ?? ''
-  return initial ? `${firstName} ${initial.toUpperCase()}.` : firstName
-}
 
 /** A renter sees the workspace's name, staff see the renter's, and roommates an abbreviation. */
 export function getCounterpartName(

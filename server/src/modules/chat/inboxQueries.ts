@@ -1,5 +1,6 @@
 import type { Database, SqlValue } from '../../database/database.ts'
 import type { ConversationSide, SenderType } from '../../rules/chat.ts'
+import { buildCurrentInquiryQuery } from './conversationQueries.ts'
 import type { InboxCounts } from './schemas.ts'
 
 /** `agentId` limits the scope to the conversations assigned to that agent. */
@@ -61,8 +62,8 @@ function buildScopeCondition({ workspaceId, agentId }: WorkspaceScope): [string,
   return [
     `c.workspace_id = ? AND (c.first_user_id, c.property_id) IN (
        SELECT i.renter_id, i.property_id FROM inquiries i
-       WHERE i.workspace_id = ? AND i.assignee_id = ? AND i.id = (
-         SELECT MAX(id) FROM inquiries WHERE renter_id = i.renter_id AND property_id = i.property_id))`,
+       WHERE i.workspace_id = ? AND i.assignee_id = ? AND (i.is_open OR
+         i.id = ${buildCurrentInquiryQuery('id', 'i.renter_id', 'i.property_id')}))`,
     [workspaceId, workspaceId, agentId]
   ]
 }

@@ -6,7 +6,6 @@ import { createId } from '../../database/ids.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { commonErrors, requireFound } from '../../http/errors.ts'
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts'
-import { enqueueTasks } from '../../jobs/outbox.ts'
 import {
   CONVERSATION_SIDES,
   getOppositeSide,
@@ -28,7 +27,7 @@ import { emitToParticipants } from './broadcast.ts'
 import * as conversationQueries from './conversationQueries.ts'
 import { chatErrors } from './errors.ts'
 import * as queries from './messageQueries.ts'
-import { notifyUnreadMessageTask } from './notifications.ts'
+import { enqueueMessageNotification } from './notifications.ts'
 import type { Message, MessagesQuery, ReadRequest, SendRequest } from './schemas.ts'
 
 type MessageContent = Pick<
@@ -92,9 +91,11 @@ export async function appendMessage(
   const isStaffReply = content.senderType === 'user' && isFromWorkspace(thread, content)
   await conversationQueries.updateLastMessage(db, message, isStaffReply)
 
-  if (conversation[`${getOppositeSide(content.side)}UnreadCount`] === 0 || isStaffReply) {
-    await enqueueTasks(context, notifyUnreadMessageTask, [{ messageId: message.id }])
-  }
+  // One notification covers a run of unread messages, but the assistant's never covers a person's.
+  const isFirstUnread = isStaffReply
+    ? conversation.lastStaffReplySequence <= conversation.firstReadSequence
+    : conversation[`${getOppositeSide(content.side)}UnreadCount`] === 0
+  if (isFirstUnread) await enqueueMessageNotification(context, thread, message)
   for (const side of CONVERSATION_SIDES) {
     const recipients = participants.filter((participant) => participant.side === side)
     emitToParticipants(context, recipients, 'message:new', redactMessage(thread, message, side))

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
-import { defineOutboxTask } from '../../jobs/outbox.ts'
+import { defineOutboxTask, enqueueTasks } from '../../jobs/outbox.ts'
 import { getOppositeSide, type ConversationSide } from '../../rules/chat.ts'
 import { sendNotifications, type NotificationTemplate } from '../notifications/delivery.ts'
 import { canReply, getPrincipal, getThread, type Thread } from './access.ts'
@@ -35,7 +35,18 @@ function listReplierIds({ participants }: Thread, side: ConversationSide): strin
     .map(({ userId }) => userId)
 }
 
-/** A notification has no room for a caution, so a message that carries one is not quoted. */
+/** Returns the recipients of `message` who do not have the thread open on one of `sockets`. */
+async function listAbsentRecipientIds(
+  sockets: Context['io'] | Context['io']['local'],
+  thread: Thread,
+  { conversationId, side }: Message
+): Promise<string[]> {
+  const presentSockets = await sockets.in(getConversationRoom(conversationId)).fetchSockets()
+  const presentUserIds = new Set<string>(presentSockets.map(({ data }) => data.user.id))
+  return listReplierIds(thread, getOppositeSide(side)).filter((id) => !presentUserIds.has(id))
+}
+
+/** A notification has no space for a caution, so a message that carries one is not quoted. */
 function getPreview({ body, caution }: Message): string | null {
   if (caution) return null
   const characters = [...body]
@@ -50,9 +61,7 @@ async function notifyUnreadMessage(context: Context, messageId: string): Promise
   const side = getOppositeSide(message.side)
   if (thread.conversation[`${side}ReadSequence`] >= message.sequence) return
 
-  const sockets = await context.io.in(getConversationRoom(message.conversationId)).fetchSockets()
-  const presentUserIds = new Set<string>(sockets.map(({ data }) => data.user.id))
-  const recipientIds = listReplierIds(thread, side).filter((id) => !presentUserIds.has(id))
+  const recipientIds = await listAbsentRecipientIds(context.io, thread, message)
   if (recipientIds.length === 0) return
 
   const { counterpart } = await getCounterpart(context, thread, side)
@@ -72,6 +81,17 @@ export const notifyUnreadMessageTask = defineOutboxTask<{ messageId: string }>(
   'notify-unread-message',
   (context, { messageId }) => notifyUnreadMessage(context, messageId)
 )
+
+/** Checks only this instance's sockets, so that sending never waits for Redis. */
+export async function enqueueMessageNotification(
+  context: Context,
+  thread: Thread,
+  message: Message
+): Promise<void> {
+  const recipientIds = await listAbsentRecipientIds(context.io.local, thread, message)
+  if (recipientIds.length === 0) return
+  await enqueueTasks(context, notifyUnreadMessageTask, [{ messageId: message.id }])
+}
 
 export function notifyStaffOfFlag(context: Context, thread: Thread): Promise<void> {
   const renter = getPrincipal(thread, 'first')

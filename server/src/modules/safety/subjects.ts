@@ -6,6 +6,7 @@ import { getReportableMessage, removeMessage } from '../chat/service.ts'
 import { getPost, removePost } from '../communities/posts.ts'
 import { requirePublicProperty } from '../properties/access.ts'
 import { removeProperty } from '../properties/moderation.ts'
+import { selectPropertyRecord } from '../properties/queries.ts'
 import { findProfile, removeProfileContent } from '../roommates/profiles.ts'
 
 type SubjectRef = { subjectType: ReportSubjectType; subjectId: string }
@@ -37,7 +38,8 @@ export async function getSubject(
   }
 }
 
-export function removeSubject(
+/** Succeeds when the author has deleted the subject since it was reported. */
+export async function removeSubject(
   context: Context,
   moderatorId: string,
   { subjectType, subjectId }: SubjectRef,
@@ -45,6 +47,7 @@ export function removeSubject(
 ): Promise<void> {
   switch (subjectType) {
     case 'property':
+      if (!(await selectPropertyRecord(context.db, subjectId))) return
       return removeProperty(context, moderatorId, subjectId, reason)
     case 'user':
       return removeProfileContent(context, subjectId)

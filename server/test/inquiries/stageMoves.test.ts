@@ -74,7 +74,6 @@ test('a signed lease allows the move to lease_signed', async () => {
   const property = await createProperty(server, admin)
   const { id, renter } = await setUp('approved', {}, property.id)
   await createLease(server, property.id, renter)
-  await move(admin, id, 'approved')
 
   expect((await move(agent, id, 'lease_signed')).status).toBe(200)
 })
@@ -130,4 +129,14 @@ test('a declined inquiry cannot be reopened beside a newer one', async () => {
   await createInquiry(server, propertyId, renter)
 
   expect((await move(admin, id, 'inquiry')).body.code).toBe('inquiry_superseded')
+})
+
+test('declining an applicant cancels their unsigned lease', async () => {
+  const property = await createProperty(server, admin)
+  const { id, renter } = await setUp('approved', {}, property.id)
+  const lease = await createLease(server, property.id, renter, { status: 'invited', inquiryId: id })
+
+  await move(agent, id, 'declined')
+
+  expect((await admin.api.get(`/leases/${lease.id}`)).body.status).toBe('ended')
 })

@@ -1,4 +1,5 @@
 import type { Context } from '../../context.ts'
+import { cancelUnsignedInquiryLease } from '../leases/service.ts'
 import { releaseUpcomingBooking } from '../viewings/bookings.ts'
 import type { InquiryRecord } from './queries.ts'
 import { recordStageMove } from './service.ts'
@@ -12,4 +13,5 @@ export async function closeInquiry(
 ): Promise<void> {
   await recordStageMove(transaction, inquiry, toStage, authorId)
   await releaseUpcomingBooking(transaction, inquiry.id)
+  await cancelUnsignedInquiryLease(transaction, inquiry.id)
 }

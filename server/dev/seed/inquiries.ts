@@ -1,6 +1,5 @@
 import type { Context } from '../../src/context.ts'
 import type { User } from '../../src/modules/accounts/schemas.ts'
-import { setIdStatus } from '../../src/modules/accounts/service.ts'
 import { submitApplication } from '../../src/modules/inquiries/applications.ts'
 import { openInquiry } from '../../src/modules/inquiries/service.ts'
 import { assignInquiry, moveInquiry, saveNotes } from '../../src/modules/inquiries/staffActions.ts'
@@ -8,7 +7,6 @@ import { bookSlot } from '../../src/modules/viewings/bookings.ts'
 import { createSlots } from '../../src/modules/viewings/slots.ts'
 import { addDays, HOUR_MS, toInstant, toManilaDate } from '../../src/rules/calendar.ts'
 import { isStageBefore, STAGES, type Stage } from '../../src/rules/pipeline.ts'
-import { ensureUser } from '../testLogins.ts'
 import type { SeedContext } from './seedContext.ts'
 
 type SampleInquiry = { renter: User | undefined; stage: Stage; assignee?: User }
@@ -94,16 +92,14 @@ async function seedBoard(context: Context, manager: User, samples: SampleInquiry
 export async function seedInquiries({ context, logins, renters }: SeedContext): Promise<void> {
   const { landlord, admin, agent, renter } = logins
   const [ana, joy, mika, paolo, lia, kim, nina, carlo, jasmine, enzo, trisha, marco] = renters
-  const pendingApplicant = await ensureUser(context, 'applicant', 'Rafael Soriano')
-  await setIdStatus(context, pendingApplicant.id, 'pending')
 
   await seedBoard(context, landlord, [
-    { renter: jasmine, stage: 'viewing' },
+    { renter: ana, stage: 'viewing' },
     { renter: enzo, stage: 'inquiry' },
     { renter: trisha, stage: 'inquiry' },
     { renter: marco, stage: 'viewing' },
     { renter: kim, stage: 'applied' },
-    { renter: pendingApplicant, stage: 'applied' },
+    { renter: jasmine, stage: 'applied' },
     { renter: mika, stage: 'screened' },
     { renter: nina, stage: 'approved' },
     { renter: carlo, stage: 'declined' }
@@ -114,7 +110,7 @@ export async function seedInquiries({ context, logins, renters }: SeedContext): 
     { renter: marco, stage: 'inquiry', assignee: agent },
     { renter: trisha, stage: 'viewing', assignee: agent },
     { renter: ana, stage: 'applied', assignee: agent },
-    { renter: pendingApplicant, stage: 'applied', assignee: admin },
+    { renter: jasmine, stage: 'applied', assignee: admin },
     { renter: paolo, stage: 'applied' },
     { renter: lia, stage: 'screened', assignee: agent },
     { renter: joy, stage: 'approved', assignee: admin }

@@ -30,7 +30,7 @@ export type LaunchedServer = {
   fakePaymentGateway: FakePaymentGateway
   drainOutbox: () => Promise<void>
   runJob: (jobName: string) => Promise<void>
-  startBackgroundWork: () => void
+  startOutboxWorker: () => void
   /** Stops the server and starts it again on the same port and database. */
   restart: () => Promise<void>
   stop: () => Promise<void>
@@ -74,7 +74,7 @@ export async function launchServer(options: LaunchOptions = {}): Promise<Launche
       if (!job) throw new Error(`No job is named "${jobName}"`)
       await job.run(server.context)
     },
-    startBackgroundWork: () => server.startBackgroundWork(),
+    startOutboxWorker: () => server.outboxWorker.start(),
     async restart() {
       await server.stop()
       server = await startServer(dependencies, middleware)

@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react'
+
+import { Controller } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+
+import { AuthSwitchLink } from '@/components/auth/AuthSwitchLink'
+import { LegalConsent } from '@/components/auth/LegalConsent'
+import { Button } from '@/components/common/Button'
+import { IdentifierField } from '@/components/common/IdentifierField'
+import { OptionTiles } from '@/components/common/OptionTiles'
+import { PageHeading } from '@/components/common/PageHeading'
+import { PasswordField } from '@/components/common/PasswordField'
+import { Screen } from '@/components/common/Screen'
+import { ScreenBody } from '@/components/common/ScreenBody'
+import { ScreenHeader } from '@/components/common/ScreenHeader'
+import { TextField } from '@/components/common/TextField'
+import { useSessionActions } from '@/hooks/account/useSessionActions'
+import { useAppForm } from '@/hooks/common/useAppForm'
+import { useApiWrite } from '@/hooks/common/useWrite'
+import { createRequiredText, identifierText, newPassword } from '@/lib/formRules'
+import { getLanguage } from '@/lib/i18n'
+import type { ScreenProps } from '@/lib/navigation/routes'
+import { MAX_NAME_LENGTH, SIGN_UP_ROLES } from '@/server/src/rules/accounts'
+
+const ROLE_ICONS = { renter: 'key-outline', landlord: 'business-outline' } as const
+
+const schema = z.object({
+  role: z.enum(SIGN_UP_ROLES),
+  name: createRequiredText(MAX_NAME_LENGTH),
+  identifier: identifierText,
+  email: z.string(),
+  password: newPassword
+})
+
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
+  const { t } = useTranslation('auth')
+  const { startSession } = useSessionActions()
+  const [needsRecoveryEmail, setNeedsRecoveryEmail] = useState(false)
+  const form = useAppForm(schema, {
+    role: 'renter',
+    name: '',
+    identifier: '',
+    email: '',
+    password: ''
+  })
+  const signUp = useApiWrite('post', '/auth/sign-up', {
+    form,
+    onSuccess: startSession,
+    onError: ({ code }) => {
+      if (code === 'recovery_email_required') setNeedsRecoveryEmail(true)
+    }
+  })
+  const submit = form.handleSubmit((values) =>
+    signUp.run({ body: { ...values, language: getLanguage() } })
+  )
+  const roleOptions = SIGN_UP_ROLES.map((value) => ({
+    value,
+    label: t(`signUp.roles.${value}`),
+    icon: ROLE_ICONS[value]
+  }))
+
+  return (
+    <Screen>
+      <ScreenHeader />
+      <ScreenBody>
+        <PageHeading title={t('signUp.title')} subtitle={t('signUp.subtitle')} />
+        <Controller
+          control={form.control}
+          name="role"
+          render={({ field }) => (
+            <OptionTiles options={roleOptions} value={field.value} onChange={field.onChange} />
+          )}
+        />
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('signUp.name')}
+          hint={t('signUp.nameHint')}
+          icon="id-card-outline"
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('identifier')}
+        />
+        <IdentifierField
+          control={form.control}
+          name="identifier"
+          autoComplete="username"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        {needsRecoveryEmail && (
+          <TextField
+            control={form.control}
+            name="email"
+            label={t('signUp.recoveryEmail')}
+            icon="mail-outline"
+            keyboardType="email-address"
+            autoComplete="email"
+            autoCapitalize="none"
+          />
+        )}
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('password')}
+          hint={t('passwordHint')}
+          autoComplete="new-password"
+          returnKeyType="go"
+          onSubmitEditing={() => submit()}
+        />
+        <Button label={t('signUp.submit')} isBusy={signUp.isPending} onPress={submit} />
+        <LegalConsent />
+        <AuthSwitchLink
+          question={t('signUp.haveAccount')}
+          label={t('signIn.submit')}
+          onPress={() => navigation.replace('SignIn')}
+        />
+      </ScreenBody>
+    </Screen>
+  )
+}

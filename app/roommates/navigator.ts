@@ -1,0 +1,3 @@
+import type { Flow } from '@/lib/navigation/flow'
+
+export const roommatesFlow: Flow = { screens: {} }

@@ -1,0 +1,38 @@
+import { useEffect, useState, type ReactElement } from 'react'
+
+import { CurrentUserContext } from '@/hooks/account/useCurrentUser'
+import type { Schema } from '@/lib/api/types'
+import { createSocket } from '@/lib/socket/client'
+import { SocketContext } from '@/lib/socket/SocketContext'
+
+import { flowScreens } from './flows'
+import { FlowStack } from './FlowStack'
+import { SessionEffects } from './SessionEffects'
+import { TabNavigator } from './TabNavigator'
+
+const screens = { Tabs: { component: TabNavigator }, ...flowScreens }
+
+type SignedInAppProps = { apiUrl: string; token: string; user: Schema<'User'> }
+
+export function SignedInApp({ apiUrl, token, user }: SignedInAppProps): ReactElement {
+  const [socket] = useState(() => createSocket(apiUrl, token))
+
+  useEffect(() => {
+    socket.connect()
+    return () => void socket.disconnect()
+  }, [socket])
+
+  return (
+    <CurrentUserContext value={user}>
+      <SocketContext value={socket}>
+        <FlowStack
+          // Losing the last workspace closes every screen that belonged to it.
+          key={String(user.workspaces.length > 0)}
+          screens={screens}
+          initialRouteNames={['Tabs']}>
+          <SessionEffects />
+        </FlowStack>
+      </SocketContext>
+    </CurrentUserContext>
+  )
+}

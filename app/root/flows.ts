@@ -1,0 +1,47 @@
+import type { Flow } from '@/lib/navigation/flow'
+
+import { accountFlow } from '../account/navigator'
+import { assistantFlow } from '../assistant/navigator'
+import { billingFlow } from '../billing/navigator'
+import { chatFlow } from '../chat/navigator'
+import { communitiesFlow } from '../communities/navigator'
+import { exploreFlow } from '../explore/navigator'
+import { leasesFlow } from '../leases/navigator'
+import { listingsFlow } from '../listings/navigator'
+import { notificationsFlow } from '../notifications/navigator'
+import { pipelineFlow } from '../pipeline/navigator'
+import { roommatesFlow } from '../roommates/navigator'
+import { safetyFlow } from '../safety/navigator'
+import { verificationFlow } from '../verification/navigator'
+import { workspaceFlow } from '../workspace/navigator'
+
+const flows = [
+  accountFlow,
+  assistantFlow,
+  billingFlow,
+  chatFlow,
+  communitiesFlow,
+  exploreFlow,
+  leasesFlow,
+  listingsFlow,
+  notificationsFlow,
+  pipelineFlow,
+  roommatesFlow,
+  safetyFlow,
+  verificationFlow,
+  workspaceFlow
+]
+
+export const flowScreens: Flow['screens'] = Object.assign(
+  {},
+  ...flows.map(({ screens }) => screens)
+)
+export const flowTabs: NonNullable<Flow['tabs']> = Object.assign(
+  {},
+  ...flows.map(({ tabs }) => tabs)
+)
+
+/** The link path of each screen that has one, by screen name. */
+export const linkPaths: Record<string, string> = Object.fromEntries(
+  Object.entries(flowScreens).flatMap(([name, { path }]) => (path ? [[name, path]] : []))
+)

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { useDialogStore } from '@/lib/feedback'
+
+import { Button } from './Button'
+import { Icon } from './Icon'
+import { ListRow } from './ListRow'
+import { SheetPanel } from './SheetPanel'
+
+/** Draws what `confirmAction` and `showActionMenu` request. */
+export function DialogHost(): ReactElement | null {
+  const { t } = useTranslation()
+  const { confirmation, menu } = useDialogStore()
+
+  function closeMenu(): void {
+    useDialogStore.setState({ menu: undefined })
+  }
+
+  function resolveConfirmation(isConfirmed: boolean): void {
+    useDialogStore.setState({ confirmation: undefined })
+    confirmation?.resolve(isConfirmed)
+  }
+
+  if (confirmation) {
+    return (
+      <SheetPanel
+        title={confirmation.title}
+        subtitle={confirmation.message}
+        onClose={() => resolveConfirmation(false)}>
+        <View className="gap-2 pt-2">
+          <Button
+            label={confirmation.confirmLabel}
+            variant={confirmation.isDestructive ? 'danger' : 'primary'}
+            onPress={() => resolveConfirmation(true)}
+          />
+          <Button
+            label={t('actions.goBack')}
+            variant="secondary"
+            onPress={() => resolveConfirmation(false)}
+          />
+        </View>
+      </SheetPanel>
+    )
+  }
+  if (!menu) return null
+  return (
+    <SheetPanel title={menu.title} onClose={closeMenu}>
+      <View>
+        {menu.actions.map(({ label, icon, isDestructive, isSelected, onPress }, index) => (
+          <ListRow
+            key={index}
+            title={label}
+            icon={icon}
+            tone={isDestructive ? 'danger' : 'neutral'}
+            trailing={
+              isSelected ? <Icon name="checkmark-circle" size={24} color="success" /> : false
+            }
+            onPress={() => {
+              closeMenu()
+              onPress()
+            }}
+          />
+        ))}
+      </View>
+    </SheetPanel>
+  )
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react'
+import { ActivityIndicator, View } from 'react-native'
+
+import { FlashList } from '@shopify/flash-list'
+import { useTranslation } from 'react-i18next'
+
+import { colors, SCREEN_GUTTER } from '@/constants/theme'
+import type { ListQuery } from '@/hooks/common/useApiQuery'
+import { useBottomInset } from '@/hooks/common/useBottomInset'
+
+import { EmptyState, type EmptyStateProps } from './EmptyState'
+import { QueryView } from './QueryView'
+import type { SkeletonShape } from './Skeleton'
+import { useRefreshControl } from './useRefreshControl'
+
+type QueryListProps<Item> = {
+  query: ListQuery<Item>
+  getKey: (item: Item) => string
+  /** Rows are recycled, so they must keep no state of their own. */
+  renderItem: (item: Item, index: number) => ReactElement
+  empty: EmptyStateProps
+  skeleton?: SkeletonShape
+  /** Scrolls with the list, inside the gutter. */
+  header?: ReactElement
+  gap?: number
+}
+
+/** An infinite list with every loading state and pull to refresh. */
+export function QueryList<Item>({
+  query,
+  getKey,
+  renderItem,
+  empty,
+  skeleton = 'rows',
+  header,
+  gap = 0
+}: QueryListProps<Item>): ReactElement {
+  const { t } = useTranslation()
+  const bottomInset = useBottomInset()
+  const refreshControl = useRefreshControl(query.refetch)
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage()
+  }
+
+  return (
+    <QueryView query={query} skeleton={skeleton}>
+      {() => (
+        <FlashList
+          data={query.items}
+          keyExtractor={getKey}
+          renderItem={({ item, index }) => (
+            <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+          )}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <View className={header ? undefined : 'pt-12'}>
+              <EmptyState {...empty} />
+            </View>
+          }
+          ListFooterComponent={
+            query.isFetchingNextPage ? (
+              <ActivityIndicator
+                aria-label={t('loading')}
+                color={colors.primary}
+                className="py-5"
+              />
+            ) : null
+          }
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1}
+          refreshControl={refreshControl}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            paddingHorizontal: SCREEN_GUTTER,
+            paddingTop: 8,
+            paddingBottom: bottomInset + SCREEN_GUTTER
+          }}
+        />
+      )}
+    </QueryView>
+  )
+}

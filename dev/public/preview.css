@@ -1,0 +1,19 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+body {
+  background: #e7e9f0;
+}
+#root {
+  display: flex;
+  max-width: 430px;
+  margin: 0 auto;
+}
+input,
+textarea {
+  outline: none;
+}

@@ -1,0 +1,62 @@
+const expoConfig = require('eslint-config-expo/flat')
+const { defineConfig } = require('eslint/config')
+
+// A directory may import only from those after it.
+const LAYERS = ['app', 'components', 'hooks', 'lib', 'utils', 'constants']
+const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'e2e']
+
+// NativeWind drops these classes on a phone, although a browser honours them.
+const WEB_ONLY_CLASSES =
+  '/(^|\\s)(space-[xy]-|divide-|bg-opacity-|grid-cols-|(grid|fixed|sticky|truncate)(\\s|$)|hover:)/'
+
+module.exports = defineConfig([
+  { ignores: ['server', 'build', 'android', 'ios', '.expo', 'lib/api/schema.generated.ts'] },
+  expoConfig,
+  {
+    files: ['**/*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } }
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // tsc checks these, and the rules parse every imported package to do the same.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off'
+    }
+  },
+  {
+    files: ['index.ts', ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`)],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-console': 'error',
+      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:matches(JSXAttribute[name.name=/[cC]lassName$/], CallExpression[callee.name='clsx']) Literal[value=${WEB_ONLY_CLASSES}]`,
+          message: 'NativeWind drops this class on a phone.'
+        },
+        {
+          selector: 'Literal[value=/#[0-9a-fA-F]{6}/]',
+          message: 'Use a colour from constants/tokens.json.'
+        }
+      ],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...LAYERS.slice(1).map((layer, index) => ({
+              target: `./${layer}`,
+              from: LAYERS.slice(0, index + 1).map((higherLayer) => `./${higherLayer}`)
+            })),
+            { target: '.', from: DEVELOPMENT_DIRECTORIES.map((directory) => `./${directory}`) },
+            { target: '.', from: './server', except: ['./src/rules'] }
+          ]
+        }
+      ]
+    }
+  },
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } }
+])

@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react'
+
+import { zodResolver } from '@hookform/resolvers/zod'
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn
+} from 'react-hook-form'
+import type { z } from 'zod'
+
+import { deleteFormDraft, saveFormDraft, useFormDraftStore } from '@/lib/stores/formDrafts'
+
+const DRAFT_SAVE_DELAY_MS = 300
+
+export type AppForm<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output> & {
+  /** Returns false when none of `fieldCodes` names a field of this form. */
+  showFieldErrors: (fieldCodes: Record<string, string>) => boolean
+  /** Call after a successful submission: deletes the draft and marks the form as unchanged. */
+  markSaved: () => void
+}
+
+/** With `draftKey`, typed values are stored on the phone and restored until `markSaved`. */
+export function useAppForm<Values extends FieldValues, Output>(
+  schema: z.ZodType<Output, Values>,
+  initialValues: NoInfer<Values>,
+  draftKey?: string
+): AppForm<Values, Output> {
+  const [draft] = useState(() => draftKey && useFormDraftStore.getState().valuesByKey[draftKey])
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: { ...initialValues, ...(draft as object) } as DefaultValues<Values>
+  })
+  const [draftTimer] = useState<{ id?: ReturnType<typeof setTimeout> }>({})
+  const { subscribe } = form
+
+  useEffect(() => {
+    if (!draftKey) return
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values, name }) => {
+        if (!name) return
+        clearTimeout(draftTimer.id)
+        draftTimer.id = setTimeout(() => saveFormDraft(draftKey, values), DRAFT_SAVE_DELAY_MS)
+      }
+    })
+  }, [draftKey, draftTimer, subscribe])
+
+  function showFieldErrors(fieldCodes: Record<string, string>): boolean {
+    const entries = Object.entries(fieldCodes).filter(
+      ([name]) => get(form.getValues(), name) !== undefined
+    )
+    for (const [name, code] of entries) form.setError(name as Path<Values>, { message: code })
+    return entries.length > 0
+  }
+
+  function markSaved(): void {
+    form.reset(form.getValues())
+    clearTimeout(draftTimer.id)
+    if (draftKey) deleteFormDraft(draftKey)
+  }
+
+  return { ...form, showFieldErrors, markSaved }
+}

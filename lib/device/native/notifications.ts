@@ -1,0 +1,72 @@
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification
+} from '@notifee/react-native'
+
+import { colors } from '@/constants/theme'
+
+import type { LocalNotification, LocalNotifications } from '../DeviceServices'
+
+// Android allows 50 pending triggers and iOS 64.
+const MAX_TRIGGER_COUNT = 50
+
+let pressListener: ((path: string) => void) | undefined
+
+function reportPress(notification: Notification | undefined): void {
+  const path = notification?.data?.path
+  if (typeof path === 'string') pressListener?.(path)
+}
+
+async function handleEvent({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS) reportPress(detail.notification)
+}
+
+// Notifee requires the background handler to be registered when the bundle loads.
+notifee.onBackgroundEvent(handleEvent)
+
+function createChannel(): Promise<string> {
+  return notifee.createChannel({ id: 'updates', name: 'Pugad', importance: AndroidImportance.HIGH })
+}
+
+function toNotifee({ id, title, body, path }: LocalNotification, channelId: string): Notification {
+  const android = { channelId, color: colors.primary, pressAction: { id: 'default' } }
+  return { id, title, body, data: { path }, android }
+}
+
+export const nativeNotifications: LocalNotifications = {
+  async getPermission() {
+    const { authorizationStatus } = await notifee.getNotificationSettings()
+    if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined'
+    return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted'
+  },
+  async requestPermission() {
+    const { authorizationStatus } = await notifee.requestPermission()
+    return authorizationStatus >= AuthorizationStatus.AUTHORIZED
+  },
+  async display(notification) {
+    await notifee.displayNotification(toNotifee(notification, await createChannel()))
+  },
+  async replaceScheduled(notifications) {
+    await notifee.cancelTriggerNotifications()
+    const channelId = await createChannel()
+    const upcoming = notifications
+      .filter(({ triggerAt }) => triggerAt.getTime() > Date.now())
+      .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
+    for (const notification of upcoming.slice(0, MAX_TRIGGER_COUNT)) {
+      await notifee.createTriggerNotification(toNotifee(notification, channelId), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: notification.triggerAt.getTime()
+      })
+    }
+  },
+  cancelAll: () => notifee.cancelAllNotifications(),
+  subscribeToPresses(listener) {
+    pressListener = listener
+    void notifee.getInitialNotification().then((initial) => reportPress(initial?.notification))
+    return notifee.onForegroundEvent(handleEvent)
+  }
+}

@@ -1,0 +1,66 @@
+import Toast from 'react-native-toast-message'
+import { create } from 'zustand'
+
+import { getErrorCode } from '@/lib/api/errors'
+import { playSuccessHaptic } from '@/lib/haptics'
+import { i18n, translateErrorCode } from '@/lib/i18n'
+import type { IconName } from '@/constants/icons'
+
+type Confirmation = {
+  title: string
+  message: string
+  confirmLabel: string
+  isDestructive?: boolean
+}
+
+export type MenuAction = {
+  label: string
+  icon: IconName
+  isDestructive?: boolean
+  isSelected?: boolean
+  onPress: () => void
+}
+
+type DialogState = {
+  confirmation?: Confirmation & { resolve: (isConfirmed: boolean) => void }
+  menu?: { title: string; actions: MenuAction[] }
+}
+
+export const useDialogStore = create<DialogState>(() => ({}))
+
+export function showSuccessToast(message: string): void {
+  playSuccessHaptic()
+  Toast.show({ type: 'success', text1: message })
+}
+
+export function showErrorToast(message: string): void {
+  Toast.show({ type: 'error', text1: message })
+}
+
+export function showOfflineToast(): void {
+  Toast.show({
+    type: 'offline',
+    text1: i18n.t('offline.toastTitle'),
+    text2: i18n.t('offline.toastBody')
+  })
+}
+
+export function showRequestError(error: unknown): void {
+  const code = getErrorCode(error)
+  if (code === 'offline') showOfflineToast()
+  else showErrorToast(translateErrorCode(code))
+}
+
+/** Resolves to true when the user confirms. */
+export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  return new Promise((resolve) =>
+    useDialogStore.setState({ confirmation: { ...confirmation, resolve } })
+  )
+}
+
+/** Skips `false` entries, so that a caller can write `canEdit && { ... }`. */
+export function showActionMenu(title: string, actions: (MenuAction | false)[]): void {
+  useDialogStore.setState({
+    menu: { title, actions: actions.filter((action) => action !== false) }
+  })
+}

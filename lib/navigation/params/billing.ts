@@ -1,0 +1,3 @@
+export type BillingParams = {
+  Bill: { billId: string }
+}

@@ -1,0 +1,3 @@
+export type ChatParams = {
+  Thread: { conversationId: string }
+}

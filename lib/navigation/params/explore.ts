@@ -1,0 +1,4 @@
+export type ExploreParams = {
+  ListingDetail: { propertyId: string }
+  SavedListings: undefined
+}

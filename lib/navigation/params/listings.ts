@@ -1,0 +1,8 @@
+export type ListingsParams = {
+  /** Without `propertyId`, starts or resumes a new listing. */
+  ListingEditor: { propertyId?: string } | undefined
+  ManageListing: { propertyId: string }
+  IdVerification: { applyToPropertyId?: string } | undefined
+  IdQueue: undefined
+  ListingQueue: undefined
+}

@@ -254,7 +254,7 @@ export const SAMPLE_PROPERTIES: Record<SampleOwner, SampleProperty[]> = {
       'bed-bunk-1',
       3800,
       ['Dapitan St, Sampaloc', MANILA, 14.6125, 120.9886],
-      { capacity: 12, externalOccupantCount: 5, genderPolicy: 'female', promoted: true }
+      { capacity: 12, externalOccupantCount: 3, genderPolicy: 'female', promoted: true }
     )
   ]
 }

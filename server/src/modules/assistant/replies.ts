@@ -22,7 +22,7 @@ type RenterMessage = { conversationId: string; propertyId: string; messageId: st
 const SILENCE_AFTER_STAFF_REPLY_MS = HOUR_MS
 const HISTORY_MESSAGE_COUNT = 8
 const ACKNOWLEDGEMENT =
-  /^(?:(?:ok|okay|sige|noted|thanks|thank you|ty|salamat|maraming|so much|got it|po|ah)\b[\s,.!]*|[👍🙏😊❤🙂]\s*)+$/u
+  /^(?:(?:ok|okay|sige|noted|thanks|thank you|ty|salamat|maraming|so much|got it|po|ah)\b[\s,.!]*|[👍🙏😊❤🙂]\p{EMod}?\s*)+$/u
 
 /** Returns the thread, or undefined while the assistant must stay silent in it. */
 async function findAnswerableThread(

@@ -1,13 +1,17 @@
+import type { Test } from 'supertest'
+
 import { createId } from '../../src/database/ids.ts'
 import { runInTransaction } from '../../src/database/transaction.ts'
 import { publishEvent } from '../../src/events.ts'
 import { getLeaseRecord, type LeaseRecord } from '../../src/modules/leases/access.ts'
 import { createLeaseDocument } from '../../src/modules/leases/documents.ts'
 import * as queries from '../../src/modules/leases/queries.ts'
-import { getPropertyRecord } from '../../src/modules/properties/access.ts'
+import { getPropertyRecord, type PropertyRecord } from '../../src/modules/properties/access.ts'
 import { DAY_MS } from '../../src/rules/calendar.ts'
 import { LEASE_HOLD_DAYS, type LeaseStatus, type LeaseTerms } from '../../src/rules/leases.ts'
 import type { LaunchedServer } from './launchServer.ts'
+import { createProperty, type PropertyOverrides } from './properties.ts'
+import { createLandlord, createUser, type TestMember, type TestUser } from './users.ts'
 
 export const DEFAULT_LEASE_TERMS: LeaseTerms = {
   startDate: '2027-01-01',
@@ -48,4 +52,31 @@ export function createLease(
     await publishEvent(context, 'propertyChanged', { propertyId })
     return getLeaseRecord(context, id)
   })
+}
+
+/** Creates a landlord with one listing, and a renter who has no lease yet. */
+export async function createLeaseParties(
+  server: LaunchedServer,
+  overrides?: PropertyOverrides
+): Promise<{ landlord: TestMember; property: PropertyRecord; tenant: TestUser }> {
+  const landlord = await createLandlord(server)
+  const property = await createProperty(server, landlord, overrides)
+  return { landlord, property, tenant: await createUser(server) }
+}
+
+/** Sends an invitation with the default terms over HTTP. */
+export function sendInvitation(landlord: TestUser, propertyId: string, body: object = {}): Test {
+  return landlord.api.post(`/properties/${propertyId}/tenant-invitations`, {
+    identifier: 'tenant@example.com',
+    ...DEFAULT_LEASE_TERMS,
+    ...body
+  })
+}
+
+export function acceptInvitation(tenant: TestUser, token: string): Test {
+  return tenant.api.post('/tenant-invitations/accept', { token })
+}
+
+export function signLease(tenant: TestUser, leaseId: string, fullName = tenant.name): Test {
+  return tenant.api.post(`/leases/${leaseId}/signature`, { fullName })
 }

@@ -1,0 +1,146 @@
+import type { Context } from '../../context.ts'
+import { runInTransaction } from '../../database/transaction.ts'
+import { requireFound } from '../../http/errors.ts'
+import {
+  getBillStatus,
+  getDueDateOnOrAfter,
+  sumLineItems,
+  type LineItem
+} from '../../rules/billing.ts'
+import { addDays, addMonths, toManilaDate, type CalendarDate } from '../../rules/calendar.ts'
+import { getLeaseRecord, requireLeaseParty, type LeaseRecord } from '../leases/access.ts'
+import { sendNotifications, signalDataChanged } from '../notifications/delivery.ts'
+import { listAdminIds } from '../workspaces/service.ts'
+import { lockBill, selectLastScheduledDueDate, selectScheduledBillsAfter } from './billQueries.ts'
+import { issueBills, markBillVoided, requireBillableLease } from './bills.ts'
+import { billingErrors } from './errors.ts'
+import { scheduleOfferTemplate } from './notifications.ts'
+import { advanceSchedules } from './scheduledBills.ts'
+import * as queries from './scheduleQueries.ts'
+import type { LeaseBilling, ScheduleBody } from './schemas.ts'
+
+// A lease that began longer ago than this belongs to a tenant who has already moved in.
+const MOVE_IN_SUGGESTION_DAYS = 14
+
+type ScheduleStart = NonNullable<LeaseBilling['offer']> & { earliestDate: CalendarDate }
+
+async function getScheduleStart(context: Context, lease: LeaseRecord): Promise<ScheduleStart> {
+  const today = toManilaDate(context.clock.now())
+  const lastBilledDate = await selectLastScheduledDueDate(context.db, lease.id)
+  const earliestDate = lastBilledDate ? addDays(lastBilledDate, 1) : lease.startDate
+  const startDate = earliestDate > today ? earliestDate : today
+  // A renewal's deposit was collected under the lease that it renews.
+  const allowsMoveInBill = !lastBilledDate && !lease.previousLeaseId
+  return {
+    earliestDate,
+    firstDueDate: getDueDateOnOrAfter(startDate, lease.dueDay),
+    moveInDueDate: allowsMoveInBill ? startDate : null,
+    isMoveInBillSuggested:
+      allowsMoveInBill && lease.startDate >= addDays(today, -MOVE_IN_SUGGESTION_DAYS)
+  }
+}
+
+function toSchedule(row: queries.ScheduleRow): LeaseBilling['schedule'] {
+  const items: LineItem[] = JSON.parse(row.itemsJson)
+  const reminderDays: number[] = JSON.parse(row.reminderDaysJson)
+  return { ...row, items, reminderDays, totalPhp: sumLineItems(items) }
+}
+
+export async function getLeaseBilling(
+  context: Context,
+  userId: string,
+  leaseId: string
+): Promise<LeaseBilling> {
+  const { lease } = await requireLeaseParty(context, userId, leaseId, 'readAll')
+  const [row] = await queries.selectSchedules(context.db, [leaseId])
+  if (row) return { ...lease, schedule: toSchedule(row), offer: null }
+  const start = await getScheduleStart(context, lease)
+  return { ...lease, schedule: null, offer: start.firstDueDate <= lease.endDate ? start : null }
+}
+
+async function createSchedule(
+  transaction: Context,
+  lease: LeaseRecord,
+  body: ScheduleBody
+): Promise<void> {
+  const start = await getScheduleStart(transaction, lease)
+  const firstDueDate = body.firstDueDate ?? start.firstDueDate
+  const isValidDate =
+    firstDueDate >= start.earliestDate &&
+    firstDueDate <= lease.endDate &&
+    firstDueDate === getDueDateOnOrAfter(firstDueDate, lease.dueDay)
+  if (!isValidDate) {
+    throw body.firstDueDate
+      ? billingErrors.invalid_first_due_date('firstDueDate')
+      : billingErrors.no_due_date_left()
+  }
+  if (body.includeMoveInBill) {
+    if (!start.moveInDueDate) throw billingErrors.move_in_already_billed()
+    const deposit = lease.depositPhp > 0 ? [{ label: 'Deposit', amountPhp: lease.depositPhp }] : []
+    await issueBills(transaction, [
+      {
+        lease,
+        kind: 'move_in',
+        items: [...deposit, ...body.items],
+        reminderDays: body.reminderDays,
+        dueDate: start.moveInDueDate,
+        scheduledDueDate: firstDueDate
+      }
+    ])
+  }
+  const nextDueDate = addMonths(firstDueDate, body.includeMoveInBill ? 1 : 0)
+  await queries.insertSchedule(transaction.db, lease.id, body, firstDueDate, nextDueDate)
+}
+
+/** Creates the lease's schedule, or changes the terms of the bills that it has yet to issue. */
+export function saveSchedule(
+  context: Context,
+  userId: string,
+  leaseId: string,
+  body: ScheduleBody
+): Promise<LeaseBilling> {
+  return runInTransaction(context, async (transaction) => {
+    await queries.lockLeaseSchedule(transaction.db, leaseId)
+    const lease = await requireBillableLease(transaction, userId, leaseId)
+    const [schedule] = await queries.selectSchedules(transaction.db, [leaseId])
+    if (!schedule) await createSchedule(transaction, lease, body)
+    // A bill that the job is late for keeps the terms that it was due under.
+    await advanceSchedules(transaction, [leaseId])
+    if (schedule) await queries.updateScheduleTerms(transaction.db, leaseId, body)
+    signalDataChanged(transaction, [lease.tenantId])
+    return getLeaseBilling(transaction, userId, leaseId)
+  })
+}
+
+export async function stopSchedule(
+  context: Context,
+  userId: string,
+  leaseId: string
+): Promise<void> {
+  const lease = await requireBillableLease(context, userId, leaseId)
+  await queries.deleteSchedule(context.db, leaseId)
+  signalDataChanged(context, [lease.tenantId])
+}
+
+export async function offerSchedule(transaction: Context, leaseId: string): Promise<void> {
+  const lease = await getLeaseRecord(transaction, leaseId)
+  const adminIds = await listAdminIds(transaction, lease.workspaceId)
+  const request = { params: lease, path: `/leases/${leaseId}`, actorId: lease.tenantId }
+  const requests = adminIds.map((userId) => ({ ...request, userId }))
+  await sendNotifications(transaction, scheduleOfferTemplate, requests)
+}
+
+/** Voids scheduled bills due after the lease's new end date, unless they are paid or pending. */
+export async function trimSchedule(transaction: Context, leaseId: string): Promise<void> {
+  const { db, clock } = transaction
+  await queries.lockLeaseSchedule(db, leaseId)
+  await advanceSchedules(transaction, [leaseId])
+  const { endDate } = await getLeaseRecord(transaction, leaseId)
+  for (const { id } of await selectScheduledBillsAfter(db, leaseId, endDate)) {
+    const bill = requireFound(await lockBill(db, id))
+    const status = getBillStatus(bill, clock.now())
+    if (status === 'unpaid' || status === 'overdue') {
+      await markBillVoided(transaction, bill, { reason: 'lease_ended' })
+    }
+  }
+}

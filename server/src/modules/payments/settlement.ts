@@ -1,0 +1,104 @@
+import type { Context } from '../../context.ts'
+import { runInTransaction } from '../../database/transaction.ts'
+import { requireFound } from '../../http/errors.ts'
+import { lockBill, updateBillPaid, type BillRow } from '../billing/billQueries.ts'
+import { sendNotifications, signalDataChanged } from '../notifications/delivery.ts'
+import { listAdminIds, requirePermission } from '../workspaces/service.ts'
+import { paymentErrors } from './errors.ts'
+import * as templates from './notifications.ts'
+import * as queries from './queries.ts'
+import type { WebhookBody } from './schemas.ts'
+
+const EXPIRY_BATCH_SIZE = 200
+
+function notifyUsers(
+  transaction: Context,
+  template: templates.PaymentTemplate,
+  userIds: string[],
+  bill: BillRow
+): Promise<void> {
+  const params = { amountPhp: bill.totalPhp, tenantName: bill.tenantName }
+  const request = { params, path: `/bills/${bill.id}`, actorId: bill.tenantId }
+  const requests = userIds.map((userId) => ({ ...request, userId }))
+  return sendNotifications(transaction, template, requests)
+}
+
+async function recordSuccess(
+  transaction: Context,
+  bill: BillRow,
+  payment: queries.CheckoutRow
+): Promise<void> {
+  const { db, clock } = transaction
+  const paidAt = clock.now()
+  const isRefundRequired = bill.state !== 'open'
+  await queries.updatePaymentSucceeded(db, payment.id, isRefundRequired, paidAt)
+  const adminIds = await listAdminIds(transaction, bill.workspaceId)
+  if (isRefundRequired) {
+    const userIds = [bill.tenantId, ...adminIds]
+    return notifyUsers(transaction, templates.refundRequiredTemplate, userIds, bill)
+  }
+  await updateBillPaid(db, bill.id, payment.method, paidAt)
+  // A late success can pay the bill while a newer attempt is open.
+  await queries.failOpenPayment(db, bill.id, 'expired')
+  await notifyUsers(transaction, templates.paymentConfirmedTemplate, [bill.tenantId], bill)
+  await notifyUsers(transaction, templates.paymentReceivedTemplate, adminIds, bill)
+}
+
+async function recordFailure(transaction: Context, bill: BillRow): Promise<void> {
+  await queries.failOpenPayment(transaction.db, bill.id, 'declined')
+  await notifyUsers(transaction, templates.paymentFailedTemplate, [bill.tenantId], bill)
+  signalDataChanged(transaction, await listAdminIds(transaction, bill.workspaceId))
+}
+
+/**
+ * The only path that marks a bill paid. Events may be duplicated, reordered or late: a success
+ * is recorded once whatever came before it, and nothing undoes it.
+ */
+export function applyPaymentEvent(
+  context: Context,
+  { providerRef, status }: WebhookBody
+): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const { db } = transaction
+    const { id, billId } = requireFound(await queries.selectPaymentByProviderRef(db, providerRef))
+    const bill = requireFound(await lockBill(db, billId))
+    // The payment may have changed while this transaction waited for the lock.
+    const payment = requireFound(await queries.selectPayment(db, id))
+    if (payment.status === 'succeeded') return
+    if (status === 'succeeded') await recordSuccess(transaction, bill, payment)
+    else if (payment.status === 'initiated') await recordFailure(transaction, bill)
+  })
+}
+
+async function expireLapsedPayment(transaction: Context, billId: string): Promise<void> {
+  const bill = requireFound(await lockBill(transaction.db, billId))
+  if (!bill.pendingUntil || bill.pendingUntil > transaction.clock.now()) return
+  await queries.failOpenPayment(transaction.db, billId, 'expired')
+  const adminIds = await listAdminIds(transaction, bill.workspaceId)
+  signalDataChanged(transaction, [bill.tenantId, ...adminIds])
+}
+
+export async function expirePendingPayments(context: Context): Promise<void> {
+  const now = context.clock.now()
+  for (;;) {
+    const rows = await queries.selectBillsWithLapsedPayment(context.db, now, EXPIRY_BATCH_SIZE)
+    for (const { billId } of rows) {
+      await runInTransaction(context, (transaction) => expireLapsedPayment(transaction, billId))
+    }
+    if (rows.length < EXPIRY_BATCH_SIZE) return
+  }
+}
+
+/** Records that the landlord returned the money. It moves none. */
+export function recordRefund(context: Context, userId: string, paymentId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const { db, clock } = transaction
+    const payment = requireFound(await queries.selectPayment(db, paymentId))
+    await requirePermission(transaction, userId, payment.workspaceId, 'manage')
+    if (!payment.isRefundRequired) throw paymentErrors.refund_not_required()
+    if (!(await queries.updatePaymentRefunded(db, paymentId, clock.now()))) return
+    await sendNotifications(transaction, templates.refundRecordedTemplate, [
+      { userId: payment.tenantId, params: payment, path: `/bills/${payment.billId}` }
+    ])
+  })
+}

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react'
 
-export type Coordinate = { lat: number; lng: number }
-export type Bounds = { north: number; south: number; east: number; west: number }
+import type { Bounds } from '@/server/src/rules/search'
+import type { Coordinate } from '@/utils/geo'
+
+export type { Bounds, Coordinate }
 
 export type MapMarker = Coordinate & {
   /** Must change whenever `element` does, because the native map draws a marker once. */
   key: string
   label: string
+  /** Centred on the coordinate. */
   element: ReactElement
+  isRaised?: boolean
   onPress?: () => void
 }
 

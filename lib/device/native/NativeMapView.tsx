@@ -1,8 +1,81 @@
-import type { ReactElement } from 'react'
-import MapView from 'react-native-maps'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 
-import type { MapViewProps } from '../mapView'
+import MapView, { type MapPressEvent, type Region } from 'react-native-maps'
+import { useReducedMotion } from 'react-native-reanimated'
 
-export function NativeMapView({ isInteractive = true }: MapViewProps): ReactElement {
-  return <MapView style={{ flex: 1 }} scrollEnabled={isInteractive} />
+import { getCenter, getSpan } from '@/utils/geo'
+
+import type { Bounds, MapViewProps } from '../mapView'
+import { NativeMapMarker } from './NativeMapMarker'
+
+const MOVE_DURATION_MS = 350
+
+function toRegion(bounds: Bounds): Region {
+  const center = getCenter(bounds)
+  const span = getSpan(bounds)
+  return {
+    latitude: center.lat,
+    longitude: center.lng,
+    latitudeDelta: span.lat,
+    longitudeDelta: span.lng
+  }
+}
+
+export function NativeMapView({
+  targetBounds,
+  markers = [],
+  isInteractive = true,
+  onBoundsChange,
+  onPress
+}: MapViewProps): ReactElement {
+  const mapRef = useRef<MapView>(null)
+  const shownBounds = useRef(targetBounds)
+  const [isReady, setIsReady] = useState(false)
+  // Android rejects a duration of zero.
+  const durationMs = useReducedMotion() ? 1 : MOVE_DURATION_MS
+
+  useEffect(() => {
+    if (!isReady || targetBounds === shownBounds.current) return
+    mapRef.current?.animateToRegion(toRegion(targetBounds), durationMs)
+  }, [targetBounds, isReady, durationMs])
+
+  async function reportBounds(): Promise<void> {
+    // The call rejects while the map is detached; the next move reports the bounds.
+    const corners = await mapRef.current?.getMapBoundaries().catch(() => undefined)
+    if (!corners) return
+    const { latitude: north, longitude: east } = corners.northEast
+    const { latitude: south, longitude: west } = corners.southWest
+    shownBounds.current = { north, south, east, west }
+    onBoundsChange?.(shownBounds.current)
+  }
+
+  function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
+    if (action !== 'marker-press')
+      onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={{ flex: 1 }}
+      initialRegion={toRegion(targetBounds)}
+      pointerEvents={isInteractive ? 'auto' : 'none'}
+      liteMode={!isInteractive}
+      // Bounds describe the view only while it is upright and flat.
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      userInterfaceStyle="light"
+      onMapReady={() => {
+        setIsReady(true)
+        void reportBounds()
+      }}
+      onRegionChangeComplete={() => isReady && void reportBounds()}
+      onPress={handlePress}>
+      {markers.map((marker) => (
+        <NativeMapMarker key={marker.key} marker={marker} />
+      ))}
+    </MapView>
+  )
 }

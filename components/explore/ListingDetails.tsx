@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { AppText } from '@/components/common/AppText'
+import { Avatar } from '@/components/common/Avatar'
+import { Badge } from '@/components/common/Badge'
+import { Card } from '@/components/common/Card'
+import { DetailRow } from '@/components/common/DetailRow'
+import { Icon } from '@/components/common/Icon'
+import { ListRow } from '@/components/common/ListRow'
+import { Section } from '@/components/common/Section'
+import type { Schema } from '@/lib/api/types'
+import { formatVacancy } from '@/lib/explore/availability'
+import { formatAddress } from '@/server/src/rules/addresses'
+import { formatPesos } from '@/server/src/rules/money'
+
+import { AmenityTiles } from './AmenityTiles'
+import { LocationSection } from './LocationSection'
+
+type ListingDetailsProps = { property: Schema<'Property'> }
+
+/** Everything about a listing except its photos and actions. It adds no gutter. */
+export function ListingDetails({ property }: ListingDetailsProps): ReactElement {
+  const { t } = useTranslation(['explore', 'common'])
+  const { owner, lat, lng, pricePhp, depositPhp } = property
+  const address = property.city ? formatAddress(property.address, property.city) : property.address
+  const depositMonthCount = depositPhp / pricePhp
+  const depositLabel =
+    Number.isInteger(depositMonthCount) && depositMonthCount > 0
+      ? t('detail.depositMonths', { count: depositMonthCount })
+      : t('detail.deposit')
+
+  return (
+    <View className="gap-4">
+      <View className="gap-1">
+        <View className="flex-row flex-wrap gap-1.5 pb-1.5">
+          {property.verified && (
+            <Badge label={t('verified')} tone="success" icon="shield-checkmark" />
+          )}
+          <Badge label={t(`genderPolicies.${property.genderPolicy}`)} />
+          <Badge label={formatVacancy(property)} tone="warning" />
+          {property.promoted && <Badge label={t('promoted')} tone="info" />}
+        </View>
+        <AppText role="heading" variant="heading">
+          {property.title}
+        </AppText>
+        <View className="flex-row gap-1.5">
+          <Icon name="location-outline" size={17} color="muted" />
+          <AppText variant="detail" color="muted" selectable className="flex-1">
+            {t(`types.${property.type}`)} · {address}
+          </AppText>
+        </View>
+      </View>
+      {property.amenities.length > 0 && <AmenityTiles amenities={property.amenities} />}
+      <Card variant="surface">
+        <DetailRow label={t('detail.advance')} value={formatPesos(pricePhp)} />
+        <DetailRow label={depositLabel} value={formatPesos(depositPhp)} />
+        <DetailRow label={t('detail.total')} value={formatPesos(property.moveInTotalPhp)} isTotal />
+      </Card>
+      <ListRow
+        leading={<Avatar name={owner.name} url={owner.avatarUrl} />}
+        title={owner.name || t('common:deletedUser')}
+        subtitle={t('detail.ownerSince', { year: owner.joinedYear })}
+        trailing={
+          owner.isIdVerified && (
+            <Badge label={t('common:idVerified')} tone="success" icon="checkmark-circle" />
+          )
+        }
+      />
+      {property.description !== '' && (
+        <Section title={t('detail.about')}>
+          <AppText color="muted">{property.description}</AppText>
+        </Section>
+      )}
+      {property.rules !== '' && (
+        <Section title={t('detail.rules')}>
+          <AppText color="muted">{property.rules}</AppText>
+        </Section>
+      )}
+      {lat !== null && lng !== null && <LocationSection lat={lat} lng={lng} address={address} />}
+    </View>
+  )
+}

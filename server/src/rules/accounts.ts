@@ -12,3 +12,4 @@ export const MIN_PASSWORD_LENGTH = 8
 export const MAX_PASSWORD_LENGTH = 128
 export const RESET_CODE_LENGTH = 6
 export const RESET_CODE_MINUTES = 10
+export const ERASURE_DELAY_DAYS = 14

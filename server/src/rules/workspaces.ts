@@ -1,6 +1,9 @@
 export const WORKSPACE_ROLES = ['admin', 'agent', 'viewer'] as const
 export const WORKSPACE_PLANS = ['solo', 'enterprise'] as const
 
+export const MAX_WORKSPACE_NAME_LENGTH = 100
+export const MEMBER_INVITATION_DAYS = 14
+
 export type WorkspaceRole = (typeof WORKSPACE_ROLES)[number]
 export type WorkspacePlan = (typeof WORKSPACE_PLANS)[number]
 

@@ -75,3 +75,17 @@ export async function signIn(context: Context, body: SignInBody): Promise<Sessio
     return startSession(transaction, user.id)
   })
 }
+
+/** Guards a sensitive change. Attempts are limited like sign-in attempts. */
+export async function requireCurrentPassword(
+  context: Context,
+  userId: string,
+  password: string
+): Promise<void> {
+  await consumeRateLimit(context, SIGN_IN_LIMIT, userId)
+  const user = await queries.selectUser(context.db, userId)
+  if (!user || !(await verifyPassword(user.passwordHash, password))) {
+    throw accountErrors.wrong_password('currentPassword')
+  }
+  await resetRateLimit(context, SIGN_IN_LIMIT, userId)
+}

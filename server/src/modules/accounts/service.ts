@@ -1,10 +1,11 @@
 import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { publishEvent } from '../../events.ts'
-import { requireFound } from '../../http/errors.ts'
+import { parseInput, requireFound } from '../../http/errors.ts'
 import type { IdStatus, UserRole } from '../../rules/accounts.ts'
 import { getMediaUrl } from '../media/urls.ts'
 import { createWorkspace, listMemberships } from '../workspaces/service.ts'
+import { identifierInput } from './identifier.ts'
 import * as queries from './queries.ts'
 import type { User, UserSummary } from './schemas.ts'
 import { getRoles, revokeUserSessions } from './sessions.ts'
@@ -21,6 +22,12 @@ export async function getUser(context: Context, userId: string): Promise<User> {
   }
 }
 
+/** For operator commands. Throws unless `identifierText` is an account's email or number. */
+export async function requireUserId({ db }: Context, identifierText: unknown): Promise<string> {
+  const identifier = parseInput(identifierInput, identifierText)
+  return requireFound(await queries.selectUserByIdentifier(db, identifier)).id
+}
+
 export function toUserSummary(
   context: Context,
   { id, name, avatarId, idStatus }: Pick<queries.UserRow, 'id' | 'name' | 'avatarId' | 'idStatus'>
@@ -35,7 +42,7 @@ export function grantRole(context: Context, userId: string, role: UserRole): Pro
     const user = requireFound(await queries.lockUser(transaction.db, userId))
     if (getRoles(user).includes(role)) return
     await queries.updateUserRole(transaction.db, userId, role)
-    if (role === 'landlord') await createWorkspace(transaction, userId, user.name)
+    if (role === 'landlord') await createWorkspace(transaction, userId, user.name, userId)
   })
 }
 

@@ -1,3 +1,4 @@
 import type { Module } from '../../module.ts'
+import { settingsRoutes } from './routes.ts'
 
-export const settingsModule: Module = { name: 'settings' }
+export const settingsModule: Module = { name: 'settings', routes: settingsRoutes }

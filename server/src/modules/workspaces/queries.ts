@@ -11,11 +11,18 @@ export type MembershipRow = {
 
 export async function insertWorkspace(
   db: Database,
-  workspace: { id: string; name: string; ownerId: string; createdAt: Date }
+  workspace: {
+    id: string
+    name: string
+    ownerId: string
+    namedAfterId: string | null
+    createdAt: Date
+  }
 ): Promise<void> {
-  await db.execute('INSERT INTO workspaces (id, name, owner_id, created_at) VALUES (?)', [
-    [workspace.id, workspace.name, workspace.ownerId, workspace.createdAt]
-  ])
+  await db.execute(
+    'INSERT INTO workspaces (id, name, owner_id, named_after_id, created_at) VALUES (?)',
+    [[workspace.id, workspace.name, workspace.ownerId, workspace.namedAfterId, workspace.createdAt]]
+  )
 }
 
 export async function insertMember(

@@ -1,0 +1,33 @@
+import type { Database } from '../../database/database.ts'
+
+export function selectUsersDueForErasure(
+  db: Database,
+  requestedBefore: Date
+): Promise<{ id: string }[]> {
+  return db.selectAll("SELECT id FROM users WHERE status = 'deleting' AND status_changed_at <= ?", [
+    requestedBefore
+  ])
+}
+
+/** Returns false when the deletion was cancelled or another instance has erased the user. */
+export async function markUserErased(
+  db: Database,
+  userId: string,
+  requestedBefore: Date
+): Promise<boolean> {
+  const rowCount = await db.execute(
+    "UPDATE users SET status = 'erased' WHERE id = ? AND status = 'deleting' AND status_changed_at <= ?",
+    [userId, requestedBefore]
+  )
+  return rowCount > 0
+}
+
+/** The row remains, because leases, bills and payments refer to it. */
+export async function blankUser(db: Database, userId: string): Promise<void> {
+  await db.execute(
+    `UPDATE users SET name = '', email = NULL, phone = NULL, password_hash = '', avatar_id = NULL,
+       is_moderator = FALSE, id_status = 'none', id_reject_reason = NULL, status_changed_at = NULL
+     WHERE id = ?`,
+    [userId]
+  )
+}

@@ -1,0 +1,44 @@
+import type { Context } from '../../context.ts'
+import { runInTransaction } from '../../database/transaction.ts'
+import { publishEvent } from '../../events.ts'
+import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts'
+import { ERASURE_DELAY_DAYS } from '../../rules/accounts.ts'
+import { DAY_MS, HOUR_MS } from '../../rules/calendar.ts'
+import { lockUser } from '../accounts/queries.ts'
+import { setUserStatus } from '../accounts/service.ts'
+import { requireNoOwnedTeam } from '../workspaces/team.ts'
+import * as queries from './queries.ts'
+
+const EXPORT_LIMIT: RateLimit = { name: 'data-export', maxCount: 5, windowMs: HOUR_MS }
+
+export async function exportUserData(context: Context, userId: string): Promise<object> {
+  await consumeRateLimit(context, EXPORT_LIMIT, userId)
+  const sections = { exportedAt: context.clock.now() }
+  for (const module of context.modules) {
+    Object.assign(sections, await module.exportUserData?.(context, userId))
+  }
+  return sections
+}
+
+export function scheduleDeletion(context: Context, userId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    await lockUser(transaction.db, userId)
+    await requireNoOwnedTeam(transaction, userId)
+    await setUserStatus(transaction, userId, 'deleting')
+  })
+}
+
+/** One user's failure is logged and retried by the next run; it does not hold up the others. */
+export async function eraseDueUsers(context: Context): Promise<void> {
+  const requestedBefore = new Date(context.clock.now().getTime() - ERASURE_DELAY_DAYS * DAY_MS)
+  for (const { id: userId } of await queries.selectUsersDueForErasure(
+    context.db,
+    requestedBefore
+  )) {
+    await runInTransaction(context, async (transaction) => {
+      if (!(await queries.markUserErased(transaction.db, userId, requestedBefore))) return
+      await publishEvent(transaction, 'userErased', { userId })
+      await queries.blankUser(transaction.db, userId)
+    }).catch((error) => context.logger.error({ err: error, userId }, 'Erasure failed'))
+  }
+}

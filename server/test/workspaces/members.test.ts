@@ -1,0 +1,101 @@
+import { expect, test } from 'vitest'
+
+import { createInquiry } from '../support/inquiries.ts'
+import { createProperty } from '../support/properties.ts'
+import { startTestServer } from '../support/testServer.ts'
+import { createLandlord, createMember, createUser } from '../support/users.ts'
+
+const server = await startTestServer()
+
+async function createTeam(memberRole) {
+  const owner = await createLandlord(server)
+  const member = await createMember(server, owner.workspaceId, memberRole)
+  return { owner, member, path: `/workspaces/${owner.workspaceId}` }
+}
+
+async function getMemberships(user) {
+  return (await user.api.get('/me')).body.workspaces
+}
+
+test('a created workspace is solo and owned by its creator', async () => {
+  const user = await createUser(server)
+
+  await user.api.post('/workspaces', { name: 'Taft Rooms' })
+
+  expect(await getMemberships(user)).toMatchObject([
+    { name: 'Taft Rooms', plan: 'solo', isOwner: true }
+  ])
+})
+
+test('a plan in the body changes nothing', async () => {
+  const { owner, path } = await createTeam('agent')
+
+  await owner.api.patch(path, { name: 'Reyes Residences', plan: 'enterprise' })
+
+  expect(await getMemberships(owner)).toMatchObject([{ name: 'Reyes Residences', plan: 'solo' }])
+})
+
+test("the member list has each agent's open count and no contact details", async () => {
+  const { owner, member, path } = await createTeam('agent')
+  const property = await createProperty(server, owner)
+  await createInquiry(server, property.id, await createUser(server), { assigneeId: member.id })
+
+  const { body, text } = await owner.api.get(`${path}/members`)
+
+  expect(body.items.map(({ openInquiryCount }) => openInquiryCount)).toEqual([0, 1])
+  expect(text).not.toContain(member.email)
+})
+
+test('the last admin cannot leave', async () => {
+  const { owner, path } = await createTeam('agent')
+
+  const response = await owner.api.delete(`${path}/membership`)
+
+  expect([response.status, response.body.code]).toEqual([409, 'last_admin'])
+})
+
+test('the last admin cannot be demoted', async () => {
+  const { owner, path } = await createTeam('agent')
+
+  const response = await owner.api.patch(`${path}/members/${owner.id}`, { role: 'viewer' })
+
+  expect([response.status, response.body.code]).toEqual([409, 'last_admin'])
+})
+
+test('another admin cannot remove the owner', async () => {
+  const { owner, member, path } = await createTeam('admin')
+
+  const response = await member.api.delete(`${path}/members/${owner.id}`)
+
+  expect(response.body.code).toBe('owner_must_transfer')
+})
+
+test('a viewer can leave', async () => {
+  const { member, path } = await createTeam('viewer')
+
+  await member.api.delete(`${path}/membership`)
+
+  expect(await getMemberships(member)).toEqual([])
+})
+
+test("a removed member's next request is refused", async () => {
+  const { owner, member, path } = await createTeam('agent')
+
+  await owner.api.delete(`${path}/members/${member.id}`)
+
+  expect((await member.api.get(`${path}/members`)).status).toBe(404)
+})
+
+test('a transfer makes the member an owner and admin', async () => {
+  const { owner, member, path } = await createTeam('viewer')
+
+  await owner.api.put(`${path}/owner`, { userId: member.id })
+
+  expect(await getMemberships(member)).toMatchObject([{ role: 'admin', isOwner: true }])
+})
+
+test('only the owner can transfer', async () => {
+  const { member, path } = await createTeam('admin')
+
+  expect((await member.api.put(`${path}/owner`, { userId: member.id })).status).toBe(403)
+})

@@ -1,17 +1,18 @@
 import type { IdStatus } from './accounts.ts'
 import type { WorkspaceRole } from './workspaces.ts'
 
-/** In board order. `declined` is outside the forward sequence. */
-export const STAGES = [
+export const FORWARD_STAGES = [
   'inquiry',
   'viewing',
   'applied',
   'screened',
   'approved',
   'lease_signed',
-  'moved_in',
-  'declined'
+  'moved_in'
 ] as const
+
+/** In board order. */
+export const STAGES = [...FORWARD_STAGES, 'declined'] as const
 
 export type Stage = (typeof STAGES)[number]
 
@@ -78,4 +79,14 @@ export function getStageMoveError(
   if (toStage === 'screened' && idStatus !== 'verified') return 'stage_id_unverified'
   if (toStage === 'lease_signed' && !hasSignedLease) return 'stage_lease_unsigned'
   return null
+}
+
+/** Returns the stages that the order allows: the next one, earlier ones, then `declined`. */
+export function listMoveTargets(
+  inquiry: Pick<StageMoveState, 'stage' | 'declinedFromStage' | 'isWithdrawn'>,
+  role: WorkspaceRole
+): Stage[] {
+  const state = { ...inquiry, idStatus: 'verified', hasSignedLease: true } as const
+  const candidates: Stage[] = [...[...FORWARD_STAGES].reverse(), 'declined']
+  return candidates.filter((toStage) => getStageMoveError(state, toStage, role) === null)
 }

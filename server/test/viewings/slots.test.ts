@@ -146,3 +146,14 @@ test("activity counts an agent's own upcoming viewings", async () => {
   expect((await admin.api.get(path)).body.upcomingViewingCount).toBe(2)
   expect((await agent.api.get(path)).body.upcomingViewingCount).toBe(1)
 })
+
+test('staff can list booked slots only', async () => {
+  const { admin, propertyId, workspaceId, slot } = await setUpSharedSlot()
+  await createSlot(server, admin, propertyId, { dayOffset: 1 })
+
+  const { body } = await admin.api.get(`/workspaces/${workspaceId}/viewing-slots`, {
+    bookedOnly: true
+  })
+
+  expect(body.items).toMatchObject([{ id: slot.id }])
+})

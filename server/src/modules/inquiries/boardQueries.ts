@@ -13,6 +13,7 @@ export type ProgressRow = Pick<
 
 export type CardRow = ProgressRow & {
   propertyTitle: string
+  declinedFromStage: Stage | null
   renterId: string
   renterName: string
   renterAvatarId: string | null
@@ -33,7 +34,10 @@ export const RENTER_COLUMNS = `u.id AS renter_id, u.id_status,
   IF(u.status = 'deleting', NULL, u.avatar_id) AS renter_avatar_id`
 
 const CARD_COLUMNS = `${PROGRESS_COLUMNS}, ${RENTER_COLUMNS}, p.title AS property_title,
-  i.assignee_id, a.name AS assignee_name, a.avatar_id AS assignee_avatar_id`
+  i.assignee_id, a.name AS assignee_name, a.avatar_id AS assignee_avatar_id,
+  IF(i.stage = 'declined',
+    (SELECT from_stage FROM inquiry_moves m WHERE m.inquiry_id = i.id ORDER BY m.id DESC LIMIT 1),
+    NULL) AS declined_from_stage`
 
 const CARD_JOINS = `JOIN users u ON u.id = i.renter_id JOIN properties p ON p.id = i.property_id
   LEFT JOIN users a ON a.id = i.assignee_id`

@@ -44,7 +44,6 @@ export async function loadInquiryDetail(
     address: [property.address, property.cityName].filter(Boolean).join(', '),
     lease: lease ?? null,
     hasSignedLease: lease?.isSigned ?? false,
-    declinedFromStage: (record.stage === 'declined' && history.at(-1)?.fromStage) || null,
     history
   }
 }

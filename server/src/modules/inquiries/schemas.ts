@@ -52,6 +52,7 @@ export const inquiryCardSchema = z
   .object({
     ...progressFields,
     propertyTitle: z.string(),
+    declinedFromStage: z.enum(STAGES).nullable(),
     renter: personSchema,
     idStatus: idStatusOutput,
     assignee: personSchema.nullable()
@@ -66,7 +67,6 @@ export const inquirySchema = z
     renterId: idOutput,
     assigneeId: idOutput.nullable(),
     notes: z.string(),
-    declinedFromStage: z.enum(STAGES).nullable(),
     hasSignedLease: z.boolean(),
     /** Oldest first. */
     history: z.array(z.object({ ...moveFields, id: idOutput, authorName: z.string() }))

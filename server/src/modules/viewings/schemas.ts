@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { idInput, idOutput, instantInput, instantOutput } from '../../http/fields.ts'
+import { booleanQuery, idInput, idOutput, instantInput, instantOutput } from '../../http/fields.ts'
 import { pageQuery } from '../../http/pagination.ts'
 import { MAX_SLOT_CAPACITY, MAX_SLOT_WEEK_COUNT } from '../../rules/viewings.ts'
 import { inquiryCardSchema } from '../inquiries/schemas.ts'
@@ -50,7 +50,10 @@ export const slotBody = z.object({
   weekCount: z.int().min(1).max(MAX_SLOT_WEEK_COUNT).default(1)
 })
 
-export const staffSlotQuery = pageQuery.extend({ propertyId: idInput.optional() })
+export const staffSlotQuery = pageQuery.extend({
+  propertyId: idInput.optional(),
+  bookedOnly: booleanQuery.optional()
+})
 
 export type Slot = z.output<typeof slotSchema>
 export type OfferedSlot = z.output<typeof offeredSlotSchema>

@@ -3,6 +3,7 @@ import { RENTER_COLUMNS } from '../inquiries/boardQueries.ts'
 import type { OfferedSlot, Slot } from './schemas.ts'
 
 export type SlotRow = Slot & { workspaceId: string; propertyTitle: string }
+type SlotFilter = { workspaceId: string; propertyId?: string; bookedOnly?: boolean }
 export type SlotCursor = { startsAt: Date; id: string }
 
 export type AttendeeRow = {
@@ -66,16 +67,17 @@ export function selectOfferedSlots(
 
 export function selectWorkspaceSlots(
   db: Database,
-  { workspaceId, propertyId }: { workspaceId: string; propertyId?: string },
+  { workspaceId, propertyId, bookedOnly }: SlotFilter,
   after: SlotCursor,
   rowCount: number
 ): Promise<SlotRow[]> {
   return db.selectAll(
     `${SELECT_SLOT}
-     WHERE s.workspace_id = ? AND (? IS NULL OR s.property_id = ?) AND ${AFTER_CURSOR}
+     WHERE s.workspace_id = ? AND (? IS NULL OR s.property_id = ?) AND s.booked >= ?
+       AND ${AFTER_CURSOR}
      ORDER BY s.starts_at, s.id LIMIT ?`,
     [
-      ...[workspaceId, propertyId ?? null, propertyId ?? null],
+      ...[workspaceId, propertyId ?? null, propertyId ?? null, bookedOnly ? 1 : 0],
       ...[after.startsAt, after.startsAt, after.id, rowCount]
     ]
   )

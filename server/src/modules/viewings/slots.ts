@@ -75,18 +75,13 @@ export async function listStaffSlots(
   context: Context,
   userId: string,
   workspaceId: string,
-  { cursor, limit, propertyId }: StaffSlotQuery
+  { cursor, limit, ...filter }: StaffSlotQuery
 ): Promise<Page<StaffSlot>> {
   const { db, clock } = context
   const role = await requirePermission(context, userId, workspaceId, 'read')
   const earliest = new Date(clock.now().getTime() - STAFF_VISIBILITY_MS)
   const after = decodeSlotCursor(context, cursor, earliest)
-  const slots = await queries.selectWorkspaceSlots(
-    db,
-    { workspaceId, propertyId },
-    after,
-    limit + 1
-  )
+  const slots = await queries.selectWorkspaceSlots(db, { ...filter, workspaceId }, after, limit + 1)
   const bookedSlotIds = slots.filter(({ booked }) => booked > 0).map(({ id }) => id)
   const attendees = bookedSlotIds.length > 0 ? await queries.selectAttendees(db, bookedSlotIds) : []
   const visibleAttendees = attendees.filter(

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react'
+
+import { useTranslation } from 'react-i18next'
+
+import { AppText } from '@/components/common/AppText'
+import { QueryView } from '@/components/common/QueryView'
+import { Screen } from '@/components/common/Screen'
+import { ScreenHeader } from '@/components/common/ScreenHeader'
+import { AddSlotButton } from '@/components/pipeline/AddSlotButton'
+import { StaffSlotList } from '@/components/pipeline/StaffSlotList'
+import { useApiQuery } from '@/hooks/common/useApiQuery'
+import type { ScreenProps } from '@/lib/navigation/routes'
+
+export function ViewingSlotsScreen({ route }: ScreenProps<'ViewingSlots'>): ReactElement {
+  const { t } = useTranslation('pipeline')
+  const { propertyId } = route.params
+  const query = useApiQuery('/properties/{id}', { params: { id: propertyId } })
+  const property = query.data
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('slots.title')}
+        trailing={
+          property && <AddSlotButton workspaceId={property.workspaceId} propertyId={propertyId} />
+        }
+      />
+      {property ? (
+        <>
+          <AppText variant="heading" numberOfLines={2} className="px-5 pt-1">
+            {property.title}
+          </AppText>
+          <StaffSlotList workspaceId={property.workspaceId} propertyId={propertyId} />
+        </>
+      ) : (
+        <QueryView query={query} skeleton="cards">
+          {() => null}
+        </QueryView>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react'
+
+import { View } from 'react-native'
+
+import { clsx } from 'clsx'
+
+import { AppText } from '@/components/common/AppText'
+import { Icon } from '@/components/common/Icon'
+import type { IconName } from '@/constants/icons'
+import type { ColorName } from '@/constants/theme'
+
+const MARKERS = {
+  done: { icon: 'checkmark-circle', color: 'success' },
+  current: { icon: 'radio-button-on', color: 'primary' },
+  upcoming: { icon: 'ellipse-outline', color: 'inputBorder' },
+  stopped: { icon: 'close-circle', color: 'danger' },
+  reversed: { icon: 'arrow-back-circle', color: 'muted' }
+} satisfies Record<string, { icon: IconName; color: ColorName }>
+
+type TimelineRowProps = {
+  marker: keyof typeof MARKERS
+  title: string
+  detail?: string
+  time?: string
+  isLast: boolean
+}
+
+export function TimelineRow({
+  marker,
+  title,
+  detail,
+  time,
+  isLast
+}: TimelineRowProps): ReactElement {
+  const isUpcoming = marker === 'upcoming'
+  return (
+    <View accessible className="flex-row gap-3">
+      <View className="items-center">
+        <Icon {...MARKERS[marker]} size={22} />
+        {!isLast && <View className="w-0.5 flex-1 rounded-full bg-border" />}
+      </View>
+      <View className={clsx('flex-1', !isLast && 'pb-4')}>
+        <View className="flex-row items-baseline gap-3">
+          <AppText
+            variant={isUpcoming ? 'body' : 'bodyBold'}
+            color={isUpcoming ? 'muted' : 'primary'}
+            className="flex-1">
+            {title}
+          </AppText>
+          {time ? (
+            <AppText variant="caption" color="muted">
+              {time}
+            </AppText>
+          ) : null}
+        </View>
+        {detail ? (
+          <AppText variant="detail" color="muted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  )
+}

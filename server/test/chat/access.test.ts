@@ -120,7 +120,8 @@ test("a viewer cannot clear the team's unread count", async () => {
 test.each([
   [
     'unassigned',
-    ({ landlord, inquiryId }) => landlord.api.patch(`/inquiries/${inquiryId}`, { assigneeId: null })
+    ({ landlord, inquiryId }) =>
+      landlord.api.put(`/inquiries/${inquiryId}/assignee`, { assigneeId: null })
   ],
   [
     'removed',

@@ -61,3 +61,14 @@ test('a message with a caution is not quoted', async () => {
 
   expect(await listMessageNotifications(renter)).toMatchObject([{ body: 'Sent you a message' }])
 })
+
+test('reading a thread marks its notification as read', async () => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  await createMessage(server, landlord, conversationId, 'Hello')
+  await server.drainOutbox()
+  const { socket } = await connectSocket(server, renter)
+
+  await socket.emitWithAck('message:read', { conversationId, sequence: 1 })
+
+  expect((await renter.api.get('/me/notifications')).body.items).toMatchObject([{ isRead: true }])
+})

@@ -14,6 +14,7 @@ import {
 } from '../../rules/chat.ts'
 import { detectScam } from '../../rules/scamDetection.ts'
 import { handleRenterMessage } from '../assistant/replies.ts'
+import { markNotificationsRead } from '../notifications/service.ts'
 import {
   canReply,
   getPrincipal,
@@ -27,7 +28,7 @@ import { emitToParticipants } from './broadcast.ts'
 import * as conversationQueries from './conversationQueries.ts'
 import { chatErrors } from './errors.ts'
 import * as queries from './messageQueries.ts'
-import { enqueueMessageNotification } from './notifications.ts'
+import { enqueueMessageNotification, getConversationPath } from './notifications.ts'
 import type { Message, MessagesQuery, ReadRequest, SendRequest } from './schemas.ts'
 
 type MessageContent = Pick<
@@ -155,6 +156,7 @@ export function markRead(
     const unreadCount = await queries.countUnreadMessages(db, conversationId, side, sequence)
     const readState = { conversationId, side, sequence, unreadCount }
     await conversationQueries.updateReadState(db, readState)
+    await markNotificationsRead(transaction, userId, getConversationPath(conversationId))
     emitToParticipants(transaction, thread.participants, 'read', readState)
   })
 }

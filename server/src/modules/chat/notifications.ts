@@ -29,6 +29,10 @@ const flagTemplate: NotificationTemplate<{ name: string }> = {
   })
 }
 
+export function getConversationPath(conversationId: string): string {
+  return `/conversations/${conversationId}`
+}
+
 function listReplierIds({ participants }: Thread, side: ConversationSide): string[] {
   return participants
     .filter((participant) => participant.side === side && canReply(participant))
@@ -68,7 +72,7 @@ async function notifyUnreadMessage(context: Context, messageId: string): Promise
   const requests = recipientIds.map((userId) => ({
     userId,
     params: { name: counterpart.name, preview: getPreview(message) },
-    path: `/conversations/${message.conversationId}`,
+    path: getConversationPath(message.conversationId),
     actorId: message.senderId ?? counterpart.userId
   }))
   await runInTransaction(context, (transaction) =>
@@ -98,7 +102,7 @@ export function notifyStaffOfFlag(context: Context, thread: Thread): Promise<voi
   const requests = listReplierIds(thread, 'second').map((userId) => ({
     userId,
     params: { name: renter.name },
-    path: `/conversations/${thread.conversation.id}`,
+    path: getConversationPath(thread.conversation.id),
     actorId: renter.userId
   }))
   return sendNotifications(context, flagTemplate, requests)

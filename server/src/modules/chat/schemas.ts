@@ -73,7 +73,7 @@ export const conversationSchema = z
       avatarUrl: z.string().nullable(),
       isIdVerified: z.boolean()
     }),
-    property: propertySummarySchema.nullable(),
+    property: z.union([propertySummarySchema, z.null()]),
     inquiry: z.object({ id: idOutput, stage: z.enum(STAGES) }).nullable(),
     isFlagged: z.boolean(),
     flag: z.object({ reason: z.enum(FLAG_REASONS), question: z.string() }).nullable(),

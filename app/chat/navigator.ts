@@ -1,3 +1,9 @@
 import type { Flow } from '@/lib/navigation/flow'
 
-export const chatFlow: Flow = { screens: {} }
+import { InboxScreen } from './InboxScreen'
+import { ThreadScreen } from './ThreadScreen'
+
+export const chatFlow: Flow = {
+  screens: { Thread: { component: ThreadScreen, path: 'conversations/:conversationId' } },
+  tabs: { Inbox: InboxScreen }
+}

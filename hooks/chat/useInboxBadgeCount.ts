@@ -1,3 +1,5 @@
+import { useInboxCounts } from './useInboxCounts'
+
 export function useInboxBadgeCount(): number {
-  return 0
+  return useInboxCounts().unreadCount
 }

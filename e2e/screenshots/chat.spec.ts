@@ -1,0 +1,117 @@
+import { setUserStatus } from '../../server/src/modules/accounts/service.ts'
+import { removeMessage } from '../../server/src/modules/chat/service.ts'
+import { createListingChat, createMessage } from '../../server/test/support/chat.ts'
+import { createLandlord, createMember, createUser } from '../../server/test/support/users.ts'
+import { test } from '../support/test.ts'
+
+test('the sample inboxes and a flagged thread', async ({ app, t }) => {
+  const { renter, landlord } = await app.seed()
+  await app.open({ user: renter })
+  await app.press(t('tabs.Inbox'))
+  await app.expectText('Saturday at 1:30')
+  await app.capture('chat/inbox-renter')
+  await app.setOffline(true)
+  await app.expectText(t('offline.title'))
+  await app.capture('chat/inbox-offline')
+  await app.setOffline(false)
+
+  await app.open({ user: landlord, mode: 'managing' })
+  await app.press(t('tabs.Inbox'))
+  await app.expectText('Second semester')
+  await app.capture('chat/inbox-staff')
+  await app.press(t('chat:inbox.flagged'))
+  await app.press('Ana Lopez')
+  await app.expectText(t('chat:flag.unsure'))
+  await app.capture('chat/thread-flagged')
+  await app.press(t('actions.more'))
+  await app.capture('chat/thread-menu')
+})
+
+test('empty inboxes', async ({ app, server, t }) => {
+  await app.open({ user: await createUser(server) })
+  await app.press(t('tabs.Inbox'))
+  await app.expectText(t('chat:inbox.empty.renterMessage'))
+  await app.capture('chat/inbox-empty')
+
+  await app.open({ user: await createLandlord(server), mode: 'managing' })
+  await app.press(t('tabs.Inbox'))
+  await app.press(t('chat:inbox.flagged'))
+  await app.expectText(t('chat:inbox.noFlags.title'))
+  await app.capture('chat/inbox-no-flags')
+})
+
+test('a new thread, its cautions and blocking', async ({ app, server, t }) => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  await app.open({ user: renter, link: `/conversations/${conversationId}` })
+  await app.expectText(t('chat:introduction.renterTitle'))
+  await app.capture('chat/thread-empty')
+
+  await app.press(t('chat:suggestions.availability'))
+  await app.press(t('chat:composer.send'))
+  await app.expectText(`· ${t('chat:status.sent')}`)
+  await createMessage(
+    server,
+    landlord,
+    conversationId,
+    'Send ₱500 sa GCash para ma-reserve bago viewing'
+  )
+  await createMessage(server, landlord, conversationId, 'pakibigay yung OTP')
+  await app.expectText(t('chat:caution.otp.title'))
+  await app.capture('chat/thread-cautions')
+
+  await app.press(t('actions.more'))
+  await app.press(t('chat:menu.block'))
+  await app.press(t('chat:menu.block'))
+  await app.expectText(t('chat:restriction.blocked_by_you'))
+  await app.capture('chat/thread-blocked')
+})
+
+test('sending, offline and failed messages', async ({ app, page, server, t }) => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  await createMessage(server, renter, conversationId, `https://example.com/${'long'.repeat(20)}`)
+  const { id } = await createMessage(server, landlord, conversationId, 'Removed by a moderator')
+  await removeMessage(server.context, id)
+  let isSocketRefused = true
+  await page.routeWebSocket(/socket\.io/, (route) =>
+    isSocketRefused ? route.close() : void route.connectToServer()
+  )
+  await app.open({ user: renter, link: `/conversations/${conversationId}` })
+  await app.fill(t('chat:composer.label'), 'Can I view it on Saturday?')
+  await app.press(t('chat:composer.send'))
+  await app.expectText(t('chat:status.sending'))
+  await app.capture('chat/thread-sending')
+
+  await app.setOffline(true)
+  await app.fill(t('chat:composer.label'), 'Around 1:30 po sana')
+  await app.press(t('chat:composer.send'))
+  await app.expectText(t('offline.toastTitle'))
+  await app.capture('chat/thread-offline')
+
+  await setUserStatus(server.context, landlord.id, 'suspended')
+  isSocketRefused = false
+  await app.setOffline(false)
+  await app.expectText(t('chat:status.failed'))
+  await app.expectText(t('chat:restriction.closed'))
+  await app.capture('chat/thread-failed')
+})
+
+test('loading, read-only and unavailable threads', async ({ app, page, server, t }) => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  for (let index = 1; index <= 60; index++) {
+    await createMessage(server, index % 3 ? renter : landlord, conversationId, `Message ${index}`)
+  }
+  const link = `/conversations/${conversationId}`
+  const viewer = await createMember(server, landlord.workspaceId, 'viewer')
+  await app.open({ user: viewer, mode: 'managing', link })
+  await app.expectText('Message 60')
+  await app.capture('chat/thread-viewer')
+
+  await app.open({ user: await createUser(server), link })
+  await app.expectText(t('unavailable.title'))
+  await app.capture('chat/thread-unavailable')
+
+  await page.route('**/messages?*', () => {})
+  await app.open({ user: renter, link })
+  await app.expectText(t('idVerified'))
+  await app.capture('chat/thread-loading')
+})

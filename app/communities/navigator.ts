@@ -1,3 +1,19 @@
-import type { Flow } from '@/lib/navigation/flow'
+import { TASK_SCREEN_OPTIONS, type Flow } from '@/lib/navigation/flow'
 
-export const communitiesFlow: Flow = { screens: {} }
+import { CommunitiesScreen } from './CommunitiesScreen'
+import { CommunityDirectoryScreen } from './CommunityDirectoryScreen'
+import { CommunityScreen } from './CommunityScreen'
+import { ComposePostScreen } from './ComposePostScreen'
+import { CreateCommunityScreen } from './CreateCommunityScreen'
+import { EditCommunityScreen } from './EditCommunityScreen'
+
+export const communitiesFlow: Flow = {
+  tabs: { Communities: CommunitiesScreen },
+  screens: {
+    CommunityDirectory: { component: CommunityDirectoryScreen, path: 'communities' },
+    Community: { component: CommunityScreen, path: 'communities/:communityId' },
+    ComposePost: { component: ComposePostScreen, options: TASK_SCREEN_OPTIONS },
+    CreateCommunity: { component: CreateCommunityScreen, options: TASK_SCREEN_OPTIONS },
+    EditCommunity: { component: EditCommunityScreen, options: TASK_SCREEN_OPTIONS }
+  }
+}

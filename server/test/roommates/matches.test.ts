@@ -40,8 +40,8 @@ test('cleanliness 5 and 3, where only smoking differs, scores 50', async () => {
   expect(match).toMatchObject({
     score: 50,
     deductions: [
-      { factor: 'cleanliness', points: 30 },
-      { factor: 'smoking', points: 20 }
+      { factor: 'cleanliness', points: 30, direction: 'lower' },
+      { factor: 'smoking', points: 20, direction: 'higher' }
     ]
   })
 })

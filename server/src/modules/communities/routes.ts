@@ -11,6 +11,7 @@ import { createPost, deleteOwnPost, listAttachableProperties } from './posts.ts'
 import {
   communitiesQuery,
   communityBody,
+  communityDetailSchema,
   communitySchema,
   feedItemSchema,
   feedQuery,
@@ -19,7 +20,7 @@ import {
 import {
   createCommunity,
   editCommunity,
-  getCommunity,
+  getCommunityDetail,
   listCommunities,
   setMembership
 } from './service.ts'
@@ -42,8 +43,8 @@ export const communityRoutes = [
     summary: 'One community',
     access: 'user',
     params: idParams,
-    response: communitySchema,
-    handle: ({ context, user, params }) => getCommunity(context, user.id, params.id)
+    response: communityDetailSchema,
+    handle: ({ context, user, params }) => getCommunityDetail(context, user.id, params.id)
   }),
   defineRoute({
     method: 'post',

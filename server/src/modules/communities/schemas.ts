@@ -17,7 +17,7 @@ import {
   MAX_POST_LENGTH
 } from '../../rules/communities.ts'
 import { userSummarySchema } from '../accounts/schemas.ts'
-import { cityCodeInput } from '../cities/service.ts'
+import { cityCodeInput, citySchema } from '../cities/service.ts'
 import { propertySummarySchema } from '../properties/summary.ts'
 
 export const communitySchema = z
@@ -32,6 +32,10 @@ export const communitySchema = z
     isJoined: z.boolean()
   })
   .meta({ id: 'Community' })
+
+export const communityDetailSchema = communitySchema
+  .extend({ city: citySchema })
+  .meta({ id: 'CommunityDetail' })
 
 export const communityBody = z.object({
   name: createLineInput(MAX_COMMUNITY_NAME_LENGTH).min(1),
@@ -79,6 +83,7 @@ export const postBody = z.object({
 })
 
 export type Community = z.output<typeof communitySchema>
+export type CommunityDetail = z.output<typeof communityDetailSchema>
 export type CommunityBody = z.output<typeof communityBody>
 export type CommunitiesQuery = z.output<typeof communitiesQuery>
 export type FeedItem = z.output<typeof feedItemSchema>

@@ -8,7 +8,7 @@ import { createPage, decodeCursor, type Page } from '../../http/pagination.ts'
 import { requireCity } from '../cities/service.ts'
 import { communityErrors } from './errors.ts'
 import * as queries from './queries.ts'
-import type { CommunitiesQuery, Community, CommunityBody } from './schemas.ts'
+import type { CommunitiesQuery, Community, CommunityBody, CommunityDetail } from './schemas.ts'
 
 export async function getCommunity(
   { db }: Context,
@@ -16,6 +16,15 @@ export async function getCommunity(
   communityId: string
 ): Promise<Community> {
   return requireFound(await queries.selectCommunity(db, viewerId, communityId))
+}
+
+export async function getCommunityDetail(
+  context: Context,
+  viewerId: string,
+  communityId: string
+): Promise<CommunityDetail> {
+  const community = await getCommunity(context, viewerId, communityId)
+  return { ...community, city: await requireCity(context, community.cityCode, 'cityCode') }
 }
 
 export async function listCommunities(

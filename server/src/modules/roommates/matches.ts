@@ -10,7 +10,8 @@ import {
   hasBudgetOverlap,
   listBadges,
   listDeductions,
-  MIN_MATCH_SCORE
+  MIN_MATCH_SCORE,
+  type DeductionFactor
 } from '../../rules/roommates.ts'
 import { getMediaUrl } from '../media/urls.ts'
 import { selectCandidates, selectTierCandidates, type CandidateRow } from './matchQueries.ts'
@@ -36,14 +37,26 @@ function toConnection(row: CandidateRow): Connection {
 
 export function toMatch(context: Context, viewer: ProfileRow, row: CandidateRow): Match {
   const answers = toAnswers(row)
-  const deductions = listDeductions(toAnswers(viewer), answers, hasBudgetOverlap(viewer, row))
+  const viewerAnswers = toAnswers(viewer)
+  const deductions = listDeductions(viewerAnswers, answers, hasBudgetOverlap(viewer, row))
+  const isHigher: Record<DeductionFactor, boolean> = {
+    cleanliness: answers.cleanliness > viewerAnswers.cleanliness,
+    smoking: answers.smoking,
+    pets: answers.pets,
+    sleep: answers.sleep === 'late',
+    budget: answers.budgetMin > viewerAnswers.budgetMin
+  }
   return {
     userId: row.userId,
     name: abbreviateName(row.name),
     avatarUrl: row.avatarId && getMediaUrl(context, row.avatarId, 'card'),
     cityName: row.cityName,
     score: getMatchScore(deductions),
-    deductions,
+    deductions: deductions.map(({ factor, points }) => ({
+      factor,
+      points,
+      direction: isHigher[factor] ? 'higher' : 'lower'
+    })),
     badges: listBadges(answers, row.idStatus === 'verified'),
     connection: toConnection(row),
     ...answers

@@ -60,6 +60,13 @@ export const lifestyleProfileSchema = z
   })
   .meta({ id: 'LifestyleProfile' })
 
+const deductionSchema = z.object({
+  factor: z.enum(DEDUCTION_FACTORS),
+  points: z.number(),
+  /** The match's answer against the caller's. Late sleep, smoking and pets count as higher. */
+  direction: z.enum(['higher', 'lower'])
+})
+
 const connectionSchema = z
   .object({
     /** From the caller's side: `declined` means that the other user declined. */
@@ -77,7 +84,7 @@ export const matchSchema = z
     avatarUrl: z.string().nullable(),
     cityName: z.string(),
     score: z.number(),
-    deductions: z.array(z.object({ factor: z.enum(DEDUCTION_FACTORS), points: z.number() })),
+    deductions: z.array(deductionSchema),
     connection: connectionSchema
   })
   .meta({ id: 'RoommateMatch' })

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react'
+import { Pressable, View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { AppText } from '@/components/common/AppText'
+import { Photo } from '@/components/common/Photo'
+import { useAppNavigation } from '@/hooks/common/useAppNavigation'
+import type { Schema } from '@/lib/api/types'
+import { formatPesos } from '@/server/src/rules/money'
+
+type SharedListingProps = { property: Schema<'PropertySummary'> }
+
+export function SharedListing({ property }: SharedListingProps): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('ListingDetail', { propertyId: property.id })}
+      className="overflow-hidden rounded-card border border-border active:opacity-70">
+      <Photo url={property.photoUrl} className="aspect-[7/3] w-full" />
+      <View className="flex-row items-center gap-3 px-3.5 py-3">
+        <AppText variant="bodyBold" numberOfLines={2} className="flex-1">
+          {property.title}
+        </AppText>
+        <AppText weight="extrabold">
+          {formatPesos(property.pricePhp)}
+          <AppText variant="caption" color="muted">
+            {t('perMonth')}
+          </AppText>
+        </AppText>
+      </View>
+    </Pressable>
+  )
+}

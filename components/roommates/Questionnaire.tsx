@@ -1,0 +1,78 @@
+import { useCallback, useState, type ReactElement } from 'react'
+import { BackHandler, View } from 'react-native'
+
+import { useFocusEffect } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/common/Button'
+import { PageHeading } from '@/components/common/PageHeading'
+import { ScreenBody } from '@/components/common/ScreenBody'
+import { StepProgress } from '@/components/common/StepProgress'
+import { useLifestyleForm } from '@/hooks/roommates/useLifestyleForm'
+import type { Schema } from '@/lib/api/types'
+
+import { AboutStep } from './AboutStep'
+import { BudgetStep } from './BudgetStep'
+import { HabitsStep } from './HabitsStep'
+import { RoutineStep } from './RoutineStep'
+
+const STEPS = [
+  { name: 'routine', Fields: RoutineStep, fieldNames: ['sleep', 'cleanliness'] },
+  { name: 'habits', Fields: HabitsStep, fieldNames: ['smoking', 'pets', 'guests'] },
+  { name: 'budget', Fields: BudgetStep, fieldNames: ['city', 'budgetMin', 'budgetMax'] },
+  { name: 'about', Fields: AboutStep, fieldNames: ['bio'] }
+] as const
+
+type QuestionnaireProps = { profile: Schema<'LifestyleProfile'> | null }
+
+export function Questionnaire({ profile }: QuestionnaireProps): ReactElement {
+  const { t } = useTranslation(['roommates', 'common'])
+  const { form, submit, isSaving } = useLifestyleForm(profile)
+  const [stepIndex, setStepIndex] = useState(0)
+  const { name, Fields, fieldNames } = STEPS[stepIndex] ?? STEPS[0]
+  const isLastStep = stepIndex === STEPS.length - 1
+
+  useFocusEffect(
+    useCallback(() => {
+      if (stepIndex === 0) return
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setStepIndex(stepIndex - 1)
+        return true
+      })
+      return () => subscription.remove()
+    }, [stepIndex])
+  )
+
+  async function showNextStep(): Promise<void> {
+    if (await form.trigger(fieldNames)) setStepIndex(stepIndex + 1)
+  }
+
+  const footer = (
+    <View className="flex-row gap-2">
+      {stepIndex > 0 && (
+        <Button
+          label={t('common:actions.back')}
+          variant="secondary"
+          className="min-w-24"
+          onPress={() => setStepIndex(stepIndex - 1)}
+        />
+      )}
+      <Button
+        label={isLastStep ? t('editor.submit') : t('common:actions.continue')}
+        className="flex-1"
+        isBusy={isSaving}
+        onPress={isLastStep ? submit : showNextStep}
+      />
+    </View>
+  )
+
+  return (
+    <ScreenBody key={name} footer={footer}>
+      <StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />
+      <PageHeading title={t(`editor.${name}.title`)} subtitle={t(`editor.${name}.subtitle`)} />
+      <View className="gap-6 pt-1">
+        <Fields form={form} />
+      </View>
+    </ScreenBody>
+  )
+}

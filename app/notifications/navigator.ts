@@ -1,3 +1,11 @@
 import type { Flow } from '@/lib/navigation/flow'
 
-export const notificationsFlow: Flow = { screens: {} }
+import { NotificationPreferencesScreen } from './NotificationPreferencesScreen'
+import { NotificationsScreen } from './NotificationsScreen'
+
+export const notificationsFlow: Flow = {
+  screens: {
+    Notifications: { component: NotificationsScreen, path: 'notifications' },
+    NotificationPreferences: { component: NotificationPreferencesScreen }
+  }
+}

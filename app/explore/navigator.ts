@@ -1,3 +1,15 @@
 import type { Flow } from '@/lib/navigation/flow'
 
-export const exploreFlow: Flow = { screens: {} }
+import { ExploreScreen } from './ExploreScreen'
+import { GalleryScreen } from './GalleryScreen'
+import { ListingDetailScreen } from './ListingDetailScreen'
+import { SavedListingsScreen } from './SavedListingsScreen'
+
+export const exploreFlow: Flow = {
+  tabs: { Explore: ExploreScreen },
+  screens: {
+    ListingDetail: { component: ListingDetailScreen, path: 'listings/:propertyId' },
+    Gallery: { component: GalleryScreen, options: { animation: 'fade' } },
+    SavedListings: { component: SavedListingsScreen }
+  }
+}

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { AppText } from '@/components/common/AppText'
+import { Button } from '@/components/common/Button'
+import { Notice } from '@/components/common/Notice'
+import { RetryBanner, type RetryableQuery } from '@/components/common/RetryBanner'
+import { ScreenFooter } from '@/components/common/ScreenFooter'
+import { useRefreshControl } from '@/components/common/useRefreshControl'
+import { usePermission } from '@/hooks/account/useCurrentUser'
+import { useAppNavigation } from '@/hooks/common/useAppNavigation'
+import type { Schema } from '@/lib/api/types'
+import { formatAvailability } from '@/lib/explore/availability'
+
+import { ListingDetails } from './ListingDetails'
+import { ListingToolbar } from './ListingToolbar'
+import { MonthlyPrice } from './MonthlyPrice'
+import { PhotoPager } from './PhotoPager'
+import { RenterActions } from './RenterActions'
+
+const PHOTO_HEIGHT_SHARE = 0.38
+/** The toolbar's height plus the part of the photos that the details cover. */
+const TOOLBAR_CLEARANCE = 88
+
+type ListingPageProps = { property: Schema<'Property'>; query: RetryableQuery }
+
+export function ListingPage({ property, query }: ListingPageProps): ReactElement {
+  const { t } = useTranslation('explore')
+  const navigation = useAppNavigation()
+  const { top } = useSafeAreaInsets()
+  const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_SHARE
+  const refreshControl = useRefreshControl(query.refetch)
+  const isMember = usePermission('read', property.workspaceId)
+  const [arePhotosVisible, setArePhotosVisible] = useState(true)
+  const { id, photos } = property
+
+  return (
+    <View className="flex-1 bg-white">
+      <ListingToolbar property={property} isOverPhoto={arePhotosVisible} />
+      <ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent: { contentOffset } }) =>
+          setArePhotosVisible(contentOffset.y < photoHeight - top - TOOLBAR_CLEARANCE)
+        }>
+        <View className="bg-surface" style={{ height: photoHeight }}>
+          <PhotoPager
+            urls={photos}
+            className="flex-1"
+            indicator="counter"
+            onPressPhoto={(initialIndex) =>
+              navigation.navigate('Gallery', { urls: photos, initialIndex })
+            }
+          />
+        </View>
+        <View className="-mt-7 rounded-t-sheet bg-white pt-3">
+          <RetryBanner query={query} />
+          <View className="gap-4 px-5 pb-4 pt-2">
+            {property.status !== 'published' && <Notice message={t('detail.notPublic')} />}
+            <ListingDetails property={property} />
+            {!isMember && (
+              <>
+                <Notice tone="neutral" icon="shield-checkmark" message={t('detail.safety')} />
+                <Button
+                  variant="text"
+                  size="small"
+                  icon="flag-outline"
+                  label={t('detail.report')}
+                  onPress={() =>
+                    navigation.navigate('Report', { subjectType: 'property', subjectId: id })
+                  }
+                />
+              </>
+            )}
+          </View>
+        </View>
+      </ScrollView>
+      <ScreenFooter>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <MonthlyPrice pricePhp={property.pricePhp} variant="heading" />
+          <AppText variant="detail" color="muted">
+            {formatAvailability(property)}
+          </AppText>
+        </View>
+        {isMember ? (
+          <Button
+            label={t('detail.manage')}
+            onPress={() => navigation.navigate('ManageListing', { propertyId: id }, { pop: true })}
+          />
+        ) : (
+          <RenterActions property={property} />
+        )}
+      </ScreenFooter>
+    </View>
+  )
+}

@@ -1,0 +1,155 @@
+import { seedListings } from '../../server/bench/listings.ts'
+import { createPhoto, createProperty } from '../../server/test/support/properties.ts'
+import { createListings } from '../../server/test/support/search.ts'
+import { createLandlord, createUser } from '../../server/test/support/users.ts'
+import { dragMap } from '../support/map.ts'
+import { test } from '../support/test.ts'
+
+test('list, city search and filters', async ({ app, t }) => {
+  const { renter } = await app.seed()
+  await app.open({ user: renter })
+  await app.expectText(t('explore:toMoveIn', { amount: '' }))
+  await app.capture('explore/list')
+
+  await app.press(t('explore:sort.newest'))
+  await app.capture('explore/sort')
+  await app.press(t('explore:sort.price_asc'))
+
+  await app.press(t('explore:city.title'))
+  await app.expectText('Taguig')
+  await app.capture('explore/city')
+  await app.fill(t('explore:city.search'), 'san fernando')
+  await app.expectText('La Union')
+  await app.capture('explore/city-results')
+  await app.press(t('actions.close'))
+
+  await app.press(t('explore:filters.title'))
+  await app.fill(t('explore:filters.minimum'), '2500')
+  await app.fill(t('explore:filters.maximum'), '8000')
+  await app.press(t('explore:types.bed'))
+  await app.press(t('explore:amenities.wifi'))
+  await app.capture('explore/filters')
+
+  const showLabel = t('explore:filters.showUnknown').slice(0, 4)
+  await app.fill(t('explore:filters.maximum'), '100')
+  await app.press(new RegExp(`^${showLabel}.*(rental|paupahan)`))
+  await app.expectText(t('explore:errors.price_range_reversed'))
+  await app.capture('explore/filters-error')
+
+  await app.fill(t('explore:filters.minimum'), '')
+  await app.press(new RegExp(`^${showLabel}.*(rental|paupahan)`))
+  await app.expectText(t('explore:results.noMatchTitle'))
+  await app.capture('explore/no-match')
+
+  await app.press(t('explore:views.map'))
+  await app.capture('explore/map-no-match')
+
+  await app.press(t('explore:results.clearFilters'))
+  await app.capture('explore/map')
+})
+
+test('map selection and truncation', async ({ app, page, server, t }) => {
+  await createListings(server, {
+    "Ladies' bedspace near UST": { pricePhp: 3800, capacity: 12, externalOccupantCount: 9 },
+    'Solo room in Quiapo': { lat: 14.598, lng: 120.984, pricePhp: 7500 },
+    'Tower studio 12A': { lat: 14.62, lng: 121.005, pricePhp: 14_000, type: 'unit' },
+    'Tower studio 14C': { lat: 14.62, lng: 121.005, pricePhp: 16_500, type: 'unit' }
+  })
+  await app.open({ user: await createUser(server) })
+  await app.press(t('explore:views.map'))
+  await app.press(t('explore:map.marker', { price: '₱3,800' }))
+  await dragMap(page, -60)
+  await app.expectText(t('explore:map.searchArea'))
+  await app.capture('explore/map-selected')
+
+  await app.press(t('explore:map.cluster', { total: 2 }))
+  await app.expectText('Tower studio')
+  await app.capture('explore/map-building')
+
+  await seedListings(server, { listingCount: 600, photoCount: 1 })
+  await app.restart()
+  await app.press(t('explore:views.map'))
+  await app.expectText(t('explore:map.truncated', { total: 300 }))
+  await app.capture('explore/map-truncated')
+})
+
+test('loading, offline and empty', async ({ app, page, server, t }) => {
+  const user = await createUser(server)
+  await page.route('**/properties?*', () => {})
+  await app.open({ user })
+  await app.expectText(t('explore:city.anywhere'))
+  await app.capture('explore/loading')
+
+  await page.route('**/properties?*', (route) => route.abort())
+  await app.restart()
+  await app.expectText(t('offline.title'))
+  await app.capture('explore/offline')
+
+  await page.unrouteAll()
+  await app.press(t('actions.retry'))
+  await app.expectText(t('explore:results.noneTitle'))
+  await app.capture('explore/no-listings')
+
+  await app.press(t('account'))
+  await app.press(t('explore:saved.title'))
+  await app.expectText(t('explore:saved.emptyTitle'))
+  await app.capture('explore/saved-empty')
+})
+
+test('detail, gallery and public page', async ({ app, page, server, t }) => {
+  const landlord = await createLandlord(server)
+  const { id } = await createProperty(server, landlord, {
+    genderPolicy: 'female',
+    capacity: 12,
+    externalOccupantCount: 9,
+    amenities: ['wifi', 'aircon', 'study_area', 'cctv', 'cooking', 'electricity_included'],
+    photos: [await createPhoto(server, landlord), await createPhoto(server, landlord)]
+  })
+  await app.open({ user: await createUser(server), link: `/listings/${id}` })
+  await app.expectText(t('explore:detail.total'))
+  await app.capture('explore/detail')
+
+  await app.press(t('explore:photoOf', { number: 1, total: 2 }))
+  await app.press(t('explore:gallery.next'))
+  await app.expectText('2 / 2')
+  await app.capture('explore/gallery')
+  await app.press(t('actions.close'))
+
+  await app.press(t('explore:detail.moreAmenities', { hiddenCount: 3 }))
+  await page.getByText(t('explore:detail.report')).scrollIntoViewIfNeeded()
+  await app.capture('explore/detail-end')
+
+  await page.goto(`${server.url}/listings/${id}`)
+  await app.capture('explore/public-page')
+})
+
+test('long content, saved and removed listings', async ({ app, page, server, t }) => {
+  const landlord = await createLandlord(server)
+  const renter = await createUser(server)
+  const { id } = await createProperty(server, landlord, {
+    title:
+      'Fully furnished three-bedroom penthouse with a wraparound balcony and two parking slots',
+    type: 'unit',
+    pricePhp: 1_250_000,
+    depositPhp: 2_500_000,
+    promoted: true,
+    availableFrom: '2099-07-01'
+  })
+  await renter.api.put(`/me/saved-properties/${id}`)
+  await app.open({ user: renter, link: '/account' })
+  await app.press(t('explore:saved.title'))
+  await app.expectText('Fully furnished')
+  await app.capture('explore/saved')
+
+  await landlord.api.post(`/properties/${id}/pause`)
+  await app.press('Fully furnished')
+  await app.expectText(t('explore:detail.goneTitle'))
+  await app.capture('explore/detail-gone')
+
+  await app.open({ user: landlord, link: `/listings/${id}` })
+  await app.expectText(t('explore:detail.notPublic'))
+  await app.capture('explore/detail-owner')
+
+  await page.goto(`${server.url}/listings/${id}`)
+  await app.capture('explore/public-page-gone')
+})

@@ -1,0 +1,75 @@
+import { z } from 'zod'
+
+import { formatShortDate } from '@/lib/dates'
+import { optionalPesos } from '@/lib/formRules'
+import { i18n } from '@/lib/i18n'
+import { formatPesos } from '@/server/src/rules/money'
+import { AMENITIES, GENDER_POLICIES, PROPERTY_TYPES } from '@/server/src/rules/properties'
+
+/** Turns the filter sheet's values into the filters of a search. */
+export const filtersSchema = z
+  .object({
+    minPricePhp: optionalPesos,
+    maxPricePhp: optionalPesos,
+    type: z.enum([...PROPERTY_TYPES, '']).transform((type) => type || undefined),
+    genderPolicy: z
+      .enum(GENDER_POLICIES)
+      .transform((value) => (value === 'any' ? undefined : value)),
+    amenities: z.array(z.enum(AMENITIES)).transform((list) => (list.length > 0 ? list : undefined)),
+    verifiedOnly: z.boolean().transform((isOn) => isOn || undefined),
+    moveInDate: z.string().transform((date) => date || undefined)
+  })
+  .refine(({ minPricePhp = 0, maxPricePhp = Infinity }) => minPricePhp <= maxPricePhp, {
+    path: ['maxPricePhp'],
+    error: 'price_range_reversed'
+  })
+
+export type FilterValues = z.input<typeof filtersSchema>
+
+/** A filter that is off is undefined. */
+export type Filters = Partial<z.output<typeof filtersSchema>>
+
+function formatOptionalPesos(amountPhp: number | undefined): string {
+  return amountPhp === undefined ? '' : formatPesos(amountPhp)
+}
+
+export function toFilterValues(filters: Filters): FilterValues {
+  return {
+    minPricePhp: formatOptionalPesos(filters.minPricePhp),
+    maxPricePhp: formatOptionalPesos(filters.maxPricePhp),
+    type: filters.type ?? '',
+    genderPolicy: filters.genderPolicy ?? 'any',
+    amenities: filters.amenities ?? [],
+    verifiedOnly: filters.verifiedOnly ?? false,
+    moveInDate: filters.moveInDate ?? ''
+  }
+}
+
+/** The price range counts as one filter, and each amenity as one. */
+export function countFilters(filters: Filters): number {
+  const { minPricePhp, maxPricePhp, amenities = [], ...otherFilters } = filters
+  const values = [minPricePhp ?? maxPricePhp, ...amenities, ...Object.values(otherFilters)]
+  return values.filter((value) => value !== undefined).length
+}
+
+function formatPriceRange(filters: Filters): string {
+  const minimum = formatOptionalPesos(filters.minPricePhp)
+  const maximum = formatOptionalPesos(filters.maxPricePhp)
+  if (minimum && maximum) return i18n.t('explore:filters.priceRange', { minimum, maximum })
+  if (minimum) return i18n.t('explore:filters.priceFrom', { minimum })
+  if (maximum) return i18n.t('explore:filters.priceUpTo', { maximum })
+  return i18n.t('explore:filters.anyPrice')
+}
+
+/** "Any date · Up to ₱8,000" */
+export function summarizeFilters(filters: Filters): string {
+  const { moveInDate } = filters
+  const date = moveInDate ? formatShortDate(moveInDate) : i18n.t('explore:filters.anyDate')
+  return `${date} · ${formatPriceRange(filters)}`
+}
+
+/** "214 rentals", or "1,000+ rentals" when the server stopped counting. */
+export function formatResultCount(result: { count: number; isCapped: boolean }): string {
+  const total = result.count.toLocaleString('en-US') + (result.isCapped ? '+' : '')
+  return i18n.t('explore:results.count', { count: result.count, total })
+}

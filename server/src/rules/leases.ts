@@ -1,4 +1,4 @@
-import { addDays, addMonths, type CalendarDate } from './calendar.ts'
+import { addDays, addMonths, countDaysBetween, type CalendarDate } from './calendar.ts'
 
 export const LEASE_STATUSES = ['invited', 'active', 'ended'] as const
 export const LEASE_END_REASONS = [
@@ -24,6 +24,8 @@ export const MAX_DUE_DAY = 28
 export const MAX_UNIT_LABEL_LENGTH = 40
 export const MAX_LEASE_FILE_BYTES = 10 * 1024 * 1024
 
+const AVERAGE_MONTH_DAYS = 365.25 / 12
+
 export type LeaseTerms = {
   startDate: CalendarDate
   /** Inclusive. */
@@ -46,6 +48,13 @@ export function getLeaseEndDate(startDate: CalendarDate, monthCount: number): Ca
   const anniversary = addMonths(startDate, monthCount)
   const isClamped = getDayOfMonth(anniversary) < getDayOfMonth(startDate)
   return isClamped ? anniversary : addDays(anniversary, -1)
+}
+
+/** The inverse of `getLeaseEndDate`; undefined when the period is not whole months. */
+export function findMonthCount(startDate: CalendarDate, endDate: CalendarDate): number | undefined {
+  const monthCount = Math.round((countDaysBetween(startDate, endDate) + 1) / AVERAGE_MONTH_DAYS)
+  const isExact = monthCount > 0 && getLeaseEndDate(startDate, monthCount) === endDate
+  return isExact ? monthCount : undefined
 }
 
 export function getDefaultDueDay(startDate: CalendarDate): number {

@@ -10,6 +10,7 @@ import {
   acceptInvitation,
   createLease,
   createLeaseParties,
+  DEFAULT_LEASE_TERMS,
   sendInvitation,
   signLease
 } from '../support/leases.ts'
@@ -31,9 +32,12 @@ async function downloadPdf(user, leaseId) {
   return (await user.api.get(`/leases/${leaseId}/pdf`).responseType('blob').expect(200)).body
 }
 
+async function extractPdfText(bytes) {
+  return (await extractText(new Uint8Array(bytes), { mergePages: true })).text
+}
+
 async function readPdfText(user, leaseId) {
-  const bytes = new Uint8Array(await downloadPdf(user, leaseId))
-  return (await extractText(bytes, { mergePages: true })).text
+  return extractPdfText(await downloadPdf(user, leaseId))
 }
 
 function uploadFile(landlord, bytes) {
@@ -73,6 +77,17 @@ test('house rules edited after issue stay out of the lease', async () => {
   await landlord.api.patch(`/properties/${property.id}`, { rules: 'No cooking.' }).expect(200)
 
   expect(await readPdfText(tenant, id)).not.toContain('No cooking.')
+})
+
+test('the preview shows the typed terms and no signature', async () => {
+  const { landlord, property } = await createLeaseParties(server)
+  const query = { ...DEFAULT_LEASE_TERMS, rentPhp: 4321 }
+
+  const request = landlord.api.get(`/properties/${property.id}/lease-preview`, query)
+  const text = await extractPdfText((await request.responseType('blob')).body)
+
+  expect(text).toContain('₱4,321')
+  expect(text).not.toContain('Signed')
 })
 
 test('signing activates the lease and records the signature', async () => {

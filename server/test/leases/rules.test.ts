@@ -1,8 +1,13 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
-import { addDays, countDaysBetween } from '../../src/rules/calendar.ts'
-import { getDefaultDueDay, getLeaseEndDate, isSignatureMatch } from '../../src/rules/leases.ts'
+import { addDays } from '../../src/rules/calendar.ts'
+import {
+  findMonthCount,
+  getDefaultDueDay,
+  getLeaseEndDate,
+  isSignatureMatch
+} from '../../src/rules/leases.ts'
 
 test.each([
   ['2027-01-31', 1, '2027-02-28'],
@@ -15,16 +20,18 @@ test.each([
   expect(getLeaseEndDate(startDate, monthCount)).toBe(endDate)
 })
 
-test('each month of a stay has 28 to 31 days', () => {
+test('findMonthCount inverts getLeaseEndDate', () => {
   const stay = fc.tuple(fc.integer({ min: 0, max: 1500 }), fc.integer({ min: 1, max: 60 }))
   const property = fc.property(stay, ([dayOffset, monthCount]) => {
     const startDate = addDays('2027-01-01', dayOffset)
-    const dayCount = countDaysBetween(startDate, getLeaseEndDate(startDate, monthCount)) + 1
-    expect(dayCount).toBeGreaterThanOrEqual(28 * monthCount)
-    expect(dayCount).toBeLessThanOrEqual(31 * monthCount)
+    expect(findMonthCount(startDate, getLeaseEndDate(startDate, monthCount))).toBe(monthCount)
   })
 
   fc.assert(property, { seed: 1 })
+})
+
+test('a period that is not whole months has no month count', () => {
+  expect(findMonthCount('2027-01-01', '2027-02-14')).toBeUndefined()
 })
 
 test('the default due day exists in every month', () => {

@@ -1,16 +1,16 @@
 import { createHash } from 'node:crypto'
 
-import type { Context } from '../../context.ts'
+import type { Context, SessionUser } from '../../context.ts'
 import { createId } from '../../database/ids.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { commonErrors, requireFound } from '../../http/errors.ts'
 import { DAY_MS } from '../../rules/calendar.ts'
-import type { PropertyRecord } from '../properties/access.ts'
+import { requireWorkspaceProperty, type PropertyRecord } from '../properties/access.ts'
 import { requireLeaseParty, type LeaseRecord } from './access.ts'
 import * as queries from './documentQueries.ts'
 import { leaseErrors } from './errors.ts'
-import { renderLeasePdf } from './leasePdf.ts'
-import type { LeaseFile } from './schemas.ts'
+import { renderLeasePdf, renderPreviewPdf, type LeasePremises } from './leasePdf.ts'
+import type { LeaseFile, PreviewQuery } from './schemas.ts'
 import { pickTerms } from './terms.ts'
 
 function getFileKey(fileId: string): string {
@@ -21,27 +21,43 @@ function computeSha256(bytes: Buffer): string {
   return createHash('sha256').update(bytes).digest('hex')
 }
 
+function describePremises(property: PropertyRecord): LeasePremises {
+  return {
+    landlordName: property.workspaceName,
+    propertyTitle: property.title,
+    propertyType: property.type,
+    address: [property.address, property.cityName].filter(Boolean).join(', '),
+    houseRules: property.rules
+  }
+}
+
 /** Copies everything that the document states, so that later edits elsewhere cannot alter it. */
 export function createLeaseDocument(
   { db }: Context,
   lease: LeaseRecord,
   source: { property: PropertyRecord; issuerName: string; fileId: string | null }
 ): Promise<void> {
-  const { property, issuerName, fileId } = source
   const content = {
     ...pickTerms(lease),
+    ...describePremises(source.property),
     leaseId: lease.id,
     issuedAt: lease.createdAt.toISOString(),
     isRenewal: lease.previousLeaseId !== null,
-    landlordName: lease.workspaceName,
-    issuerName,
-    tenantName: lease.tenantName,
-    propertyTitle: property.title,
-    propertyType: property.type,
-    address: [property.address, property.cityName].filter(Boolean).join(', '),
-    houseRules: property.rules
+    issuerName: source.issuerName,
+    tenantName: lease.tenantName
   }
-  return queries.insertLeaseDocument(db, content, fileId)
+  return queries.insertLeaseDocument(db, content, source.fileId)
+}
+
+export async function renderLeasePreview(
+  context: Context,
+  user: SessionUser,
+  propertyId: string,
+  query: PreviewQuery
+): Promise<Buffer> {
+  const property = await requireWorkspaceProperty(context, user.id, propertyId, 'manage')
+  const terms = { ...query, unitLabel: query.unitLabel || null }
+  return renderPreviewPdf({ ...terms, ...describePremises(property), issuerName: user.name })
 }
 
 export async function storeLeaseFile(

@@ -3,20 +3,22 @@ import { z } from 'zod'
 import { idParams } from '../../http/fields.ts'
 import { consumeRateLimit } from '../../http/rateLimit.ts'
 import { defineRoute } from '../../http/route.ts'
+import { readUploadedFile } from '../media/upload.ts'
 import { requirePermission } from '../workspaces/service.ts'
-import { requirePdf, storeLeaseFile } from './documents.ts'
+import { renderLeasePreview, requirePdf, storeLeaseFile } from './documents.ts'
 import { getInquiryDraft, getInvitationDraft, getRenewalDraft } from './drafts.ts'
+import { leaseErrors } from './errors.ts'
 import { issueInquiryLease, renewLease } from './issuing.ts'
 import { getLease } from './lists.ts'
-import { ISSUE_LIMIT, UPLOAD_LIMIT } from './rateLimits.ts'
+import { ISSUE_LIMIT, PDF_LIMIT, UPLOAD_LIMIT } from './rateLimits.ts'
 import {
   leaseBody,
   leaseDraftSchema,
   leaseFileSchema,
   leaseSchema,
+  previewQuery,
   renewalBody
 } from './schemas.ts'
-import { readUploadedFile } from './upload.ts'
 
 export const issuingRoutes = [
   defineRoute({
@@ -45,6 +47,20 @@ export const issuingRoutes = [
     params: idParams,
     response: leaseDraftSchema,
     handle: ({ context, user, params }) => getRenewalDraft(context, user.id, params.id)
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/properties/{id}/lease-preview',
+    summary: 'The generated contract for the given terms, unsigned and with no tenant',
+    access: 'user',
+    params: idParams,
+    query: previewQuery,
+    responseContentType: 'application/pdf',
+    handle: async ({ context, user, params, query, response }) => {
+      await consumeRateLimit(context, PDF_LIMIT, user.id)
+      const bytes = await renderLeasePreview(context, user, params.id, query)
+      response.attachment('lease-preview.pdf').send(bytes)
+    }
   }),
   defineRoute({
     method: 'post',
@@ -84,7 +100,7 @@ export const issuingRoutes = [
     handle: async ({ context, user, params, request, response }) => {
       await requirePermission(context, user.id, params.id, 'manage')
       await consumeRateLimit(context, UPLOAD_LIMIT, user.id)
-      const bytes = await readUploadedFile(request, response)
+      const bytes = await readUploadedFile(request, response, leaseErrors.lease_file_too_large)
       requirePdf(bytes)
       return storeLeaseFile(context, params.id, bytes, 'upload')
     }

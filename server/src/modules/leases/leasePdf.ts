@@ -16,19 +16,18 @@ import { formatPesos } from '../../rules/money.ts'
 import type { PropertyType } from '../../rules/properties.ts'
 import { getLeaseClauses } from './leaseClauses.ts'
 
-/** Everything that a lease document states. Stored as JSON when the lease is issued. */
-export type LeaseContent = LeaseTerms & {
-  leaseId: string
-  issuedAt: string
-  isRenewal: boolean
+export type LeasePremises = {
   landlordName: string
-  issuerName: string
-  tenantName: string
   propertyTitle: string
   propertyType: PropertyType
   address: string
   houseRules: string
 }
+
+type ContractText = LeaseTerms & LeasePremises & { issuerName: string; tenantName: string }
+
+/** Everything that a lease document states. Stored as JSON when the lease is issued. */
+export type LeaseContent = ContractText & { leaseId: string; issuedAt: string; isRenewal: boolean }
 
 type Signature = { name: string; signedAt: Date }
 type SignatureBox = { role: string; printedName: string; signature?: Signature }
@@ -43,7 +42,7 @@ const BOX_GAP = 16
 const BOX_PADDING = 14
 const BOX_CAPTIONS_HEIGHT = 46
 
-function drawSummary(document: PdfDocument, content: LeaseContent): void {
+function drawSummary(document: PdfDocument, content: ContractText): void {
   const { startDate, endDate, unitLabel, propertyTitle } = content
   const premises = [propertyTitle, unitLabel ?? PREMISES_LABELS[content.propertyType]]
   const rows: [string, string][] = [
@@ -97,6 +96,28 @@ function drawSignatureBoxes(document: PdfDocument, boxes: SignatureBox[]): void 
   }
 }
 
+function drawContract(
+  document: PdfDocument,
+  content: ContractText,
+  signatures: { landlord?: Signature; tenant?: Signature }
+): void {
+  document.moveDown(0.5)
+  drawSummary(document, content)
+
+  const clauses = getLeaseClauses(content)
+  if (content.houseRules) clauses.push(['House rules', content.houseRules])
+  for (const [index, [heading, text]] of clauses.entries()) {
+    drawHeading(document, `${index + 1}. ${heading}`)
+    drawParagraph(document, text)
+  }
+
+  const landlordRole = content.issuerName === content.landlordName ? 'Landlord' : 'For the Landlord'
+  drawSignatureBoxes(document, [
+    { role: landlordRole, printedName: content.issuerName, signature: signatures.landlord },
+    { role: 'Tenant', printedName: content.tenantName, signature: signatures.tenant }
+  ])
+}
+
 export function renderLeasePdf(
   content: LeaseContent,
   tenantSignature?: Signature
@@ -106,23 +127,14 @@ export function renderLeasePdf(
   return renderPdf(title, (document) => {
     const reference = `Issued ${formatLongInstant(issuedAt)} PHT · Reference ${content.leaseId}`
     drawParagraph(document, reference, 'caption')
-    document.moveDown(0.5)
-    drawSummary(document, content)
+    const landlord = { name: content.issuerName, signedAt: issuedAt }
+    drawContract(document, content, { landlord, tenant: tenantSignature })
+  })
+}
 
-    const clauses = getLeaseClauses(content)
-    if (content.houseRules) clauses.push(['House rules', content.houseRules])
-    for (const [index, [heading, text]] of clauses.entries()) {
-      drawHeading(document, `${index + 1}. ${heading}`)
-      drawParagraph(document, text)
-    }
-
-    drawSignatureBoxes(document, [
-      {
-        role: content.issuerName === content.landlordName ? 'Landlord' : 'For the Landlord',
-        printedName: content.issuerName,
-        signature: { name: content.issuerName, signedAt: issuedAt }
-      },
-      { role: 'Tenant', printedName: content.tenantName, signature: tenantSignature }
-    ])
+export function renderPreviewPdf(content: Omit<ContractText, 'tenantName'>): Promise<Buffer> {
+  return renderPdf('Contract of Lease', (document) => {
+    drawParagraph(document, 'Preview. This copy is not issued or signed.', 'caption')
+    drawContract(document, { ...content, tenantName: "(Tenant's name)" }, {})
   })
 }

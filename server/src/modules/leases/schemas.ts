@@ -7,6 +7,7 @@ import {
   idInput,
   idOutput,
   instantOutput,
+  integerQuery,
   pesosInput
 } from '../../http/fields.ts'
 import { pageQuery } from '../../http/pagination.ts'
@@ -36,6 +37,14 @@ export const leaseBody = z.object({
 
 export const renewalBody = leaseBody.omit({ startDate: true }).partial({ dueDay: true })
 export const invitationBody = leaseBody.extend({ identifier: identifierInput })
+export const previewQuery = z.object({
+  startDate: dateInput,
+  endDate: dateInput,
+  rentPhp: integerQuery.pipe(leaseBody.shape.rentPhp),
+  depositPhp: integerQuery.pipe(pesosInput),
+  dueDay: integerQuery.pipe(leaseBody.shape.dueDay),
+  unitLabel: createLineInput(MAX_UNIT_LABEL_LENGTH).optional()
+})
 export const unitLabelBody = z.object({ unitLabel: unitLabelInput })
 export const signatureBody = z.object({ fullName: nameInput })
 export const earlyEndBody = z.object({ endDate: dateInput })
@@ -163,6 +172,7 @@ export const invitationPreviewSchema = z
 
 export type LeaseBody = z.output<typeof leaseBody>
 export type RenewalBody = z.output<typeof renewalBody>
+export type PreviewQuery = z.output<typeof previewQuery>
 export type InvitationBody = z.output<typeof invitationBody>
 export type TenantListQuery = z.output<typeof tenantListQuery>
 export type LeaseSummary = z.output<typeof leaseSummarySchema>

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react'
+
+import { View } from 'react-native'
+
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { useSharedValue } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+
+import type { CardDrag } from '@/hooks/pipeline/useCardDrag'
+import type { Schema } from '@/lib/api/types'
+
+export const DRAG_DELAY_MS = 300
+
+type DraggableCardProps = {
+  card: Schema<'InquiryCard'>
+  drag: CardDrag
+  isEnabled: boolean
+  children: ReactNode
+}
+
+/** Starts a drag on a long press. The card stays in its list, hidden, and DragOverlay draws it. */
+export function DraggableCard({
+  card,
+  drag: { draggedCard, position, startDrag, trackFinger, endDrag },
+  isEnabled,
+  children
+}: DraggableCardProps): ReactElement {
+  const gripOffset = useSharedValue({ x: 0, y: 0 })
+  const gesture = Gesture.Pan()
+    .enabled(isEnabled)
+    .activateAfterLongPress(DRAG_DELAY_MS)
+    .onStart(({ x, y, absoluteX, absoluteY }) => {
+      gripOffset.set({ x, y })
+      position.set({ x: absoluteX - x, y: absoluteY - y })
+      scheduleOnRN(startDrag, card, absoluteX)
+    })
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      const { x, y } = gripOffset.get()
+      position.set({ x: absoluteX - x, y: absoluteY - y })
+      scheduleOnRN(trackFinger, absoluteX)
+    })
+    .onEnd((_, isDropped) => scheduleOnRN(endDrag, card, isDropped))
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={{ opacity: draggedCard?.id === card.id ? 0 : 1 }}>
+        {children}
+      </View>
+    </GestureDetector>
+  )
+}

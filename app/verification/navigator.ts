@@ -1,3 +1,13 @@
 import type { Flow } from '@/lib/navigation/flow'
 
-export const verificationFlow: Flow = { screens: {} }
+import { IdQueueScreen } from './IdQueueScreen'
+import { IdReviewScreen } from './IdReviewScreen'
+import { IdVerificationScreen } from './IdVerificationScreen'
+
+export const verificationFlow: Flow = {
+  screens: {
+    IdVerification: { component: IdVerificationScreen, path: 'id-verification' },
+    IdQueue: { component: IdQueueScreen },
+    IdReview: { component: IdReviewScreen }
+  }
+}

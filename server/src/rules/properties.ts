@@ -76,6 +76,10 @@ export function listUnmetRequirements(
   return PUBLISH_REQUIREMENTS.filter((requirement) => !isMet[requirement])
 }
 
+export function isApproved(status: PropertyStatus): boolean {
+  return status === 'published' || status === 'paused'
+}
+
 /** The fields that a moderator vouches for. */
 export type ReviewedFields = Pin & { address: string; cityCode: string | null; photoIds: string[] }
 

@@ -4,7 +4,7 @@ import { createId } from '../../database/ids.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { publishEvent } from '../../events.ts'
 import { toManilaDate } from '../../rules/calendar.ts'
-import { encodeAmenities, requiresReview } from '../../rules/properties.ts'
+import { encodeAmenities, isApproved, requiresReview } from '../../rules/properties.ts'
 import { getPeakOccupancy } from '../../rules/vacancy.ts'
 import { requireCity } from '../cities/service.ts'
 import { requireWorkspacePhotoIds } from '../media/service.ts'
@@ -65,9 +65,8 @@ async function applyChanges(
 
   await queries.updateContent(db, id, content, clock.now())
   if (changes.photos) await queries.replacePhotos(db, id, photoIds)
-  const isApproved = status === 'published' || status === 'paused'
   const before = { ...property, photoIds: oldPhotoIds }
-  if (isApproved && requiresReview(before, { ...content, photoIds })) {
+  if (isApproved(status) && requiresReview(before, { ...content, photoIds })) {
     await setPropertyStatus(context, id, 'review')
   } else {
     await publishEvent(context, 'propertyChanged', { propertyId: id })

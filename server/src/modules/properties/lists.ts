@@ -9,7 +9,7 @@ import {
   type Page,
   type PageQuery
 } from '../../http/pagination.ts'
-import { listUnmetRequirements } from '../../rules/properties.ts'
+import { isApproved, listUnmetRequirements } from '../../rules/properties.ts'
 import { requirePermission } from '../workspaces/service.ts'
 import { selectReviewQueue, selectStatusTotals, selectWorkspaceProperties } from './readQueries.ts'
 import type {
@@ -52,7 +52,7 @@ export async function getPropertyStats(
   let occupiedCount = 0
   for (const totals of await selectStatusTotals(context.db, workspaceId)) {
     countByStatus[totals.status] = totals.propertyCount
-    if (totals.status === 'published' || totals.status === 'paused') {
+    if (isApproved(totals.status)) {
       capacity += totals.capacity
       occupiedCount += totals.capacity - totals.vacancyCount
     }

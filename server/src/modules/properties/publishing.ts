@@ -1,6 +1,10 @@
 import type { Context } from '../../context.ts'
 import { ApiError } from '../../http/errors.ts'
-import { listUnmetRequirements, type PublishRequirement } from '../../rules/properties.ts'
+import {
+  isApproved,
+  listUnmetRequirements,
+  type PublishRequirement
+} from '../../rules/properties.ts'
 import { runOnManagedProperty } from './access.ts'
 import { propertyErrors } from './errors.ts'
 import type { PropertyContent } from './queries.ts'
@@ -40,7 +44,7 @@ export function publishProperty(context: Context, userId: string, id: string): P
 
 export function pauseProperty(context: Context, userId: string, id: string): Promise<void> {
   return runOnManagedProperty(context, userId, id, async (transaction, { status }) => {
-    if (status === 'draft' || status === 'review') throw propertyErrors.property_not_published()
+    if (!isApproved(status)) throw propertyErrors.property_not_published()
     await setPropertyStatus(transaction, id, 'paused')
   })
 }

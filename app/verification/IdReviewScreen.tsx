@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+
+import { useTranslation } from 'react-i18next'
+
+import { PageHeading } from '@/components/common/PageHeading'
+import { Screen } from '@/components/common/Screen'
+import { ScreenBody } from '@/components/common/ScreenBody'
+import { ScreenHeader } from '@/components/common/ScreenHeader'
+import { DecisionButtons } from '@/components/verification/DecisionButtons'
+import { IdPhotoPreview } from '@/components/verification/IdPhotoPreview'
+import { useApiWrite } from '@/hooks/common/useWrite'
+import { showSuccessToast } from '@/lib/feedback'
+import type { ScreenProps } from '@/lib/navigation/routes'
+
+const COMMON_REASONS = ['blurry', 'name', 'face'] as const
+
+export function IdReviewScreen({ navigation, route }: ScreenProps<'IdReview'>): ReactElement {
+  const { t } = useTranslation('verification')
+  const { id, userName, frontUrl, selfieUrl } = route.params.submission
+  const decide = useApiWrite('post', '/moderation/id-submissions/{id}/decision', {
+    onSuccess: (_, { body }) => {
+      showSuccessToast(t(body.approved ? 'queue.approved' : 'queue.rejected'))
+      navigation.goBack()
+    },
+    onError: ({ code }) => {
+      if (code === 'already_reviewed' || code === 'not_found') navigation.goBack()
+    }
+  })
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('queue.reviewTitle')} />
+      <ScreenBody
+        footer={
+          <DecisionButtons
+            commonReasons={COMMON_REASONS.map((reason) => t(`queue.reasons.${reason}`))}
+            isPending={decide.isPending}
+            onDecide={(body) => decide.run({ params: { id }, body })}
+          />
+        }>
+        <PageHeading title={userName} subtitle={t('queue.instructions')} />
+        <IdPhotoPreview kind="front" url={frontUrl} />
+        <IdPhotoPreview kind="selfie" url={selfieUrl} />
+      </ScreenBody>
+    </Screen>
+  )
+}

@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from 'react'
+
+import { useTranslation } from 'react-i18next'
+
+import { Screen } from '@/components/common/Screen'
+import { ScreenHeader } from '@/components/common/ScreenHeader'
+import { IdCaptureSteps } from '@/components/verification/IdCaptureSteps'
+import { IdStatusView } from '@/components/verification/IdStatusView'
+import { useCurrentUser } from '@/hooks/account/useCurrentUser'
+import type { ScreenProps } from '@/lib/navigation/routes'
+
+export function IdVerificationScreen({
+  navigation,
+  route
+}: ScreenProps<'IdVerification'>): ReactElement {
+  const { t } = useTranslation('verification')
+  const { idStatus, idRejectReason } = useCurrentUser()
+  const [isResubmitting, setIsResubmitting] = useState(false)
+  const propertyId = route.params?.applyToPropertyId
+
+  function handleSubmitted(): void {
+    if (propertyId) navigation.replace('Apply', { propertyId })
+    else setIsResubmitting(false)
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} />
+      {idStatus === 'none' || isResubmitting ? (
+        <IdCaptureSteps isForApplication={Boolean(propertyId)} onSubmitted={handleSubmitted} />
+      ) : (
+        <IdStatusView
+          status={idStatus}
+          rejectReason={idRejectReason}
+          onResubmit={() => setIsResubmitting(true)}
+          onDone={navigation.goBack}
+        />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { AppText } from '@/components/common/AppText'
+import { Notice } from '@/components/common/Notice'
+import { Photo } from '@/components/common/Photo'
+import type { Schema } from '@/lib/api/types'
+import { formatPesos } from '@/server/src/rules/money'
+
+import { ListingStatusBadges } from './ListingStatusBadges'
+import { OccupancyBar } from './OccupancyBar'
+import { RejectionNotice } from './RejectionNotice'
+
+const NOTICE_BY_STATUS = {
+  draft: { tone: 'neutral', icon: 'eye-off-outline' },
+  review: { tone: 'info', icon: 'time' },
+  paused: { tone: 'warning', icon: 'pause-circle' }
+} as const
+
+type ListingOverviewProps = { property: Schema<'Property'> }
+
+export function ListingOverview({ property }: ListingOverviewProps): ReactElement {
+  const { t } = useTranslation(['listings', 'common'])
+  const { status, rejectReason, pricePhp, address, city } = property
+  const rent = pricePhp > 0 && `${formatPesos(pricePhp)}${t('common:perMonth')}`
+  const location = [address, city].filter(Boolean).join(', ')
+
+  return (
+    <>
+      <Photo url={property.thumbnails[0]} className="aspect-[2/1] rounded-photo" />
+      <View className="gap-1.5">
+        <ListingStatusBadges property={property} />
+        <AppText role="heading" variant="heading">
+          {property.title || t('untitled')}
+        </AppText>
+        <AppText variant="detail" color="muted">
+          {[rent, location].filter(Boolean).join(' · ')}
+        </AppText>
+        <OccupancyBar capacity={property.capacity} vacancyCount={property.vacancyCount} />
+      </View>
+      <RejectionNotice reason={rejectReason} />
+      {status !== 'published' && !rejectReason && (
+        <Notice {...NOTICE_BY_STATUS[status]} message={t(`manage.notices.${status}`)} />
+      )}
+    </>
+  )
+}

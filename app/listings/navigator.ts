@@ -11,7 +11,7 @@ export const listingsFlow: Flow = {
   screens: {
     ListingEditor: { component: ListingEditorScreen, options: TASK_SCREEN_OPTIONS },
     ManageListing: { component: ManageListingScreen, path: 'manage/listings/:propertyId' },
-    ListingQueue: { component: ListingQueueScreen },
+    ListingQueue: { component: ListingQueueScreen, path: 'moderation/listings' },
     ListingReview: { component: ListingReviewScreen }
   }
 }

@@ -9,23 +9,16 @@ import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { DecisionButtons } from '@/components/verification/DecisionButtons'
 import { IdPhotoPreview } from '@/components/verification/IdPhotoPreview'
 import { useApiWrite } from '@/hooks/common/useWrite'
-import { showSuccessToast } from '@/lib/feedback'
+import { useDecisionFeedback } from '@/hooks/verification/useDecisionFeedback'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 const COMMON_REASONS = ['blurry', 'name', 'face'] as const
 
-export function IdReviewScreen({ navigation, route }: ScreenProps<'IdReview'>): ReactElement {
+export function IdReviewScreen({ route }: ScreenProps<'IdReview'>): ReactElement {
   const { t } = useTranslation('verification')
   const { id, userName, frontUrl, selfieUrl } = route.params.submission
-  const decide = useApiWrite('post', '/moderation/id-submissions/{id}/decision', {
-    onSuccess: (_, { body }) => {
-      showSuccessToast(t(body.approved ? 'queue.approved' : 'queue.rejected'))
-      navigation.goBack()
-    },
-    onError: ({ code }) => {
-      if (code === 'already_reviewed' || code === 'not_found') navigation.goBack()
-    }
-  })
+  const feedback = useDecisionFeedback(t('queue.approved'), t('queue.rejected'))
+  const decide = useApiWrite('post', '/moderation/id-submissions/{id}/decision', feedback)
 
   return (
     <Screen>

@@ -7,7 +7,7 @@ import { IdVerificationScreen } from './IdVerificationScreen'
 export const verificationFlow: Flow = {
   screens: {
     IdVerification: { component: IdVerificationScreen, path: 'id-verification' },
-    IdQueue: { component: IdQueueScreen },
+    IdQueue: { component: IdQueueScreen, path: 'moderation/ids' },
     IdReview: { component: IdReviewScreen }
   }
 }

@@ -1,0 +1,80 @@
+import { useMemo, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { clsx } from 'clsx'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/common/Button'
+import { FieldFrame } from '@/components/common/FieldFrame'
+import { TextField } from '@/components/common/TextField'
+import { CityField } from '@/components/explore/CityField'
+import { useDevice } from '@/lib/device/DeviceServices'
+import type { ListingControl } from '@/lib/listings/form'
+import { getPinMapBounds } from '@/lib/listings/pinMap'
+import { MAX_ADDRESS_LENGTH } from '@/server/src/rules/properties'
+
+import { CenteredPin } from './CenteredPin'
+import { PinSheet } from './PinSheet'
+
+type LocationStepProps = { control: ListingControl }
+
+export function LocationStep({ control }: LocationStepProps): ReactElement {
+  const { t } = useTranslation('listings')
+  const { MapView } = useDevice()
+  const { field: city, fieldState: cityState } = useController({ control, name: 'city' })
+  const { field: pin, fieldState: pinState } = useController({ control, name: 'pin' })
+  const [isPinSheetOpen, setIsPinSheetOpen] = useState(false)
+  const bounds = useMemo(() => getPinMapBounds(pin.value, city.value), [pin.value, city.value])
+
+  return (
+    <>
+      <CityField
+        label={t('editor.city')}
+        value={city.value}
+        onChange={city.onChange}
+        errorCode={cityState.error?.message}
+      />
+      <TextField
+        control={control}
+        name="address"
+        label={t('editor.address')}
+        placeholder={t('editor.addressPlaceholder')}
+        icon="home-outline"
+        maxLength={MAX_ADDRESS_LENGTH}
+        autoComplete="street-address"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <FieldFrame label={t('pin.label')} errorCode={pinState.error?.message}>
+        <View
+          className={clsx(
+            'h-56 overflow-hidden rounded-card border bg-surface',
+            pinState.error ? 'border-danger' : 'border-border'
+          )}>
+          <MapView targetBounds={bounds} isInteractive={false} />
+          {pin.value && <CenteredPin />}
+          <View
+            className={clsx(
+              'absolute inset-0 p-3',
+              pin.value ? 'items-end' : 'items-center justify-center bg-white/40'
+            )}>
+            <Button
+              label={t(pin.value ? 'pin.move' : 'pin.set')}
+              icon="location"
+              size="small"
+              onPress={() => setIsPinSheetOpen(true)}
+            />
+          </View>
+        </View>
+      </FieldFrame>
+      {isPinSheetOpen && (
+        <PinSheet
+          initialBounds={bounds}
+          onConfirm={pin.onChange}
+          onClose={() => setIsPinSheetOpen(false)}
+        />
+      )}
+    </>
+  )
+}

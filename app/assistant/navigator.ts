@@ -9,7 +9,7 @@ import { TemplatesScreen } from './TemplatesScreen'
 
 export const assistantFlow: Flow = {
   screens: {
-    AssistantSettings: { component: AssistantSettingsScreen },
+    AssistantSettings: { component: AssistantSettingsScreen, path: 'assistant' },
     Faqs: { component: FaqsScreen },
     FaqEditor: { component: FaqEditorScreen, options: TASK_SCREEN_OPTIONS },
     Templates: { component: TemplatesScreen },

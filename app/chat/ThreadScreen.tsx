@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PinnedListing } from '@/components/chat/PinnedListing'
 import { ThreadFooter } from '@/components/chat/ThreadFooter'
 import { ThreadHeader } from '@/components/chat/ThreadHeader'
+import { ThreadSkeleton } from '@/components/chat/ThreadSkeleton'
 import { ThreadTimeline } from '@/components/chat/ThreadTimeline'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
@@ -38,9 +39,13 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
       {conversation && <PinnedListing conversation={conversation} />}
       {/* The keyboard covers the home indicator, so the footer's inset is not needed above it. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
-        <QueryView query={query} skeleton="rows">
-          {(data) => <ThreadTimeline {...data} history={history} />}
-        </QueryView>
+        {query.data || error ? (
+          <QueryView query={query}>
+            {(data) => <ThreadTimeline {...data} history={history} />}
+          </QueryView>
+        ) : (
+          <ThreadSkeleton />
+        )}
         {conversation && <ThreadFooter conversation={conversation} />}
       </KeyboardAvoidingView>
     </Screen>

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test'
 
-import { startEchoServer } from '../../dev/echoServer.ts'
 import { connectSocket, createListingChat, createMessage } from '../../server/test/support/chat.ts'
 import { createProperty } from '../../server/test/support/properties.ts'
 import { createLandlord, createUser } from '../../server/test/support/users.ts'
 import type { AppDriver } from '../support/appDriver.ts'
+import { startEchoServer } from '../support/appModules.ts'
 import { expect, test } from '../support/test.ts'
 
 async function sendText(app: AppDriver, text: string): Promise<void> {
@@ -105,6 +105,23 @@ test('a long thread opens at its end and pages back to its start', async ({
     await page.mouse.wheel(0, -1500)
     await expect(page.getByText('Line 1.')).toBeInViewport({ timeout: 300 })
   }).toPass({ intervals: [0], timeout: 30_000 })
+})
+
+test('the last message stays in view when the thread loses height, as to a keyboard', async ({
+  app,
+  page,
+  server
+}) => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  for (let index = 1; index <= 30; index++) {
+    await createMessage(server, landlord, conversationId, `Line ${index}.`)
+  }
+  await app.open({ user: renter, link: `/conversations/${conversationId}` })
+  await expect(page.getByText('Line 30.')).toBeInViewport()
+
+  await page.setViewportSize({ width: 390, height: 500 })
+
+  await expect(page.getByText('Line 30.')).toBeInViewport({ ratio: 1 })
 })
 
 test('blocking from a thread stops the other side from sending', async ({ app, server }) => {

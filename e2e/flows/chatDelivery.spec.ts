@@ -2,10 +2,10 @@ import { io } from 'socket.io-client'
 import { createStore } from 'zustand/vanilla'
 
 import type { Schema } from '../../lib/api/types.ts'
-import { fetchMissedMessages, mergeMessages } from '../../lib/chat/history.ts'
-import { startOutboxSender, type OutboxState } from '../../lib/chat/outboxSender.ts'
+import type { OutboxState } from '../../lib/chat/outboxSender.ts'
 import { createListingChat } from '../../server/test/support/chat.ts'
 import type { TestUser } from '../../server/test/support/users.ts'
+import { fetchMissedMessages, mergeMessages, startOutboxSender } from '../support/appModules.ts'
 import { expect, test } from '../support/test.ts'
 
 const MESSAGE_COUNT = 200

@@ -14,6 +14,8 @@ import { startOutboxSender } from '@/lib/chat/outboxSender'
 import { useSocket } from '@/lib/socket/SocketContext'
 import { useChatOutboxStore } from '@/lib/stores/chatOutbox'
 
+import { useEagerReconnect } from './useEagerReconnect'
+
 const INBOX_REFRESH_DELAY_MS = 400
 
 /** Returns a function that refreshes the inbox once for a burst of events. */
@@ -32,6 +34,7 @@ function useInboxRefresh(): () => void {
 export function useChatSync(): void {
   const socket = useSocket()
   const scheduleInboxRefresh = useInboxRefresh()
+  useEagerReconnect()
 
   useEffect(
     () =>

@@ -11,22 +11,25 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/rules/calendar.ts'
 import type { SeedContext } from './seedContext.ts'
 
 const UNSURE_REPLY = 'A staff member will reply'
+const BEDSPACE = "Ladies' bedspace near UST"
+const STUDIO = 'Studio across Ateneo Gate 3'
 
 type Line = [author: 'renter' | 'staff' | 'assistant', body: string, sourceLabel?: string]
 type SampleThread = {
   renter: User
   staff: User
-  listingIndex: number
+  title: string
   ageMs: number
   lines: Line[]
 }
 
 function listSampleThreads({ logins, renters }: SeedContext): SampleThread[] {
   const { renter, landlord, admin } = logins
-  const [ana = renter, joy = renter, mika = renter, paolo = renter] = renters
+  const [ana = renter, , mika = renter, paolo = renter] = renters
+  const trisha = renters[10] ?? renter
   return [
     {
-      ...{ renter, staff: admin, listingIndex: 0, ageMs: 7 * DAY_MS },
+      ...{ renter, staff: admin, title: STUDIO, ageMs: 7 * DAY_MS },
       lines: [
         ['renter', 'Good evening! Can I view the studio this week?'],
         ['staff', 'Hi Bea! Yes, pick any slot on the listing. Please bring a valid ID.'],
@@ -34,28 +37,28 @@ function listSampleThreads({ logins, renters }: SeedContext): SampleThread[] {
       ]
     },
     {
-      ...{ renter: joy, staff: landlord, listingIndex: 1, ageMs: 2 * DAY_MS },
+      ...{ renter: paolo, staff: landlord, title: 'Sunny room off Taft', ageMs: 2 * DAY_MS },
       lines: [
         ['renter', 'Is water included?'],
         ['staff', 'Water is ₱150 a month po. Electricity is by submeter.']
       ]
     },
     {
-      ...{ renter: paolo, staff: admin, listingIndex: 0, ageMs: DAY_MS },
+      ...{ renter: trisha, staff: admin, title: STUDIO, ageMs: DAY_MS },
       lines: [
         ['renter', 'May parking po ba for a motorcycle?'],
         ['assistant', UNSURE_REPLY]
       ]
     },
     {
-      ...{ renter: mika, staff: landlord, listingIndex: 0, ageMs: 3 * HOUR_MS },
+      ...{ renter: mika, staff: landlord, title: BEDSPACE, ageMs: 3 * HOUR_MS },
       lines: [
         ['renter', 'Hello po! Available pa po ba ang lower bunk?'],
         ['renter', 'Second semester po sana ako lilipat.']
       ]
     },
     {
-      ...{ renter, staff: landlord, listingIndex: 0, ageMs: HOUR_MS },
+      ...{ renter, staff: landlord, title: BEDSPACE, ageMs: HOUR_MS },
       lines: [
         ['renter', 'Tita Cora, mahina po ang Wi-Fi sa room namin since last night.'],
         ['staff', 'Sorry about that, Bea. I called the technician.'],
@@ -63,7 +66,7 @@ function listSampleThreads({ logins, renters }: SeedContext): SampleThread[] {
       ]
     },
     {
-      ...{ renter: ana, staff: landlord, listingIndex: 0, ageMs: 20 * MINUTE_MS },
+      ...{ renter: ana, staff: landlord, title: BEDSPACE, ageMs: 20 * MINUTE_MS },
       lines: [
         ['renter', 'Hi po! May curfew po ba?'],
         [
@@ -78,21 +81,14 @@ function listSampleThreads({ logins, renters }: SeedContext): SampleThread[] {
   ]
 }
 
-async function getListingId(
-  { db }: Context,
-  { staff, listingIndex }: SampleThread
-): Promise<string> {
-  const listing = await db.selectOne<{ id: string }>(
-    `SELECT p.id FROM properties p JOIN workspaces w ON w.id = p.workspace_id
-     WHERE w.owner_id = ? AND p.status = 'published' ORDER BY p.id LIMIT 1 OFFSET ?`,
-    [staff.id, listingIndex]
-  )
-  return requireFound(listing).id
+async function getListingId({ db }: Context, title: string): Promise<string> {
+  const sql = 'SELECT id FROM properties WHERE title = ?'
+  return requireFound(await db.selectOne<{ id: string }>(sql, [title])).id
 }
 
 /** Appends each line directly, so that the assistant does not answer the sample questions again. */
 async function seedThread(context: Context, thread: SampleThread): Promise<void> {
-  const propertyId = await getListingId(context, thread)
+  const propertyId = await getListingId(context, thread.title)
   const { id: conversationId } = await openPropertyConversation(
     context,
     thread.renter.id,

@@ -15,6 +15,7 @@ export function RootNavigator({ apiUrl }: RootNavigatorProps): ReactElement {
   // A user without a token is one whose session expired.
   return (
     <FlowStack
+      key={user?.id}
       screens={authFlow.screens}
       initialRouteNames={user ? ['Welcome', 'SignIn'] : ['Welcome']}
     />

@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 
 import { getStateFromPath } from '@react-navigation/native'
 
+import { useOptionalWorkspace } from '@/hooks/account/useCurrentUser'
 import { useProfileSync } from '@/hooks/account/useProfileSync'
 import { useReminderSync } from '@/hooks/billing/useReminderSync'
 import { useChatSync } from '@/hooks/chat/useChatSync'
@@ -11,10 +12,11 @@ import { usePushDisplay } from '@/hooks/notifications/usePushDisplay'
 import { invalidateQueries } from '@/lib/api/queryClient'
 import { usePendingLinkStore } from '@/lib/stores/pendingLink'
 
-import { linkPaths } from './flows'
+import { getLinkPaths } from './flows'
 
 function usePendingLink(): void {
   const navigation = useAppNavigation()
+  const hasWorkspace = useOptionalWorkspace() !== undefined
   const path = usePendingLinkStore((state) => state.path)
 
   useEffect(() => {
@@ -22,7 +24,7 @@ function usePendingLink(): void {
     // The navigator accepts actions only after the effects of its first render have run.
     const timer = setTimeout(() => {
       usePendingLinkStore.setState({ path: null })
-      const route = getStateFromPath(path, { screens: linkPaths })?.routes[0]
+      const route = getStateFromPath(path, { screens: getLinkPaths(hasWorkspace) })?.routes[0]
       if (route)
         navigation.dispatch({
           type: 'NAVIGATE',
@@ -30,7 +32,7 @@ function usePendingLink(): void {
         })
     })
     return () => clearTimeout(timer)
-  }, [path, navigation])
+  }, [path, navigation, hasWorkspace])
 }
 
 /** Work that continues on every screen of a signed-in session. */

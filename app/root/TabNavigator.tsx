@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 
@@ -7,7 +8,6 @@ import { useMode, useOptionalWorkspace, usePermission } from '@/hooks/account/us
 import { useInboxBadgeCount } from '@/hooks/chat/useInboxBadgeCount'
 import type { TabName, TabParams } from '@/lib/navigation/routes'
 
-import { AccountScreen } from '../account/AccountScreen'
 import { flowTabs } from './flows'
 
 const Tabs = createBottomTabNavigator<TabParams>()
@@ -32,7 +32,7 @@ export function TabNavigator(): ReactElement {
         <Tabs.Screen
           key={name}
           name={name}
-          component={flowTabs[name] ?? AccountScreen}
+          component={flowTabs[name] ?? View}
           options={{ tabBarBadge: name === 'Inbox' ? inboxBadgeCount : undefined }}
         />
       ))}

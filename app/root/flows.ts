@@ -41,7 +41,11 @@ export const flowTabs: NonNullable<Flow['tabs']> = Object.assign(
   ...flows.map(({ tabs }) => tabs)
 )
 
-/** The link path of each screen that has one, by screen name. */
-export const linkPaths: Record<string, string> = Object.fromEntries(
-  Object.entries(flowScreens).flatMap(([name, { path }]) => (path ? [[name, path]] : []))
-)
+/** Returns the link path of each screen that the user can open, by screen name. */
+export function getLinkPaths(hasWorkspace: boolean): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(flowScreens).flatMap(([name, { path, requiresWorkspace }]) =>
+      path && (hasWorkspace || !requiresWorkspace) ? [[name, path]] : []
+    )
+  )
+}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Trans, useTranslation } from 'react-i18next'
 
 import { AppText } from '@/components/common/AppText'
-import { httpClient } from '@/lib/api/client'
+import { getApiUrl } from '@/lib/api/client'
 import { useDevice } from '@/lib/device/DeviceServices'
 
 export function LegalConsent(): ReactElement {
@@ -16,7 +16,7 @@ export function LegalConsent(): ReactElement {
         role="link"
         variant="label"
         className="underline"
-        onPress={() => void openUrl(httpClient.getUri({ url: path }))}
+        onPress={() => void openUrl(getApiUrl(path, {}))}
       />
     )
   }

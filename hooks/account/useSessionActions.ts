@@ -1,3 +1,4 @@
+import { callApi } from '@/lib/api/client'
 import { persistOptions, queryClient } from '@/lib/api/queryClient'
 import type { Schema } from '@/lib/api/types'
 import { useDevice } from '@/lib/device/DeviceServices'
@@ -8,6 +9,7 @@ type SessionActions = {
   startSession: (session: Schema<'Session'>) => Promise<void>
   /** Removes the session and everything of the user's from the phone. */
   endSession: () => Promise<void>
+  signOut: () => Promise<void>
 }
 
 export function useSessionActions(): SessionActions {
@@ -29,5 +31,11 @@ export function useSessionActions(): SessionActions {
     useSessionStore.setState({ token, user })
   }
 
-  return { startSession, endSession }
+  function signOut(): Promise<void> {
+    // Works offline too: once the phone forgets the token, nobody holds it.
+    callApi('post', '/auth/sign-out', {}).catch(() => {})
+    return endSession()
+  }
+
+  return { startSession, endSession, signOut }
 }

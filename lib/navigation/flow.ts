@@ -8,6 +8,8 @@ type ScreenDefinition<Name extends keyof StackParams> = {
   component: ComponentType<ScreenProps<Name>>
   /** The link that opens the screen, such as `bills/:billId`. */
   path?: string
+  /** The link is ignored for a user who belongs to no workspace. */
+  requiresWorkspace?: boolean
   options?: NativeStackNavigationOptions
 }
 

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native'
+
 import notifee, {
   AndroidImportance,
   AuthorizationStatus,
@@ -32,9 +34,15 @@ function createChannel(): Promise<string> {
   return notifee.createChannel({ id: 'updates', name: 'Pugad', importance: AndroidImportance.HIGH })
 }
 
+/** Android reads a notification's text as HTML, and a push quotes what users wrote. */
+function escapeText(text: string): string {
+  if (Platform.OS !== 'android') return text
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;')
+}
+
 function toNotifee({ id, title, body, path }: LocalNotification, channelId: string): Notification {
   const android = { channelId, color: colors.primary, pressAction: { id: 'default' } }
-  return { id, title, body, data: { path }, android }
+  return { id, title: escapeText(title), body: escapeText(body), data: { path }, android }
 }
 
 export const nativeNotifications: LocalNotifications = {

@@ -31,3 +31,15 @@ export async function blankUser(db: Database, userId: string): Promise<void> {
     [userId]
   )
 }
+
+/** Counts a lease as the tenant's and as the workspace owner's. */
+export async function hasActiveLease(db: Database, userId: string): Promise<boolean> {
+  const lease = await db.selectOne(
+    `SELECT 1 FROM leases WHERE tenant_id = ? AND status = 'active'
+     UNION ALL
+     SELECT 1 FROM leases l JOIN workspaces w ON w.id = l.workspace_id
+     WHERE w.owner_id = ? AND l.status = 'active' LIMIT 1`,
+    [userId, userId]
+  )
+  return lease !== undefined
+}

@@ -5,7 +5,7 @@ import { defineRoute, type Route } from '../../http/route.ts'
 import { ERASURE_DELAY_DAYS } from '../../rules/accounts.ts'
 import { requireCurrentPassword } from '../accounts/authentication.ts'
 import { existingPasswordInput } from '../accounts/schemas.ts'
-import { exportUserData, scheduleDeletion } from './service.ts'
+import { exportUserData, getDeletionImpact, scheduleDeletion } from './service.ts'
 
 function definePolicyPage(path: string, viewName: string, summary: string): Route {
   return defineRoute({
@@ -36,6 +36,14 @@ export const privacyRoutes = [
       const data = await exportUserData(context, user.id)
       response.attachment('pugad-data.json').send(JSON.stringify(data, null, 2))
     }
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/deletion-impact',
+    summary: 'What the user should know before deleting their account',
+    access: 'user',
+    response: z.object({ hasActiveLease: z.boolean(), hasTeam: z.boolean() }),
+    handle: ({ context, user }) => getDeletionImpact(context, user.id)
   }),
   defineRoute({
     method: 'post',

@@ -6,7 +6,8 @@ import { ERASURE_DELAY_DAYS } from '../../rules/accounts.ts'
 import { DAY_MS, HOUR_MS } from '../../rules/calendar.ts'
 import { lockUser } from '../accounts/queries.ts'
 import { setUserStatus } from '../accounts/service.ts'
-import { requireNoOwnedTeam } from '../workspaces/team.ts'
+import { workspaceErrors } from '../workspaces/errors.ts'
+import { hasOwnedTeam } from '../workspaces/team.ts'
 import * as queries from './queries.ts'
 
 const EXPORT_LIMIT: RateLimit = { name: 'data-export', maxCount: 5, windowMs: HOUR_MS }
@@ -20,10 +21,20 @@ export async function exportUserData(context: Context, userId: string): Promise<
   return sections
 }
 
+export async function getDeletionImpact(
+  context: Context,
+  userId: string
+): Promise<{ hasActiveLease: boolean; hasTeam: boolean }> {
+  return {
+    hasActiveLease: await queries.hasActiveLease(context.db, userId),
+    hasTeam: await hasOwnedTeam(context, userId)
+  }
+}
+
 export function scheduleDeletion(context: Context, userId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     await lockUser(transaction.db, userId)
-    await requireNoOwnedTeam(transaction, userId)
+    if (await hasOwnedTeam(transaction, userId)) throw workspaceErrors.owner_must_transfer()
     await setUserStatus(transaction, userId, 'deleting')
   })
 }

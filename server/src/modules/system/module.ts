@@ -28,6 +28,17 @@ const routes = [
   }),
   defineRoute({
     method: 'get',
+    path: '/operator',
+    summary: 'Who runs this server, and their contact',
+    access: 'public',
+    response: z.object({ name: z.string(), email: z.string() }),
+    handle: async ({ context: { config } }) => ({
+      name: config.OPERATOR_NAME,
+      email: config.OPERATOR_EMAIL
+    })
+  }),
+  defineRoute({
+    method: 'get',
     path: '/assets/{name}',
     summary: 'A stylesheet, font or image of the public pages',
     access: 'public',

@@ -160,9 +160,9 @@ export function setPlan(
   })
 }
 
-/** Throws a 409 when the user owns a workspace that has other members. */
-export async function requireNoOwnedTeam({ db }: Context, userId: string): Promise<void> {
-  if (await queries.hasOwnedTeam(db, userId)) throw workspaceErrors.owner_must_transfer()
+/** Returns true when the user owns a workspace that has other members. */
+export function hasOwnedTeam({ db }: Context, userId: string): Promise<boolean> {
+  return queries.hasOwnedTeam(db, userId)
 }
 
 /** Renames the workspaces that still carry the user's name. */

@@ -1,0 +1,67 @@
+import { createLease } from '../../server/test/support/leases.ts'
+import { createProperty } from '../../server/test/support/properties.ts'
+import {
+  createLandlord,
+  createMember,
+  createModerator,
+  createUser
+} from '../../server/test/support/users.ts'
+import { test } from '../support/test.ts'
+
+test('account', async ({ app, server, t }) => {
+  for (const idStatus of ['none', 'pending', 'rejected']) {
+    await app.open({ user: await createUser(server, { idStatus }), link: '/account' })
+    await app.expectText(t(`account:idStatus.${idStatus}.title`))
+    await app.capture(`account/id-${idStatus}`)
+  }
+  await app.press(t('account:signOut.confirm'))
+  await app.capture('account/sign-out')
+
+  const { workspaceId } = await createLandlord(server)
+  await app.open({
+    user: await createMember(server, workspaceId, 'admin'),
+    mode: 'managing',
+    link: '/account'
+  })
+  await app.expectText(t('account:modes.managing'))
+  await app.capture('account/managing')
+
+  await app.open({ user: await createModerator(server), link: '/account' })
+  await app.press(t('account:moderation.title'))
+  await app.capture('account/moderation')
+})
+
+test('settings', async ({ app, server, t }) => {
+  const user = await createUser(server)
+  await createLease(server, (await createProperty(server, await createLandlord(server))).id, user)
+  await app.open({ user, link: '/settings' })
+  await app.expectText(t('account:settings.signIn'))
+  await app.capture('account/settings')
+
+  await app.press(t('account:language.title'))
+  await app.capture('account/language')
+  await app.press(t('actions.close'))
+
+  for (const [name, key] of Object.entries({
+    phone: 'identifier.phone.title',
+    password: 'password.title',
+    delete: 'deletion.title'
+  })) {
+    await app.press(t(`account:${key}`))
+    await app.capture(`account/${name}`)
+    await app.press(t('actions.back'))
+  }
+
+  await app.press(t('account:profile.title'))
+  await app.fill(t('auth:signUp.name'), 'Ma. Beatriz Niña Santos')
+  await app.capture('account/profile')
+  await app.press(t('actions.back'))
+  await app.capture('account/discard')
+})
+
+test('public pages', async ({ app, page, server }) => {
+  for (const name of ['terms', 'privacy', 'delete-account']) {
+    await page.goto(`${server.url}/${name}`)
+    await app.capture(`account/page-${name}`)
+  }
+})

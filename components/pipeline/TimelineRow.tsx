@@ -10,12 +10,12 @@ import type { IconName } from '@/constants/icons'
 import type { ColorName } from '@/constants/theme'
 
 const MARKERS = {
-  done: { icon: 'checkmark-circle', color: 'success' },
-  current: { icon: 'radio-button-on', color: 'primary' },
-  upcoming: { icon: 'ellipse-outline', color: 'inputBorder' },
-  stopped: { icon: 'close-circle', color: 'danger' },
-  reversed: { icon: 'arrow-back-circle', color: 'muted' }
-} satisfies Record<string, { icon: IconName; color: ColorName }>
+  done: { name: 'checkmark-circle', color: 'success' },
+  current: { name: 'radio-button-on', color: 'primary' },
+  upcoming: { name: 'ellipse-outline', color: 'inputBorder' },
+  stopped: { name: 'close-circle', color: 'danger' },
+  reversed: { name: 'arrow-back-circle', color: 'muted' }
+} satisfies Record<string, { name: IconName; color: ColorName }>
 
 type TimelineRowProps = {
   marker: keyof typeof MARKERS

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useWrite } from '@/hooks/common/useWrite'
 import { callApi } from '@/lib/api/client'
+import { queryClient } from '@/lib/api/queryClient'
 import type { Schema } from '@/lib/api/types'
 import { confirmAction, showSuccessToast, type MenuAction } from '@/lib/feedback'
 import { isStageBefore, listMoveTargets, type Stage } from '@/server/src/rules/pipeline'
@@ -32,7 +33,11 @@ export function useInquiryMoves({ onStart, onRefused }: MoveListeners = {}): Inq
       }),
     {
       onStart,
-      onSuccess: ({ stage }) => showSuccessToast(t('move.done', { stage: t(`stages.${stage}`) })),
+      onSuccess(inquiry) {
+        // The next move sends this stage as `fromStage`, and may come before the refetch.
+        queryClient.setQueryData(['/inquiries/{id}', { params: { id: inquiry.id } }], inquiry)
+        showSuccessToast(t('move.done', { stage: t(`stages.${inquiry.stage}`) }))
+      },
       onError: (_, move) => onRefused?.(move)
     }
   )

@@ -14,7 +14,8 @@ import {
   MAX_NOTES_LENGTH,
   MAX_OCCUPANT_COUNT,
   MAX_STAY_MONTHS,
-  STAGES
+  STAGES,
+  type Stage
 } from '../../rules/pipeline.ts'
 import { idStatusOutput, userSummarySchema } from '../accounts/schemas.ts'
 import { propertySummarySchema } from '../properties/summary.ts'
@@ -90,7 +91,11 @@ export const applicationSchema = z
   })
   .meta({ id: 'Application' })
 
-export const stageCountsSchema = z.record(stageSchema, z.int()).meta({ id: 'StageCounts' })
+// An object rather than `z.record`, whose keys OpenAPI would describe as optional.
+const stageCountFields = Object.fromEntries(STAGES.map((stage) => [stage, z.int()]))
+export const stageCountsSchema = z
+  .object(stageCountFields as Record<Stage, z.ZodInt>)
+  .meta({ id: 'StageCounts' })
 
 export const workloadSchema = z
   .object({

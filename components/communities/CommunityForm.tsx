@@ -15,6 +15,7 @@ import { useDiscardGuard } from '@/hooks/common/useDiscardGuard'
 import { useWrite } from '@/hooks/common/useWrite'
 import { callApi } from '@/lib/api/client'
 import type { Schema } from '@/lib/api/types'
+import { requiredCity } from '@/lib/cityRule'
 import { createOptionalText, createRequiredText } from '@/lib/formRules'
 import {
   COMMUNITY_KINDS,
@@ -25,9 +26,7 @@ import {
 const schema = z.object({
   kind: z.enum(COMMUNITY_KINDS),
   name: createRequiredText(MAX_COMMUNITY_NAME_LENGTH),
-  city: z
-    .custom<Schema<'City'> | null>()
-    .pipe(z.custom<Schema<'City'>>((city) => city !== null, 'required')),
+  city: requiredCity,
   description: createOptionalText(MAX_COMMUNITY_DESCRIPTION_LENGTH)
 })
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useApiWrite } from '@/hooks/common/useWrite'
+import { useRequestNotificationPermission } from '@/hooks/notifications/useRequestNotificationPermission'
 import { updateCachedItems } from '@/lib/api/listCache'
 import { queryClient } from '@/lib/api/queryClient'
 import type { Schema } from '@/lib/api/types'
@@ -27,6 +28,7 @@ function cacheMatch(match: Match): void {
 export function useConnection({ userId, name, connection }: Match): ConnectionControls {
   const { t } = useTranslation('roommates')
   const navigation = useAppNavigation()
+  const requestNotificationPermission = useRequestNotificationPermission()
   const request = { params: { id: connection.requestId ?? '' } }
 
   function openThread(conversationId: string | null): void {
@@ -36,8 +38,9 @@ export function useConnection({ userId, name, connection }: Match): ConnectionCo
   // A request that crosses one from the other user comes back already accepted.
   function showResult(match: Match): void {
     cacheMatch(match)
-    if (match.connection.status === 'sent') showSuccessToast(t('connection.sent'))
-    openThread(match.connection.conversationId)
+    if (match.connection.status === 'connected') return openThread(match.connection.conversationId)
+    showSuccessToast(t('connection.sent'))
+    void requestNotificationPermission()
   }
 
   const send = useApiWrite('post', '/roommates/requests', { onSuccess: showResult })

@@ -7,6 +7,7 @@ import { useDiscardGuard } from '@/hooks/common/useDiscardGuard'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import { queryClient } from '@/lib/api/queryClient'
 import type { Schema } from '@/lib/api/types'
+import { requiredCity } from '@/lib/cityRule'
 import { createOptionalText, requiredPesos } from '@/lib/formRules'
 import { formatPesos } from '@/server/src/rules/money'
 import {
@@ -31,9 +32,7 @@ const schema = z
     smoking: yesOrNo,
     pets: yesOrNo,
     guests: createChoice(GUEST_FREQUENCIES),
-    city: z
-      .custom<Schema<'City'> | null>()
-      .pipe(z.custom<Schema<'City'>>((city) => city !== null, 'required')),
+    city: requiredCity,
     budgetMin: requiredPesos,
     budgetMax: requiredPesos,
     bio: createOptionalText(MAX_BIO_LENGTH),

@@ -21,6 +21,7 @@ export function ReportCard({ report, onAction }: ReportCardProps): ReactElement 
   const { t } = useTranslation('safety')
   const navigation = useAppNavigation()
   const { reportedUser, subjectType, reportCount } = report
+  const actions = REPORT_ACTIONS.filter((action) => action !== 'remove' || report.content !== '')
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -60,7 +61,7 @@ export function ReportCard({ report, onAction }: ReportCardProps): ReactElement 
         {report.details ? <AppText variant="detail">{report.details}</AppText> : null}
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {REPORT_ACTIONS.map((action) => (
+        {actions.map((action) => (
           <Button
             key={action}
             label={t(`queue.actions.${action}`)}

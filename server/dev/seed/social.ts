@@ -123,7 +123,7 @@ async function seedCommunities(seed: SeedContext): Promise<void> {
     logins.landlord,
     0,
     "Three lower bunks open for the second semester. Five minutes' walk to the Dapitan gate.",
-    properties.items.at(-1)?.id
+    properties.items.find(({ title }) => title.includes('UST'))?.id
   )
   await createReport(context, getRenter(seed, 0).id, {
     subjectType: 'post',

@@ -44,14 +44,11 @@ export async function listReportQueue(
   return createPage(reports, limit, ({ id }) => id)
 }
 
-async function removeReportedContent(
+async function notifyOfRemoval(
   context: Context,
-  moderatorId: string,
-  report: queries.ReportRow,
+  { subjectType, reportedUserId }: queries.ReportRow,
   reason: string
 ): Promise<void> {
-  await removeSubject(context, moderatorId, report, reason)
-  const { subjectType, reportedUserId } = report
   // Removing a property already notifies its workspace.
   if (subjectType === 'property') return
   await sendNotifications(context, contentRemovedTemplate, [
@@ -77,7 +74,8 @@ export function decideReport(
     const closedCount = await queries.deleteSubjectReports(transaction.db, report)
     if (closedCount === 0) throw safetyErrors.report_already_decided()
 
-    if (action !== 'dismiss') await removeReportedContent(transaction, moderatorId, report, reason)
+    if (action !== 'dismiss') await removeSubject(transaction, moderatorId, report, reason)
+    if (action === 'remove') await notifyOfRemoval(transaction, report, reason)
     if (action === 'suspend') await suspendUser(transaction, reportedUserId, reason)
     // Recorded against the user, so that erasing the account finds and clears the reason.
     await recordModerationDecision(transaction, {

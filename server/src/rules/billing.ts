@@ -32,6 +32,10 @@ export function isUnsettled(status: BillStatus): boolean {
   return status !== 'paid' && status !== 'void'
 }
 
+export function isVoidable(status: BillStatus): boolean {
+  return status === 'unpaid' || status === 'overdue'
+}
+
 /** `pendingUntil` is the expiry of the bill's open payment, if it has one. */
 export function getBillStatus(
   bill: { state: BillState; dueDate: CalendarDate; pendingUntil: Date | null },

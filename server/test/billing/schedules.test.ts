@@ -99,6 +99,15 @@ describe('creating a schedule', () => {
     ])
   })
 
+  test('a move-in bill issued just after the first due date skips no month', async () => {
+    const tenancy = await createTenancy(server, { startDate: '2027-01-01' })
+    await saveSchedule(tenancy, { includeMoveInBill: true }).expect(200)
+
+    await runJobOn('2027-01-29')
+
+    expect(await listDueDates(tenancy)).toEqual(['2027-01-11', '2027-02-05'])
+  })
+
   test('concurrent saves issue one move-in bill', async () => {
     const tenancy = await createTenancy(server, { startDate: '2027-02-01' })
 
@@ -153,7 +162,7 @@ describe('changing a schedule', () => {
 
 describe('ending a lease early', () => {
   async function endLease({ landlord, lease }: Tenancy, endDate: string): Promise<void> {
-    await landlord.api.post(`/leases/${lease.id}/end`, { endDate }).expect(200)
+    await landlord.api.post(`/leases/${lease.id}/early-end`, { endDate }).expect(200)
   }
 
   test('an unpaid bill due after the new end date is voided and no more are created', async () => {

@@ -4,6 +4,7 @@ import { requireFound } from '../../http/errors.ts'
 import {
   getBillStatus,
   getDueDateOnOrAfter,
+  isVoidable,
   sumLineItems,
   type LineItem
 } from '../../rules/billing.ts'
@@ -29,15 +30,15 @@ async function getScheduleStart(context: Context, lease: LeaseRecord): Promise<S
   const lastBilledDate = await selectLastScheduledDueDate(context.db, lease.id)
   const earliestDate = lastBilledDate ? addDays(lastBilledDate, 1) : lease.startDate
   const startDate = earliestDate > today ? earliestDate : today
+  const firstDueDate = getDueDateOnOrAfter(startDate, lease.dueDay)
   // A renewal's deposit was collected under the lease that it renews.
-  const allowsMoveInBill = !lastBilledDate && !lease.previousLeaseId
-  return {
-    earliestDate,
-    firstDueDate: getDueDateOnOrAfter(startDate, lease.dueDay),
-    moveInDueDate: allowsMoveInBill ? startDate : null,
-    isMoveInBillSuggested:
-      allowsMoveInBill && lease.startDate >= addDays(today, -MOVE_IN_SUGGESTION_DAYS)
-  }
+  if (lastBilledDate || lease.previousLeaseId) return { earliestDate, firstDueDate, moveIn: null }
+
+  const isSuggested = lease.startDate >= addDays(today, -MOVE_IN_SUGGESTION_DAYS)
+  // A new tenant's first due date may have just passed; skipping it would drop a month's rent.
+  const replacedDueDate = getDueDateOnOrAfter(isSuggested ? lease.startDate : today, lease.dueDay)
+  const moveIn = { dueDate: startDate, replacedDueDate, isSuggested }
+  return { earliestDate, firstDueDate, moveIn }
 }
 
 function toSchedule(row: queries.ScheduleRow): LeaseBilling['schedule'] {
@@ -64,7 +65,9 @@ async function createSchedule(
   body: ScheduleBody
 ): Promise<void> {
   const start = await getScheduleStart(transaction, lease)
-  const firstDueDate = body.firstDueDate ?? start.firstDueDate
+  if (body.includeMoveInBill && !start.moveIn) throw billingErrors.move_in_already_billed()
+  const moveIn = body.includeMoveInBill ? start.moveIn : null
+  const firstDueDate = body.firstDueDate ?? moveIn?.replacedDueDate ?? start.firstDueDate
   const isValidDate =
     firstDueDate >= start.earliestDate &&
     firstDueDate <= lease.endDate &&
@@ -74,8 +77,7 @@ async function createSchedule(
       ? billingErrors.invalid_first_due_date('firstDueDate')
       : billingErrors.no_due_date_left()
   }
-  if (body.includeMoveInBill) {
-    if (!start.moveInDueDate) throw billingErrors.move_in_already_billed()
+  if (moveIn) {
     const deposit = lease.depositPhp > 0 ? [{ label: 'Deposit', amountPhp: lease.depositPhp }] : []
     await issueBills(transaction, [
       {
@@ -83,12 +85,12 @@ async function createSchedule(
         kind: 'move_in',
         items: [...deposit, ...body.items],
         reminderDays: body.reminderDays,
-        dueDate: start.moveInDueDate,
+        dueDate: moveIn.dueDate,
         scheduledDueDate: firstDueDate
       }
     ])
   }
-  const nextDueDate = addMonths(firstDueDate, body.includeMoveInBill ? 1 : 0)
+  const nextDueDate = addMonths(firstDueDate, moveIn ? 1 : 0)
   await queries.insertSchedule(transaction.db, lease.id, body, firstDueDate, nextDueDate)
 }
 
@@ -138,8 +140,7 @@ export async function trimSchedule(transaction: Context, leaseId: string): Promi
   const { endDate } = await getLeaseRecord(transaction, leaseId)
   for (const { id } of await selectScheduledBillsAfter(db, leaseId, endDate)) {
     const bill = requireFound(await lockBill(db, id))
-    const status = getBillStatus(bill, clock.now())
-    if (status === 'unpaid' || status === 'overdue') {
+    if (isVoidable(getBillStatus(bill, clock.now()))) {
       await markBillVoided(transaction, bill, { reason: 'lease_ended' })
     }
   }

@@ -25,6 +25,7 @@ import {
 } from '../../rules/billing.ts'
 import { MAX_AMOUNT_PHP } from '../../rules/money.ts'
 import { paymentSchema } from '../payments/schemas.ts'
+import { lineItemSchema } from './lineItemSchema.ts'
 import { utilityShareSchema } from './utilitySchemas.ts'
 
 const lineItemsInput = z
@@ -98,10 +99,6 @@ export const billListQuery = pageQuery.extend({
 })
 export const workspaceBillListQuery = billListQuery.extend(monthQuery.shape)
 
-const lineItemSchema = z
-  .object({ label: z.string(), amountPhp: z.number() })
-  .meta({ id: 'LineItem' })
-
 export const billSummarySchema = z
   .object({
     id: idOutput,
@@ -155,8 +152,9 @@ export const leaseBillingSchema = z
       .object({
         firstDueDate: dateOutput,
         /** Null on a renewal, and once rent has been billed on the lease. */
-        moveInDueDate: dateOutput.nullable(),
-        isMoveInBillSuggested: z.boolean()
+        moveIn: z
+          .object({ dueDate: dateOutput, replacedDueDate: dateOutput, isSuggested: z.boolean() })
+          .nullable()
       })
       .nullable(),
     tenantName: z.string(),

@@ -53,7 +53,7 @@ async function reservePayment(
     merchantReference: payee.merchantReference,
     merchantName: bill.workspaceName,
     expiresAt: new Date(now.getTime() + PAYMENT_WINDOW_MINUTES * MINUTE_MS),
-    returnUrl: `pugad://bills/${billId}`,
+    returnUrl: `pugad://bills/${billId}/pay`,
     webhookUrl: `${publicUrl}/webhooks/payment`
   }
   return { paymentId, request }

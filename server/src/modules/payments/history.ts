@@ -34,6 +34,9 @@ export async function listTransactions(
     decodeIdCursor(cursor),
     limit + 1
   )
-  const transactions = rows.map((row) => toPayment(row, clock.now()))
+  const transactions = rows.map(({ billItemsJson, ...row }) => ({
+    ...toPayment(row, clock.now()),
+    billItems: JSON.parse(billItemsJson)
+  }))
   return createPage(transactions, limit, ({ id }) => id)
 }

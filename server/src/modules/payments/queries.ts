@@ -13,7 +13,8 @@ export type CheckoutRow = Omit<PaymentRow, 'providerRef'> & {
 }
 export type PaymentOwner = { column: 'tenant_id' | 'workspace_id'; id: string }
 
-type TransactionRow = PaymentRow & Pick<Transaction, 'billKind' | 'billDueDate' | 'tenantName'>
+type TransactionRow = PaymentRow &
+  Pick<Transaction, 'billKind' | 'billDueDate' | 'tenantName'> & { billItemsJson: string }
 
 const COLUMNS = `p.id, p.bill_id, p.method, p.amount_php, p.provider_ref, p.status,
   p.failure_reason, p.is_refund_required, p.refunded_at, p.expires_at, p.paid_at, p.created_at`
@@ -60,7 +61,7 @@ export function selectTransactions(
 ): Promise<TransactionRow[]> {
   return db.selectAll(
     `SELECT STRAIGHT_JOIN ${COLUMNS}, b.kind AS bill_kind, b.due_date AS bill_due_date,
-       tenant.name AS tenant_name
+       b.items_json AS bill_items_json, tenant.name AS tenant_name
      FROM payments p JOIN bills b ON b.id = p.bill_id JOIN users tenant ON tenant.id = p.tenant_id
      WHERE p.${owner.column} = ? AND p.id < ? AND p.provider_ref IS NOT NULL
        AND ${FILTER_CONDITIONS[filter]}

@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { dateOutput, idOutput, instantOutput } from '../../http/fields.ts'
 import { pageQuery } from '../../http/pagination.ts'
 import { BILL_KINDS, PAYMENT_METHODS } from '../../rules/billing.ts'
+import { lineItemSchema } from '../billing/lineItemSchema.ts'
 
 export const paymentBody = z.object({ method: z.enum(PAYMENT_METHODS) })
 
@@ -46,6 +47,7 @@ export const transactionSchema = paymentSchema
   .extend({
     billKind: z.enum(BILL_KINDS),
     billDueDate: dateOutput,
+    billItems: z.array(lineItemSchema),
     tenantName: z.string()
   })
   .meta({ id: 'Transaction' })

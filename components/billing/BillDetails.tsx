@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { AppText } from '@/components/common/AppText'
+import { Badge } from '@/components/common/Badge'
+import { Card } from '@/components/common/Card'
+import { DetailRow } from '@/components/common/DetailRow'
+import { Section } from '@/components/common/Section'
+import type { Schema } from '@/lib/api/types'
+import {
+  formatBillDate,
+  formatPersonName,
+  formatReminderDay,
+  getBillBadge,
+  joinDetails
+} from '@/lib/billing/format'
+import { formatDate, formatShortDate, formatTime } from '@/lib/dates'
+import { isUnsettled } from '@/server/src/rules/billing'
+import { formatPesos } from '@/server/src/rules/money'
+
+import { BillNotices } from './BillNotices'
+import { PaymentRow } from './PaymentRow'
+import { UtilityCalculation } from './UtilityCalculation'
+
+type BillDetailsProps = { bill: Schema<'Bill'> }
+
+export function BillDetails({ bill }: BillDetailsProps): ReactElement {
+  const { t } = useTranslation('billing')
+  const { utilityShare } = bill
+  const reminderDays = [...new Set([...bill.reminderDays, 0])]
+  return (
+    <>
+      <View className="items-center gap-1 pb-1">
+        <Badge {...getBillBadge(bill)} />
+        <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+          {formatPesos(bill.totalPhp)}
+        </AppText>
+        <AppText color="muted" className="text-center">
+          {joinDetails([!bill.isTenant && formatPersonName(bill.tenantName), formatBillDate(bill)])}
+        </AppText>
+      </View>
+      <BillNotices bill={bill} />
+      <Card>
+        {bill.items.map(({ label, amountPhp }, index) => (
+          <DetailRow key={index} label={label} value={formatPesos(amountPhp)} />
+        ))}
+        <DetailRow isTotal label={t('total')} value={formatPesos(bill.totalPhp)} />
+      </Card>
+      {utilityShare && (
+        <Section title={t('utility.calculation')}>
+          <UtilityCalculation calculation={utilityShare}>
+            <DetailRow
+              isTotal
+              label={t('utility.share', utilityShare)}
+              value={formatPesos(utilityShare.amountPhp)}
+            />
+          </UtilityCalculation>
+          <AppText variant="caption" color="muted">
+            {t('utility.rounding')}
+          </AppText>
+        </Section>
+      )}
+      {bill.payments.length > 0 && (
+        <Section title={t('bill.payments')}>
+          {bill.payments.map((payment) => {
+            const instant = payment.paidAt ?? payment.createdAt
+            const reference = t('bill.reference', { reference: payment.providerRef })
+            return (
+              <PaymentRow
+                key={payment.id}
+                payment={payment}
+                title={t(`methods.${payment.method}`)}
+                subtitle={`${formatShortDate(instant)}, ${formatTime(instant)}\n${reference}`}
+              />
+            )
+          })}
+        </Section>
+      )}
+      <Section title={t('bill.details')}>
+        <Card variant="surface">
+          <DetailRow label={t('bill.payee')} value={formatPersonName(bill.workspaceName)} />
+          <DetailRow
+            label={t('bill.listing')}
+            value={joinDetails([bill.propertyTitle, bill.unitLabel])}
+          />
+          <DetailRow label={t('bill.issued')} value={formatDate(bill.createdAt)} />
+          <DetailRow label={t('statement.dueDate')} value={formatDate(bill.dueDate)} />
+          {isUnsettled(bill.status) && (
+            <DetailRow
+              label={t('reminders.label')}
+              value={reminderDays.map(formatReminderDay).join('\n')}
+            />
+          )}
+        </Card>
+      </Section>
+    </>
+  )
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react'
+
+import { useTranslation } from 'react-i18next'
+
+import { Notice } from '@/components/common/Notice'
+import { useApiWrite } from '@/hooks/common/useWrite'
+import type { Schema } from '@/lib/api/types'
+import { confirmAction } from '@/lib/feedback'
+import { isUnsettled } from '@/server/src/rules/billing'
+import { formatPesos } from '@/server/src/rules/money'
+
+type BillNoticesProps = { bill: Schema<'Bill'> }
+
+export function BillNotices({ bill }: BillNoticesProps): ReactElement {
+  const { t } = useTranslation('billing')
+  const recordRefund = useApiWrite('post', '/payments/{id}/refund')
+  const owedRefunds = bill.payments.filter(
+    (payment) => payment.refundRequired && !payment.refundedAt
+  )
+  const isSettledOutside = bill.voidReason === 'settled_outside'
+
+  async function confirmRefund({ id, amountPhp }: Schema<'Payment'>): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('refund.confirmTitle', { amount: formatPesos(amountPhp) }),
+      message: t('refund.confirmMessage'),
+      confirmLabel: t('refund.record')
+    })
+    if (isConfirmed) await recordRefund.run({ params: { id } })
+  }
+
+  return (
+    <>
+      {owedRefunds.map((payment) => (
+        <Notice
+          key={payment.id}
+          tone="danger"
+          icon="arrow-undo"
+          title={t('refund.title', { amount: formatPesos(payment.amountPhp) })}
+          message={t('refund.message')}
+          action={
+            bill.canManage
+              ? { label: t('refund.record'), onPress: () => confirmRefund(payment) }
+              : undefined
+          }
+        />
+      ))}
+      {bill.voidReason && (
+        <Notice
+          tone={isSettledOutside ? 'info' : 'neutral'}
+          icon={isSettledOutside ? 'cash' : 'ban'}
+          title={t(`bill.voidReasons.${bill.voidReason}`)}
+          message={bill.voidNote ?? t('bill.nothingToPay')}
+        />
+      )}
+      {bill.status === 'pending' && <Notice icon="time" message={t('bill.pendingNotice')} />}
+      {bill.isTenant && isUnsettled(bill.status) && !bill.isOnlinePaymentAvailable && (
+        <Notice tone="info" message={t('bill.offlineOnly')} />
+      )}
+    </>
+  )
+}

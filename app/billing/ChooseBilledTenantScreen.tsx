@@ -49,11 +49,7 @@ export function ChooseBilledTenantScreen({
     <Screen>
       <ScreenHeader leading="close" title={t('tenants.title')} />
       <View className="px-5 py-1">
-        <SearchField
-          placeholder={t('tenants.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField placeholder={t('tenants.search')} onChangeText={setSearchText} />
       </View>
       <QueryList
         query={leases}

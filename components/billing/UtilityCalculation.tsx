@@ -15,7 +15,7 @@ function formatDecimal(value: number, minimumFractionDigits = 0): string {
 }
 
 type UtilityCalculationProps = {
-  calculation: Omit<Schema<'UtilityShare'>, 'dayCount' | 'amountPhp'>
+  calculation: Schema<'UtilityCalculation'>
   children?: ReactNode
 }
 

@@ -32,7 +32,7 @@ export async function getBill(context: Context, userId: string, billId: string):
     ...bill,
     ...toBillSummary(bill, context.clock.now()),
     reminderDays: JSON.parse(bill.reminderDaysJson),
-    utilityShare: bill.utilityShareJson && JSON.parse(bill.utilityShareJson),
+    utilityShare: bill.utilityShareJson ? JSON.parse(bill.utilityShareJson) : undefined,
     payments,
     isTenant: role === undefined,
     isOnlinePaymentAvailable: payee.isOnlinePaymentAvailable,

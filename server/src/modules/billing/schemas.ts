@@ -123,7 +123,7 @@ export const billSchema = billSummarySchema
     workspaceName: z.string(),
     reminderDays: z.array(z.number()),
     voidNote: z.string().nullable(),
-    utilityShare: utilityShareSchema.nullable(),
+    utilityShare: utilityShareSchema.optional(),
     createdAt: instantOutput,
     /** Every attempt, newest first. */
     payments: z.array(paymentSchema),

@@ -15,7 +15,7 @@ function formatDecimal(value: number, minimumFractionDigits = 0): string {
 }
 
 type UtilityCalculationProps = {
-  calculation: Schema<'UtilityCalculation'>
+  calculation: Schema<'UtilityShare'> | Schema<'UtilitySplit'>
   children?: ReactNode
 }
 

@@ -7,7 +7,8 @@ import type { Schema } from '@/lib/api/types'
 import { useDevice } from '@/lib/device/DeviceServices'
 import { showErrorToast } from '@/lib/feedback'
 import { createUserStore } from '@/lib/stores/persistence'
-import type { PaymentMethod } from '@/server/src/rules/billing'
+import { PAYMENT_WINDOW_MINUTES, type PaymentMethod } from '@/server/src/rules/billing'
+import { MINUTE_MS } from '@/server/src/rules/calendar'
 
 import { useCountdown } from './useCountdown'
 
@@ -26,7 +27,15 @@ type CheckoutFlow = {
   startPayment: () => void
 }
 
-type Attempt = Schema<'Checkout'> & { deadline: number }
+type Attempt = Schema<'Payment'> &
+  Pick<Schema<'Checkout'>, 'qrPayload' | 'remainingMs'> & { deadline: number }
+
+/** An open QR payment is not resumed here, since only a request returns its code. */
+function resumeWalletPayment(payment: Schema<'Payment'> | undefined): Attempt | undefined {
+  if (payment?.method !== 'wallet') return undefined
+  const deadline = Date.parse(payment.expiresAt)
+  return { ...payment, qrPayload: null, remainingMs: PAYMENT_WINDOW_MINUTES * MINUTE_MS, deadline }
+}
 
 /** Drives one visit to Pay. The outcome comes only from `bill`, which the caller keeps fresh. */
 export function useCheckout(bill: Schema<'Bill'>): CheckoutFlow {
@@ -34,7 +43,7 @@ export function useCheckout(bill: Schema<'Bill'>): CheckoutFlow {
   const { openUrl } = useDevice()
   const openPayment = bill.payments.find(({ status }) => status === 'initiated')
   const [method, setMethod] = useState(openPayment?.method ?? preferenceStore.getState().method)
-  const [attempt, setAttempt] = useState<Attempt>()
+  const [attempt, setAttempt] = useState(() => resumeWalletPayment(openPayment))
   const [errorCode, setErrorCode] = useState<string>()
   const remainingMs = useCountdown(attempt?.deadline ?? 0)
 

@@ -41,18 +41,16 @@ export const utilitySplitBody = z
     error: 'meter_or_total_required'
   })
 
-const calculationSchema = z
-  .object({
-    utility: z.enum(UTILITIES),
-    startDate: dateOutput,
-    endDate: dateOutput,
-    meter: meterSchema.nullable(),
-    totalPhp: z.number(),
-    occupantCount: z.number(),
-    /** The sum of every occupant's days. */
-    totalDayCount: z.number()
-  })
-  .meta({ id: 'UtilityCalculation' })
+const calculationSchema = z.object({
+  utility: z.enum(UTILITIES),
+  startDate: dateOutput,
+  endDate: dateOutput,
+  meter: meterSchema.nullable(),
+  totalPhp: z.number(),
+  occupantCount: z.number(),
+  /** The sum of every occupant's days. */
+  totalDayCount: z.number()
+})
 
 /** The calculation behind one tenant's bill. It names no other occupant. */
 export const utilityShareSchema = calculationSchema

@@ -3,7 +3,7 @@ import { act, waitFor } from '@testing-library/react-native'
 import { useReminderSync } from '@/hooks/billing/useReminderSync'
 import { invalidateQueries } from '@/lib/api/queryClient'
 import type { Schema } from '@/lib/api/types'
-import { isScheduledLocally } from '@/lib/billing/localReminders'
+import { hasReminderTrigger } from '@/lib/reminderTriggers'
 import { resetUserStores } from '@/lib/stores/persistence'
 
 import { createFakeDevice } from '../support/fakeDevice'
@@ -41,7 +41,7 @@ test('each upcoming reminder becomes a trigger', async () => {
 test("the server's push for a scheduled reminder is a duplicate", async () => {
   await renderSync()
 
-  await waitFor(() => expect(isScheduledLocally(reminder.key)).toBe(true))
+  await waitFor(() => expect(hasReminderTrigger(reminder.key)).toBe(true))
 })
 
 test('payment cancels the triggers', async () => {
@@ -63,9 +63,9 @@ test('with notifications denied, nothing is scheduled', async () => {
 
 test("sign-out forgets the user's reminders", async () => {
   await renderSync()
-  await waitFor(() => expect(isScheduledLocally(reminder.key)).toBe(true))
+  await waitFor(() => expect(hasReminderTrigger(reminder.key)).toBe(true))
 
   act(resetUserStores)
 
-  expect(isScheduledLocally(reminder.key)).toBe(false)
+  expect(hasReminderTrigger(reminder.key)).toBe(false)
 })

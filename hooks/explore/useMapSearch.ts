@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native'
 import type { UseQueryResult } from '@tanstack/react-query'
 
 import { useApiQuery } from '@/hooks/common/useApiQuery'
-import type { ApiResponse } from '@/lib/api/types'
+import type { ApiResponse, Schema } from '@/lib/api/types'
 import {
   createClusterIndex,
   getExpansionBounds,
@@ -13,7 +13,7 @@ import {
   getZoom,
   type MarkerGroup
 } from '@/lib/explore/clusters'
-import { selectArea, toFiltersQuery, useSearchStore } from '@/lib/explore/searchStore'
+import { selectArea, toFiltersQuery, useSearchStore, type Search } from '@/lib/explore/searchStore'
 import { MAX_CARD_BATCH_SIZE, type Bounds } from '@/server/src/rules/search'
 import { isViewOfArea } from '@/utils/geo'
 
@@ -30,16 +30,25 @@ type MapSearch = {
   clearSelection: () => void
 }
 
+/** Fits the view once for each search, so that a background refetch does not move the map. */
+function useSearchedBounds(search: Search, markers: Schema<'ListingMarker'>[] | undefined): Bounds {
+  const currentFit = {
+    search,
+    isLoaded: markers !== undefined,
+    bounds: search.area ?? getResultBounds(search.city, markers ?? [])
+  }
+  const [fit, setFit] = useState(currentFit)
+  if (fit.search !== search || fit.isLoaded !== currentFit.isLoaded) setFit(currentFit)
+  return fit.bounds
+}
+
 export function useMapSearch(): MapSearch {
   const search = useSearchStore()
-  const { city, area, sort } = search
+  const { sort } = search
   const { width } = useWindowDimensions()
   const query = useApiQuery('/properties/markers', { query: { ...toFiltersQuery(search), sort } })
   const markers = useMemo(() => query.data?.items ?? [], [query.data])
-  const searchedBounds = useMemo(
-    () => area ?? getResultBounds(city, markers),
-    [area, city, markers]
-  )
+  const searchedBounds = useSearchedBounds(search, query.data?.items)
 
   // Both belong to one search, and lapse when `searchedBounds` changes.
   const [zoomRequest, setZoomRequest] = useState<{ searchedBounds: Bounds; bounds: Bounds }>()

@@ -47,8 +47,7 @@ export function useNearbySearch(): { searchNearby: () => Promise<void>; isLocati
       return selectArea(getBoundsAround(result, NEARBY_RADIUS_DEGREES))
     const { city } = useSearchStore.getState()
     if (!city) return showErrorToast(t(`map.${result}`))
-    // A new object makes the map return to the city even when the search stays the same.
-    selectCity({ ...city })
+    selectCity(city)
     showErrorToast(t('map.showingCity', { city: city.name }))
   }
 

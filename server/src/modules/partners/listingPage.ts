@@ -30,7 +30,7 @@ const AMENITY_LABELS: Record<Amenity, string> = {
   security_guard: 'Security guard',
   water_included: 'Water included',
   electricity_included: 'Electricity included',
-  refrigerator: 'Refrigerator',
+  refrigerator: 'Fridge',
   locker: 'Locker',
   no_curfew: 'No curfew'
 }

@@ -1,0 +1,144 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location'
+
+import { ExploreScreen } from '@/app/explore/ExploreScreen'
+import { invalidateQueries } from '@/lib/api/queryClient'
+import { formatCompactPesos } from '@/lib/explore/clusters'
+import { useSearchStore } from '@/lib/explore/searchStore'
+import { getBoundsAround, getCenter } from '@/utils/geo'
+
+import { getLastQuery, listingCard, manila } from '../support/explore'
+import { createPage, mockApi } from '../support/mockApi'
+import { renderScreen } from '../support/renderScreen'
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  getCurrentPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn()
+}))
+
+const MARKER = { id: 'property-1', lat: 14.61, lng: 120.99, pricePhp: 3800 }
+const NEIGHBOR = { ...MARKER, id: 'property-2', lat: 14.6106 }
+const CEBU_BOUNDS = getBoundsAround({ lat: 10.3, lng: 123.9 }, 0.05)
+
+function getMap() {
+  return screen.getByTestId('map-view').props
+}
+
+function moveMap(bounds) {
+  act(() => getMap().onBoundsChange(bounds))
+}
+
+function expectMapCenter({ lat, lng }) {
+  const center = getCenter(getMap().targetBounds)
+  expect(center).toEqual({ lat: expect.closeTo(lat, 5), lng: expect.closeTo(lng, 5) })
+}
+
+async function renderMap(items = [MARKER], isTruncated = false) {
+  mockApi.onGet('/properties/markers').reply(200, { items, isTruncated })
+  mockApi.onGet('/properties/cards').reply(200, createPage([listingCard]))
+  await renderScreen(ExploreScreen)
+  fireEvent.press(screen.getByRole('radio', { name: 'Map' }))
+  await waitFor(() => expect(getMap().markers).not.toEqual([]))
+}
+
+test('fitting the results to a tall screen does not offer "Search this area"', async () => {
+  await renderMap()
+  const { north, south, ...longitudes } = getMap().targetBounds
+
+  moveMap({ ...longitudes, north: north + 0.02, south: south - 0.02 })
+
+  expect(screen.queryByText('Search this area')).toBeNull()
+})
+
+test('"Search this area" replaces the city with the visible bounds', async () => {
+  useSearchStore.setState({ city: manila })
+  await renderMap()
+  moveMap(CEBU_BOUNDS)
+
+  fireEvent.press(screen.getByText('Search this area'))
+
+  await waitFor(() =>
+    expect(getLastQuery('/properties/markers')).toEqual({ ...CEBU_BOUNDS, sort: 'newest' })
+  )
+})
+
+test('a background refetch does not move the map', async () => {
+  await renderMap()
+  const { targetBounds } = getMap()
+  const items = [MARKER, { ...NEIGHBOR, lat: 10.3 }]
+  mockApi.onGet('/properties/markers').reply(200, { items, isTruncated: false })
+
+  await act(() => invalidateQueries())
+
+  await waitFor(() => expect(getMap().markers).toHaveLength(2))
+  expect(getMap().targetBounds).toBe(targetBounds)
+})
+
+test('pressing a cluster zooms until its listings separate', async () => {
+  await renderMap([MARKER, NEIGHBOR])
+  expect(getMap().markers.map(({ label }) => label)).toEqual(['2 rentals here'])
+
+  act(() => getMap().markers[0].onPress())
+  moveMap(getMap().targetBounds)
+
+  expect(getMap().markers).toHaveLength(2)
+})
+
+test('pressing a marker shows its card', async () => {
+  await renderMap()
+
+  act(() => getMap().markers[0].onPress())
+
+  expect(await screen.findByText(listingCard.title)).toBeOnTheScreen()
+})
+
+test('pressing a cluster in one building loads all of its cards', async () => {
+  await renderMap([MARKER, { ...MARKER, id: 'property-2' }])
+
+  act(() => getMap().markers[0].onPress())
+
+  await screen.findByText(listingCard.title)
+  expect(getLastQuery('/properties/cards').ids.toSorted()).toEqual(['property-1', 'property-2'])
+})
+
+test('the map says when there are more matches than it shows', async () => {
+  await renderMap([MARKER], true)
+
+  expect(screen.getByText(/Zoom in and search again/)).toBeOnTheScreen()
+})
+
+test("the location button centres on the phone's position", async () => {
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted: true })
+  getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 10.3, longitude: 123.9 } })
+  await renderMap()
+
+  fireEvent.press(screen.getByRole('button', { name: 'Go to my location' }))
+
+  await waitFor(() => expectMapCenter({ lat: 10.3, lng: 123.9 }))
+})
+
+test.each([
+  ['denied', false],
+  ['abroad', true]
+])('with the location %s, the map centres on the chosen city', async (_, granted) => {
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted })
+  getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 25.2, longitude: 55.3 } })
+  useSearchStore.setState({ city: manila, area: CEBU_BOUNDS })
+  await renderMap()
+
+  fireEvent.press(screen.getByRole('button', { name: 'Go to my location' }))
+
+  await waitFor(() => expectMapCenter(manila))
+})
+
+test.each([
+  [950, '₱950'],
+  [3800, '₱3.8k'],
+  [12_000, '₱12k'],
+  [125_400, '₱125k'],
+  [999_800, '₱1M'],
+  [1_250_000, '₱1.3M']
+])('a marker shows %d as %s', (amountPhp, expected) => {
+  expect(formatCompactPesos(amountPhp)).toBe(expected)
+})

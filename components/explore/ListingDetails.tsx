@@ -6,18 +6,16 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/common/AppText'
 import { Avatar } from '@/components/common/Avatar'
 import { Badge } from '@/components/common/Badge'
-import { Card } from '@/components/common/Card'
-import { DetailRow } from '@/components/common/DetailRow'
 import { Icon } from '@/components/common/Icon'
 import { ListRow } from '@/components/common/ListRow'
 import { Section } from '@/components/common/Section'
 import type { Schema } from '@/lib/api/types'
 import { formatVacancy } from '@/lib/explore/availability'
 import { formatAddress } from '@/server/src/rules/addresses'
-import { formatPesos } from '@/server/src/rules/money'
 
 import { AmenityTiles } from './AmenityTiles'
 import { LocationSection } from './LocationSection'
+import { MoveInCostCard } from './MoveInCostCard'
 
 type ListingDetailsProps = { property: Schema<'Property'> }
 
@@ -26,11 +24,6 @@ export function ListingDetails({ property }: ListingDetailsProps): ReactElement 
   const { t } = useTranslation(['explore', 'common'])
   const { owner, lat, lng, pricePhp, depositPhp } = property
   const address = property.city ? formatAddress(property.address, property.city) : property.address
-  const depositMonthCount = depositPhp / pricePhp
-  const depositLabel =
-    Number.isInteger(depositMonthCount) && depositMonthCount > 0
-      ? t('detail.depositMonths', { count: depositMonthCount })
-      : t('detail.deposit')
 
   return (
     <View className="gap-4">
@@ -54,11 +47,7 @@ export function ListingDetails({ property }: ListingDetailsProps): ReactElement 
         </View>
       </View>
       {property.amenities.length > 0 && <AmenityTiles amenities={property.amenities} />}
-      <Card variant="surface">
-        <DetailRow label={t('detail.advance')} value={formatPesos(pricePhp)} />
-        <DetailRow label={depositLabel} value={formatPesos(depositPhp)} />
-        <DetailRow label={t('detail.total')} value={formatPesos(property.moveInTotalPhp)} isTotal />
-      </Card>
+      <MoveInCostCard pricePhp={pricePhp} depositPhp={depositPhp} />
       <ListRow
         leading={<Avatar name={owner.name} url={owner.avatarUrl} />}
         title={owner.name || t('common:deletedUser')}

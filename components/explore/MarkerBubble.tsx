@@ -4,7 +4,11 @@ import { View } from 'react-native'
 import { clsx } from 'clsx'
 
 import { AppText } from '@/components/common/AppText'
+import { colors } from '@/constants/theme'
 import { formatCompactPesos, type MarkerGroup } from '@/lib/explore/clusters'
+
+// Google Maps clips a marker to its view, so the shadow must fit within the padding.
+const SHADOW = { boxShadow: `0 1px 4px ${colors.primary}40` }
 
 type MarkerBubbleProps = { group: MarkerGroup; isSelected: boolean }
 
@@ -15,6 +19,7 @@ export function MarkerBubble({ group: { markers }, isSelected }: MarkerBubblePro
   return (
     <View className={clsx('rounded-full p-1.5', isCluster && 'bg-accent/30')}>
       <View
+        style={SHADOW}
         className={clsx(
           'items-center justify-center rounded-full border',
           isCluster ? 'h-10 w-10' : 'h-8 px-3',

@@ -30,14 +30,14 @@ test('list, city search and filters', async ({ app, t }) => {
   await app.press(t('explore:amenities.wifi'))
   await app.capture('explore/filters')
 
-  const showLabel = t('explore:filters.showUnknown').slice(0, 4)
+  const showResults = /^(Show|Ipakita).*(rental|paupahan)/
   await app.fill(t('explore:filters.maximum'), '100')
-  await app.press(new RegExp(`^${showLabel}.*(rental|paupahan)`))
+  await app.press(showResults)
   await app.expectText(t('explore:errors.price_range_reversed'))
   await app.capture('explore/filters-error')
 
   await app.fill(t('explore:filters.minimum'), '')
-  await app.press(new RegExp(`^${showLabel}.*(rental|paupahan)`))
+  await app.press(showResults)
   await app.expectText(t('explore:results.noMatchTitle'))
   await app.capture('explore/no-match')
 
@@ -75,12 +75,12 @@ test('map selection and truncation', async ({ app, page, server, t }) => {
 
 test('loading, offline and empty', async ({ app, page, server, t }) => {
   const user = await createUser(server)
-  await page.route('**/properties?*', () => {})
+  await page.route(/\/properties(\?|\/count)/, () => {})
   await app.open({ user })
   await app.expectText(t('explore:city.anywhere'))
   await app.capture('explore/loading')
 
-  await page.route('**/properties?*', (route) => route.abort())
+  await page.route(/\/properties(\?|\/count)/, (route) => route.abort())
   await app.restart()
   await app.expectText(t('offline.title'))
   await app.capture('explore/offline')
@@ -91,7 +91,7 @@ test('loading, offline and empty', async ({ app, page, server, t }) => {
   await app.capture('explore/no-listings')
 
   await app.press(t('account'))
-  await app.press(t('explore:saved.title'))
+  await app.press(t('account:menu.saved'))
   await app.expectText(t('explore:saved.emptyTitle'))
   await app.capture('explore/saved-empty')
 })
@@ -137,7 +137,7 @@ test('long content, saved and removed listings', async ({ app, page, server, t }
   })
   await renter.api.put(`/me/saved-properties/${id}`)
   await app.open({ user: renter, link: '/account' })
-  await app.press(t('explore:saved.title'))
+  await app.press(t('account:menu.saved'))
   await app.expectText('Fully furnished')
   await app.capture('explore/saved')
 

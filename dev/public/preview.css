@@ -17,3 +17,11 @@ input,
 textarea {
   outline: none;
 }
+/* As on a phone: a multiline input grows with its text, and placeholderTextColor applies. */
+textarea {
+  field-sizing: content;
+}
+input::placeholder,
+textarea::placeholder {
+  color: var(--placeholderTextColor) !important;
+}

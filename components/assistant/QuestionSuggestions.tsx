@@ -25,8 +25,8 @@ export function QuestionSuggestions({ onSelect }: QuestionSuggestionsProps): Rea
         {TOPICS.map((topic) => (
           <Chip
             key={topic}
-            label={t(`suggestions.${topic}`)}
-            onPress={() => onSelect(t(`suggestions.${topic}`))}
+            label={t(`suggestions.labels.${topic}`)}
+            onPress={() => onSelect(t(`suggestions.questions.${topic}`))}
           />
         ))}
       </View>

@@ -48,6 +48,7 @@ test('Turn on prompts the first time and opens the settings afterwards', async (
   fireEvent.press(await screen.findByText('Turn on'))
   fireEvent.press(await screen.findByText('Turn on'))
 
+  await waitFor(() => expect(device.notifications.getPermission).toHaveBeenCalledTimes(2))
   expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1)
   expect(device.openSettings).toHaveBeenCalledTimes(1)
 })

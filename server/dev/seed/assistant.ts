@@ -5,6 +5,7 @@ import { createFaq } from '../../src/modules/assistant/faqs.ts'
 import { setOfficeHours } from '../../src/modules/assistant/officeHours.ts'
 import { listAssistantProperties } from '../../src/modules/assistant/service.ts'
 import { createTemplate } from '../../src/modules/assistant/templates.ts'
+import { updateProperty } from '../../src/modules/properties/editing.ts'
 import type { SeedContext } from './seedContext.ts'
 
 const SAMPLE_FAQS: { question: string; answer: string; listingTitle?: string }[] = [
@@ -66,6 +67,7 @@ async function seedWorkspace(context: Context, owner: User): Promise<void> {
     const propertyId = properties.find(({ title }) => title === listingTitle)?.id
     if (listingTitle && !propertyId) continue
     await createFaq(context, owner.id, workspaceId, { ...faq, propertyId })
+    if (propertyId) await updateProperty(context, owner.id, propertyId, { aiEnabled: true })
   }
   for (const template of SAMPLE_TEMPLATES)
     await createTemplate(context, owner.id, workspaceId, template)

@@ -40,6 +40,7 @@ test.each([
   ['Hi, is this available?', "It's available now, with 3 vacancies."],
   ['meron bang wifi', 'This listing has Wi-Fi.'],
   ['What are the amenities?', 'This listing has Wi-Fi and a refrigerator.'],
+  ['Ano po ang amenities?', 'This listing has Wi-Fi and a refrigerator.'],
   ['saan po ito?', "It's at 1420 Dapitan St, Manila."],
   ['Are men allowed?', "It's for women only."]
 ])('"%s" is answered from the listing', async (question, body) => {

@@ -1,5 +1,7 @@
 export type LeasesParams = {
   Lease: { leaseId: string }
+  SignLease: { leaseId: string }
+  RenewLease: { leaseId: string }
   IssueLease: { inquiryId: string }
   InviteTenant: { propertyId?: string } | undefined
   TenantInvitation: { token: string }

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+
+import { useTranslation } from 'react-i18next'
+
+import { QueryView } from '@/components/common/QueryView'
+import { Screen } from '@/components/common/Screen'
+import { ScreenHeader } from '@/components/common/ScreenHeader'
+import { LeaseActionsButton } from '@/components/leases/LeaseActionsButton'
+import { LeaseDetails } from '@/components/leases/LeaseDetails'
+import { usePermission } from '@/hooks/account/useCurrentUser'
+import { useApiQuery } from '@/hooks/common/useApiQuery'
+import type { ScreenProps } from '@/lib/navigation/routes'
+
+export function LeaseScreen({ route }: ScreenProps<'Lease'>): ReactElement {
+  const { t } = useTranslation('leases')
+  const query = useApiQuery('/leases/{id}', { params: { id: route.params.leaseId } })
+  const lease = query.data
+  const canManage = usePermission('manage', lease?.workspaceId) && lease?.party === 'workspace'
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('lease.title')}
+        trailing={canManage && <LeaseActionsButton lease={lease} />}
+      />
+      <QueryView query={query}>{(loadedLease) => <LeaseDetails lease={loadedLease} />}</QueryView>
+    </Screen>
+  )
+}

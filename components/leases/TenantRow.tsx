@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { AppText } from '@/components/common/AppText'
+import { Avatar } from '@/components/common/Avatar'
+import { ListRow } from '@/components/common/ListRow'
+import { useAppNavigation } from '@/hooks/common/useAppNavigation'
+import type { Schema } from '@/lib/api/types'
+import { formatShortDate } from '@/lib/dates'
+import { formatPesos } from '@/server/src/rules/money'
+
+import { LeaseBadge } from './LeaseBadge'
+
+type TenantRowProps = { lease: Schema<'LeaseSummary'> }
+
+export function TenantRow({ lease }: TenantRowProps): ReactElement {
+  const { t } = useTranslation(['leases', 'common'])
+  const navigation = useAppNavigation()
+  const { tenant, unitLabel, endReason } = lease
+  const wasInForce = endReason === null || endReason === 'completed' || endReason === 'ended_early'
+  const until = wasInForce && t('tenants.until', { date: formatShortDate(lease.endDate) })
+  return (
+    <ListRow
+      title={tenant.name || t('common:deletedUser')}
+      subtitle={[unitLabel, until].filter(Boolean).join(' · ')}
+      leading={<Avatar name={tenant.name} url={tenant.avatarUrl} />}
+      trailing={
+        <View className="max-w-[45%] items-end gap-0.5">
+          <AppText variant="bodyBold">{formatPesos(lease.rentPhp)}</AppText>
+          <LeaseBadge lease={lease} />
+        </View>
+      }
+      onPress={() => navigation.navigate('Lease', { leaseId: lease.id })}
+    />
+  )
+}

@@ -16,7 +16,10 @@ import type { ScreenProps } from '@/lib/navigation/routes'
 
 const COMMON_REASONS = ['photos', 'location', 'duplicate'] as const
 
-export function ListingReviewScreen({ route }: ScreenProps<'ListingReview'>): ReactElement {
+export function ListingReviewScreen({
+  navigation,
+  route
+}: ScreenProps<'ListingReview'>): ReactElement {
   const { t } = useTranslation('listings')
   const params = { id: route.params.propertyId }
   const query = useApiQuery('/properties/{id}', { params }, { isPersisted: false })
@@ -42,7 +45,10 @@ export function ListingReviewScreen({ route }: ScreenProps<'ListingReview'>): Re
               urls={property.photos}
               indicator="counter"
               contentFit="contain"
-              className="aspect-[3/2] rounded-photo bg-surface"
+              className="aspect-[4/3] rounded-photo bg-surface"
+              onPressPhoto={(initialIndex) =>
+                navigation.navigate('Gallery', { urls: property.photos, initialIndex })
+              }
             />
             <ListingDetails property={property} />
           </ScreenBody>

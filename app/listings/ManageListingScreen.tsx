@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { ListingOverview } from '@/components/listings/ListingOverview'
 import { ListingTools } from '@/components/listings/ListingTools'
 import { PromotionCard } from '@/components/listings/PromotionCard'
+import { StoredDraftNotice } from '@/components/listings/StoredDraftNotice'
 import { VerifyIdNotice } from '@/components/listings/VerifyIdNotice'
 import { usePermission } from '@/hooks/account/useCurrentUser'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
@@ -69,6 +70,7 @@ export function ManageListingScreen({
         {(property) => (
           <ScreenBody footer={footer} onRefresh={query.refetch}>
             <ListingOverview property={property} />
+            <StoredDraftNotice workspaceId={property.workspaceId} propertyId={propertyId} />
             <VerifyIdNotice workspaceId={property.workspaceId} />
             <PromotionCard property={property} />
             <ListingTools property={property} />

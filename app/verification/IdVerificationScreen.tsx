@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { IdCaptureSteps } from '@/components/verification/IdCaptureSteps'
 import { IdStatusView } from '@/components/verification/IdStatusView'
 import { useCurrentUser } from '@/hooks/account/useCurrentUser'
+import { showSuccessToast } from '@/lib/feedback'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 export function IdVerificationScreen({
@@ -19,8 +20,9 @@ export function IdVerificationScreen({
   const propertyId = route.params?.applyToPropertyId
 
   function handleSubmitted(): void {
-    if (propertyId) navigation.replace('Apply', { propertyId })
-    else setIsResubmitting(false)
+    if (!propertyId) return setIsResubmitting(false)
+    showSuccessToast(t('confirm.sent'))
+    navigation.replace('Apply', { propertyId })
   }
 
   return (

@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next'
 
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
-import { Notice } from '@/components/common/Notice'
 import { useWorkspace } from '@/hooks/account/useCurrentUser'
-import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
-import { getDraftKey, useStoredDraft } from '@/lib/listings/drafts'
 import type { PropertyStatus } from '@/server/src/rules/properties'
 
 import { ActivityTiles } from './ActivityTiles'
+import { StoredDraftNotice } from './StoredDraftNotice'
 import { VerifyIdNotice } from './VerifyIdNotice'
 
 const STATUS_FILTERS = ['published', 'review', 'draft', 'paused'] as const
@@ -28,10 +26,8 @@ export function ListingsHeader({
   status,
   onStatusChange
 }: ListingsHeaderProps): ReactElement {
-  const { t } = useTranslation(['listings', 'common'])
-  const navigation = useAppNavigation()
+  const { t } = useTranslation('listings')
   const workspaceId = useWorkspace().id
-  const unfinished = useStoredDraft(getDraftKey(workspaceId))
   const totalCount = Object.values(stats?.countByStatus ?? {}).reduce(
     (sum, count) => sum + count,
     0
@@ -41,18 +37,7 @@ export function ListingsHeader({
     <View className="gap-3 pb-3">
       {totalCount > 0 && <ActivityTiles occupancyPercent={stats?.occupancyPercent ?? null} />}
       <VerifyIdNotice workspaceId={workspaceId} />
-      {unfinished && (
-        <Notice
-          tone="neutral"
-          icon="create-outline"
-          title={unfinished.title.trim() || t('untitled')}
-          message={t('manager.unfinished')}
-          action={{
-            label: t('common:actions.continue'),
-            onPress: () => navigation.navigate('ListingEditor')
-          }}
-        />
-      )}
+      <StoredDraftNotice workspaceId={workspaceId} />
       {totalCount > 0 && (
         <View className="-mx-5 -my-1">
           <ChipRow>

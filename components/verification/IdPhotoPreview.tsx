@@ -1,25 +1,35 @@
-import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useState, type ReactElement } from 'react'
+import { Pressable, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
 import { Badge } from '@/components/common/Badge'
 import { IconButton } from '@/components/common/IconButton'
 import { Photo } from '@/components/common/Photo'
+import { Sheet } from '@/components/common/Sheet'
+import { PinchZoomView } from '@/components/explore/PinchZoomView'
 import type { IdPhotoKind } from '@/hooks/verification/useIdSubmission'
 
 type IdPhotoPreviewProps = { kind: IdPhotoKind; url: string | null; onRetake?: () => void }
 
-/** Shows the whole photo, uncropped, and keeps it out of the image cache. */
+/** Shows the whole photo, enlarges it on a press, and keeps it out of the image cache. */
 export function IdPhotoPreview({ kind, url, onRetake }: IdPhotoPreviewProps): ReactElement {
   const { t } = useTranslation('verification')
+  const [isEnlarged, setIsEnlarged] = useState(false)
   const name = t(`${kind}.name`)
+  const photo = <Photo url={url} label={name} isPrivate contentFit="contain" className="flex-1" />
   return (
-    <View className="overflow-hidden rounded-photo bg-surface">
-      <Photo url={url} label={name} isPrivate contentFit="contain" className="aspect-[8/5]" />
-      <View className="absolute bottom-3 left-3">
-        <Badge label={name} isOnPhoto />
-      </View>
+    <View className="aspect-[5/3] overflow-hidden rounded-photo bg-surface">
+      <Pressable
+        role="button"
+        aria-label={t('enlargePhoto', { name })}
+        onPress={() => setIsEnlarged(true)}
+        className="flex-1 active:opacity-70">
+        {photo}
+        <View className="absolute bottom-3 right-3">
+          <Badge label={name} icon="expand" isOnPhoto />
+        </View>
+      </Pressable>
       {onRetake && (
         <IconButton
           icon="camera-reverse-outline"
@@ -28,6 +38,11 @@ export function IdPhotoPreview({ kind, url, onRetake }: IdPhotoPreviewProps): Re
           className="absolute right-3 top-3"
           onPress={onRetake}
         />
+      )}
+      {isEnlarged && (
+        <Sheet title={name} isFullHeight onClose={() => setIsEnlarged(false)}>
+          <PinchZoomView>{photo}</PinchZoomView>
+        </Sheet>
       )}
     </View>
   )

@@ -42,6 +42,8 @@ test('ID moderation', async ({ app, t }) => {
   await app.press('Jasmine Ramos')
   await app.expectText(t('verification:queue.instructions'))
   await app.capture('verification/review')
+  await app.press(t('verification:enlargePhoto', { name: t('verification:front.name') }))
+  await app.capture('verification/review-enlarged')
 })
 
 test('an empty ID queue', async ({ app, server, t }) => {

@@ -1,7 +1,5 @@
 import { useEffect, useRef, useState } from 'react'
 
-import { useTranslation } from 'react-i18next'
-
 import { useWrite, type Write } from '@/hooks/common/useWrite'
 import { usePickImages, type ImagePicker } from '@/hooks/media/usePickImages'
 import { callApi } from '@/lib/api/client'
@@ -42,7 +40,6 @@ function markIdPending(): void {
 
 /** Holds the two photos until they are submitted, and deletes them from the phone on unmount. */
 export function useIdSubmission(onSubmitted: () => void): IdSubmission {
-  const { t } = useTranslation('verification')
   const device = useDevice()
   const uris = useIdPhotoStore()
   const [fractions, setFractions] = useState({ front: 0, selfie: 0 })
@@ -77,7 +74,6 @@ export function useIdSubmission(onSubmitted: () => void): IdSubmission {
       await callApi('post', '/id-submissions', { body })
     },
     {
-      successMessage: t('confirm.sent'),
       onSuccess: () => {
         markIdPending()
         onSubmitted()

@@ -5,6 +5,7 @@ import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { FieldError } from '@/components/common/FieldError'
+import { Notice } from '@/components/common/Notice'
 import type { DraftPhotos } from '@/hooks/listings/useDraftPhotos'
 import { showActionMenu } from '@/lib/feedback'
 import type { DraftPhoto, ListingControl } from '@/lib/listings/form'
@@ -78,6 +79,14 @@ export function PhotosStep({ control, draftPhotos }: PhotosStepProps): ReactElem
           </>
         )}
       </View>
+      {photos.length === 0 && (
+        <Notice
+          tone="neutral"
+          icon="bulb-outline"
+          title={t('photos.tipTitle')}
+          message={t('photos.tip')}
+        />
+      )}
     </>
   )
 }

@@ -11,18 +11,22 @@ import { StaffSlotList } from '@/components/pipeline/StaffSlotList'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
-export function ViewingSlotsScreen({ route }: ScreenProps<'ViewingSlots'>): ReactElement {
+export function ViewingSlotsScreen({
+  navigation,
+  route
+}: ScreenProps<'ViewingSlots'>): ReactElement {
   const { t } = useTranslation('pipeline')
   const { propertyId } = route.params
   const query = useApiQuery('/properties/{id}', { params: { id: propertyId } })
   const property = query.data
+  const addSlot = (): void => navigation.navigate('NewViewingSlot', { propertyId })
 
   return (
     <Screen>
       <ScreenHeader
         title={t('slots.title')}
         trailing={
-          property && <AddSlotButton workspaceId={property.workspaceId} propertyId={propertyId} />
+          property && <AddSlotButton workspaceId={property.workspaceId} onPress={addSlot} />
         }
       />
       {property ? (
@@ -30,7 +34,11 @@ export function ViewingSlotsScreen({ route }: ScreenProps<'ViewingSlots'>): Reac
           <AppText variant="heading" numberOfLines={2} className="px-5 pt-1">
             {property.title}
           </AppText>
-          <StaffSlotList workspaceId={property.workspaceId} propertyId={propertyId} />
+          <StaffSlotList
+            workspaceId={property.workspaceId}
+            propertyId={propertyId}
+            onAdd={addSlot}
+          />
         </>
       ) : (
         <QueryView query={query} skeleton="cards">

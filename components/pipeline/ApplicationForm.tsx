@@ -80,7 +80,7 @@ export function ApplicationForm({ property, answers, onSent }: ApplicationFormPr
           onPress={submit}
         />
       }>
-      <Card variant="surface" className="!py-2">
+      <Card variant="surface" className="py-2">
         <PropertySummaryRow property={{ ...property, photoUrl: property.photos[0] ?? null }} />
       </Card>
       <DateField

@@ -21,6 +21,7 @@ import {
 } from '@/lib/pipeline/boardCache'
 import type { Stage } from '@/server/src/rules/pipeline'
 
+import { ColumnFailure } from './ColumnFailure'
 import { ColumnPlaceholder } from './ColumnPlaceholder'
 
 export const COLUMN_PADDING = 10
@@ -90,6 +91,8 @@ export function BoardColumn({
               color={colors.primary}
               className="py-4"
             />
+          ) : query.isError && query.items.length > 0 ? (
+            <ColumnFailure query={query} />
           ) : null
         }
         onEndReached={loadNextPage}

@@ -5,9 +5,10 @@ import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 
 import { AppText } from '@/components/common/AppText'
-import { Button } from '@/components/common/Button'
 import { Icon } from '@/components/common/Icon'
 import type { RetryableQuery } from '@/components/common/RetryBanner'
+
+import { ColumnFailure } from './ColumnFailure'
 
 type ColumnPlaceholderProps = {
   query: RetryableQuery & { data: unknown }
@@ -15,12 +16,11 @@ type ColumnPlaceholderProps = {
   isKnownEmpty: boolean
 }
 
-/** What a column shows in place of cards: a skeleton, a failure, or that it is empty. */
+/** What a column shows in place of cards: a failure, a skeleton, or that it is empty. */
 export function ColumnPlaceholder({ query, isKnownEmpty }: ColumnPlaceholderProps): ReactElement {
   const { t } = useTranslation(['pipeline', 'common'])
-  const hasFailed = !isKnownEmpty && query.error !== null
-
-  if (!isKnownEmpty && !hasFailed && query.data === undefined) {
+  if (!isKnownEmpty && query.error) return <ColumnFailure query={query} />
+  if (!isKnownEmpty && (query.data === undefined || query.isFetching)) {
     return (
       <View role="progressbar" aria-label={t('common:loading')} className="gap-2.5">
         <View className="h-32 rounded-card bg-white" />
@@ -30,23 +30,10 @@ export function ColumnPlaceholder({ query, isKnownEmpty }: ColumnPlaceholderProp
   }
   return (
     <View className="items-center gap-2 px-3 pt-16">
-      <Icon
-        name={hasFailed ? 'cloud-offline-outline' : 'albums-outline'}
-        size={30}
-        color="inputBorder"
-      />
+      <Icon name="albums-outline" size={30} color="inputBorder" />
       <AppText variant="detail" color="muted" className="text-center">
-        {t(hasFailed ? 'board.columnFailed' : 'board.columnEmpty')}
+        {t('board.columnEmpty')}
       </AppText>
-      {hasFailed && (
-        <Button
-          label={t('common:actions.retry')}
-          variant="white"
-          size="small"
-          isBusy={query.isFetching}
-          onPress={() => void query.refetch()}
-        />
-      )}
     </View>
   )
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react'
 
 import { View } from 'react-native'
 
@@ -25,6 +25,11 @@ export function DraggableCard({
   isEnabled,
   children
 }: DraggableCardProps): ReactElement {
+  const isDragged = draggedCard?.id === card.id
+  const cancelDrag = useEffectEvent(() => endDrag(false))
+  // A refetch can unmount or recycle this row mid-drag, and its gesture may then never end.
+  useEffect(() => (isDragged ? () => cancelDrag() : undefined), [isDragged])
+
   const gripOffset = useSharedValue({ x: 0, y: 0 })
   const gesture = Gesture.Pan()
     .enabled(isEnabled)
@@ -39,11 +44,11 @@ export function DraggableCard({
       position.set({ x: absoluteX - x, y: absoluteY - y })
       scheduleOnRN(trackFinger, absoluteX)
     })
-    .onEnd((_, isDropped) => scheduleOnRN(endDrag, card, isDropped))
+    .onEnd((_, isDropped) => scheduleOnRN(endDrag, isDropped))
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={{ opacity: draggedCard?.id === card.id ? 0 : 1 }}>
+      <View collapsable={false} style={{ opacity: isDragged ? 0 : 1 }}>
         {children}
       </View>
     </GestureDetector>

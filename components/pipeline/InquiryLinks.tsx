@@ -26,7 +26,7 @@ export function InquiryLinks({ inquiry, role }: InquiryLinksProps): ReactElement
   const [isAssigning, setIsAssigning] = useState(false)
 
   return (
-    <Card className="!py-2">
+    <Card className="py-2">
       <PropertySummaryRow
         property={inquiry.property}
         onPress={() => navigation.navigate('ManageListing', { propertyId })}

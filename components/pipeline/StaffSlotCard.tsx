@@ -34,7 +34,7 @@ export function StaffSlotCard({
   const hiddenCount = booked - attendees.length
 
   return (
-    <Card className="!py-2.5">
+    <Card className="py-2.5">
       <View className="min-h-11 flex-row items-center gap-2">
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">

@@ -8,7 +8,6 @@ import { AppText } from '@/components/common/AppText'
 import { QueryList } from '@/components/common/QueryList'
 import { usePermission } from '@/hooks/account/useCurrentUser'
 import { useApiList } from '@/hooks/common/useApiQuery'
-import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import { isUpcoming } from '@/hooks/pipeline/useProgressText'
 import type { Schema } from '@/lib/api/types'
@@ -19,7 +18,12 @@ import { StaffSlotCard } from './StaffSlotCard'
 
 type Slot = Schema<'StaffViewingSlot'>
 
-type StaffSlotListProps = { workspaceId: string; propertyId?: string; bookedOnly?: boolean }
+type StaffSlotListProps = {
+  workspaceId: string
+  propertyId?: string
+  bookedOnly?: boolean
+  onAdd: () => void
+}
 
 function formatDay({ startsAt }: Slot): string {
   return formatPattern(startsAt, 'EEEE, MMMM d')
@@ -29,10 +33,10 @@ function formatDay({ startsAt }: Slot): string {
 export function StaffSlotList({
   workspaceId,
   propertyId,
-  bookedOnly = false
+  bookedOnly = false,
+  onAdd
 }: StaffSlotListProps): ReactElement {
   const { t } = useTranslation('pipeline')
-  const navigation = useAppNavigation()
   const canWrite = usePermission('handleInquiries', workspaceId)
   const query = useApiList('/workspaces/{id}/viewing-slots', {
     params: { id: workspaceId },
@@ -77,10 +81,6 @@ export function StaffSlotList({
     )
   }
 
-  const addAction = {
-    label: t('slots.add'),
-    onPress: () => navigation.navigate('NewViewingSlot', { propertyId })
-  }
   return (
     <QueryList
       query={query}
@@ -92,7 +92,7 @@ export function StaffSlotList({
         icon: 'calendar-outline',
         title: t(bookedOnly ? 'slots.noBookingsTitle' : 'slots.emptyTitle'),
         message: t(bookedOnly ? 'slots.noBookingsMessage' : 'slots.emptyMessage'),
-        action: canWrite ? addAction : undefined
+        action: canWrite ? { label: t('slots.add'), onPress: onAdd } : undefined
       }}
     />
   )

@@ -21,7 +21,7 @@ export type CardDrag = {
   startDrag: (card: Card, fingerX: number) => void
   trackFinger: (fingerX: number) => void
   /** `isDropped` is false when the system cancelled the gesture. */
-  endDrag: (card: Card, isDropped: boolean) => void
+  endDrag: (isDropped: boolean) => void
 }
 
 /** Tracks which column is under a dragged card, and pages the board while it rests at an edge. */
@@ -30,7 +30,8 @@ export function useCardDrag(
   onDrop: (card: Card, stage: Stage) => void
 ): CardDrag {
   const position = useSharedValue({ x: 0, y: 0 })
-  const lastFingerX = useRef(0)
+  // Gesture callbacks can arrive before the render that follows the previous one.
+  const activeDrag = useRef<{ card: Card; fingerX: number } | null>(null)
   const [draggedCard, setDraggedCard] = useState<Card>()
   const [edgeDirection, setEdgeDirection] = useState(0)
   // Relative to the active column, so that it stays right while the board scrolls under the finger.
@@ -48,7 +49,8 @@ export function useCardDrag(
   }, [edgeDirection])
 
   function trackFinger(fingerX: number): void {
-    lastFingerX.current = fingerX
+    if (!activeDrag.current) return
+    activeDrag.current.fingerX = fingerX
     setEdgeDirection(getEdgeDirection(layout, fingerX))
     setHoverOffset(
       getColumnIndexAt(layout, fingerX, activeIndex * layout.columnStride) - activeIndex
@@ -61,13 +63,17 @@ export function useCardDrag(
     position,
     trackFinger,
     startDrag(card, fingerX) {
+      activeDrag.current = { card, fingerX }
       trackFinger(fingerX)
       setDraggedCard(card)
     },
-    endDrag(card, isDropped) {
+    endDrag(isDropped) {
+      if (!activeDrag.current) return
+      const { card, fingerX } = activeDrag.current
+      activeDrag.current = null
       setDraggedCard(undefined)
       setEdgeDirection(0)
-      const stage = STAGES[getColumnIndexAt(layout, lastFingerX.current, getOffset())]
+      const stage = STAGES[getColumnIndexAt(layout, fingerX, getOffset())]
       if (isDropped && stage && stage !== card.stage) onDrop(card, stage)
     }
   }

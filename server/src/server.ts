@@ -11,6 +11,8 @@ import type { OutboxWorker } from './jobs/outboxWorker.ts'
 import { createScheduler } from './jobs/scheduler.ts'
 import { acceptConnections } from './realtime/connections.ts'
 
+const DRAIN_TIMEOUT_MS = 25_000
+
 export type RunningServer = {
   context: Context
   outboxWorker: OutboxWorker
@@ -29,6 +31,11 @@ export async function startServer(
   const { context, outboxWorker, close } = createContext(dependencies)
   const scheduler = createScheduler(context)
   const httpServer = createServer(createApp(context, middleware))
+  let activeRequestCount = 0
+  httpServer.on('request', (_request, response) => {
+    activeRequestCount++
+    response.on('close', () => activeRequestCount--)
+  })
   context.io.attach(httpServer)
   acceptConnections(context)
   httpServer.listen(context.config.PORT, context.config.HOST)
@@ -43,7 +50,14 @@ export async function startServer(
       scheduler.start()
     },
     async stop() {
+      // Closing waits for every connection, even one that is kept alive or never sent a request.
+      const idleTimer = setInterval(() => {
+        if (activeRequestCount === 0) httpServer.closeAllConnections()
+      }, 50)
+      const deadlineTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS)
       await Promise.all([context.io.close(), scheduler.stop()])
+      clearInterval(idleTimer)
+      clearTimeout(deadlineTimer)
       await close()
     }
   }

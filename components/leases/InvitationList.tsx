@@ -16,7 +16,7 @@ import { useInvitationActions } from '@/hooks/leases/useInvitationActions'
 import type { Schema } from '@/lib/api/types'
 import { formatShortDate } from '@/lib/dates'
 import { formatPesos } from '@/server/src/rules/money'
-import { formatPhone } from '@/utils/phone'
+import { formatPhoneNumber } from '@/utils/phoneNumbers'
 
 type InvitationListProps = { inviteAction: EmptyStateProps['action'] }
 
@@ -36,7 +36,7 @@ export function InvitationList({ inviteAction }: InvitationListProps): ReactElem
         <IconTile icon={identifier.includes('@') ? 'mail-outline' : 'phone-portrait-outline'} />
         <View className="flex-1 gap-1">
           <AppText variant="bodyBold" numberOfLines={2}>
-            {formatPhone(identifier)}
+            {formatPhoneNumber(identifier)}
           </AppText>
           <AppText variant="detail" color="muted">
             {details.filter(Boolean).join(' · ')}

@@ -22,7 +22,7 @@ type InvitationOfferProps = {
 }
 
 export function InvitationOffer({ token, offer }: InvitationOfferProps): ReactElement {
-  const { t } = useTranslation('leases')
+  const { t } = useTranslation(['leases', 'listings'])
   const navigation = useAppNavigation()
   const { name } = useCurrentUser()
   const [isFull, setIsFull] = useState(false)
@@ -54,7 +54,7 @@ export function InvitationOffer({ token, offer }: InvitationOfferProps): ReactEl
         <Photo url={property.photoUrl} className="aspect-[2/1] w-full rounded-photo" />
       )}
       <PageHeading
-        title={property.title}
+        title={property.title || t('listings:untitled')}
         subtitle={[unitLabel, t('offer.invitedBy', { name: workspaceName })]
           .filter(Boolean)
           .join(' · ')}

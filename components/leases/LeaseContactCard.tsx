@@ -13,7 +13,7 @@ import { useOpenConversation } from '@/hooks/chat/useOpenConversation'
 import type { Schema } from '@/lib/api/types'
 import { useDevice } from '@/lib/device/DeviceServices'
 import { showErrorToast } from '@/lib/feedback'
-import { formatPhone } from '@/utils/phone'
+import { formatPhoneNumber } from '@/utils/phoneNumbers'
 
 type LeaseContactCardProps = { lease: Schema<'Lease'> }
 
@@ -27,7 +27,9 @@ export function LeaseContactCard({ lease }: LeaseContactCardProps): ReactElement
   const canManage = usePermission('manage', lease.workspaceId)
   const name = isTenant ? (contact?.name ?? lease.workspaceName) : tenant.name
   const canMessage = name !== '' && (isTenant || canManage)
-  const details = [contact?.phone && formatPhone(contact.phone), contact?.email].filter(Boolean)
+  const details = [contact?.phone && formatPhoneNumber(contact.phone), contact?.email].filter(
+    Boolean
+  )
   const tenantRole = t(tenant.isIdVerified ? 'contact.verifiedTenant' : 'contact.tenant')
 
   function openContactUrl(url: string): void {

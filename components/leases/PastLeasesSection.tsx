@@ -12,7 +12,7 @@ import { formatLeasePeriod } from '@/lib/leasePeriod'
 type PastLeasesSectionProps = { leases: Schema<'LeaseSummary'>[] }
 
 export function PastLeasesSection({ leases }: PastLeasesSectionProps): ReactElement | null {
-  const { t } = useTranslation('leases')
+  const { t } = useTranslation(['leases', 'listings'])
   const navigation = useAppNavigation()
   if (leases.length === 0) return null
   return (
@@ -20,7 +20,7 @@ export function PastLeasesSection({ leases }: PastLeasesSectionProps): ReactElem
       {leases.map((lease) => (
         <ListRow
           key={lease.id}
-          title={lease.property.title}
+          title={lease.property.title || t('listings:untitled')}
           subtitle={`${t(`phases.${lease.endReason ?? 'completed'}`)} · ${formatLeasePeriod(lease)}`}
           leading={<Photo url={lease.property.photoUrl} className="h-11 w-11 rounded-[14px]" />}
           onPress={() => navigation.navigate('Lease', { leaseId: lease.id })}

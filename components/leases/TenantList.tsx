@@ -22,7 +22,7 @@ type TenantListProps = {
 
 /** The workspace's leases under a heading for each listing. */
 export function TenantList({ filter, searchText, inviteAction }: TenantListProps): ReactElement {
-  const { t } = useTranslation('leases')
+  const { t } = useTranslation(['leases', 'listings'])
   const leases = useApiList(
     '/workspaces/{id}/tenants',
     { params: { id: useWorkspace().id }, query: { filter, query: searchText || undefined } },
@@ -46,7 +46,7 @@ export function TenantList({ filter, searchText, inviteAction }: TenantListProps
             <View className="flex-row items-center gap-2.5 rounded-control bg-surface p-1.5 pr-3">
               <Photo url={property.photoUrl} className="h-8 w-8 rounded-[11px]" />
               <AppText role="heading" variant="label" numberOfLines={1} className="flex-1">
-                {property.title}
+                {property.title || t('listings:untitled')}
               </AppText>
             </View>
           </View>

@@ -4,7 +4,7 @@ import { useApiWrite } from '@/hooks/common/useWrite'
 import type { Schema } from '@/lib/api/types'
 import { useDevice } from '@/lib/device/DeviceServices'
 import { confirmAction, showActionMenu, showSuccessToast } from '@/lib/feedback'
-import { formatPhone } from '@/utils/phone'
+import { formatPhoneNumber } from '@/utils/phoneNumbers'
 
 type InvitationActions = {
   shareLink: (link: Schema<'TenantInvitationLink'>) => void
@@ -31,7 +31,7 @@ export function useInvitationActions(): InvitationActions {
   async function confirmRevocation({ id, identifier }: Schema<'TenantInvitation'>): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('invitations.revokeTitle'),
-      message: t('invitations.revokeMessage', { identifier: formatPhone(identifier) }),
+      message: t('invitations.revokeMessage', { identifier: formatPhoneNumber(identifier) }),
       confirmLabel: t('invitations.revoke'),
       isDestructive: true
     })
@@ -40,7 +40,7 @@ export function useInvitationActions(): InvitationActions {
 
   function openMenu(invitation: Schema<'TenantInvitation'>): void {
     const request = { params: { id: invitation.id } }
-    showActionMenu(formatPhone(invitation.identifier), [
+    showActionMenu(formatPhoneNumber(invitation.identifier), [
       invitation.status === 'pending' && {
         label: t('invitations.share'),
         icon: 'share-outline',

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { LeaseScreen } from '@/app/leases/LeaseScreen'
 import { PdfViewerScreen } from '@/app/leases/PdfViewerScreen'
@@ -17,6 +17,8 @@ async function renderLease(lease, user = renter) {
   mockApi.onGet('/leases/lease-1').reply(200, lease)
   const rendered = await renderScreen(LeaseScreen, { params, user })
   await screen.findByText('Dapitan dorm')
+  // The billing section starts its own requests once the lease has loaded.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 10)))
   return rendered
 }
 

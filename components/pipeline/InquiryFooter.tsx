@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/common/Button'
 import { useOpenConversation } from '@/hooks/chat/useOpenConversation'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
+import { getForwardMoveLabel } from '@/hooks/pipeline/useInquiryMoves'
 import type { Schema } from '@/lib/api/types'
 import { getNextStage, getStageMoveError, type Stage } from '@/server/src/rules/pipeline'
 import { hasPermission, type WorkspaceRole } from '@/server/src/rules/workspaces'
@@ -44,9 +45,7 @@ export function InquiryFooter({
       />
       {canMove && (
         <Button
-          label={
-            declinedFromStage ? t('move.reopen') : t('move.to', { stage: t(`stages.${toStage}`) })
-          }
+          label={declinedFromStage ? t('move.reopen') : getForwardMoveLabel(t, toStage)}
           className="shrink grow-[2]"
           isBusy={isMoving}
           onPress={() => onMove(toStage)}

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
 
 import { useWrite } from '@/hooks/common/useWrite'
@@ -22,6 +23,11 @@ type InquiryMoves = {
 
 type MoveListeners = { onStart?: (move: Move) => void; onRefused?: (move: Move) => void }
 
+export function getForwardMoveLabel(t: TFunction<'pipeline'>, toStage: Stage): string {
+  if (toStage === 'moved_in') return t('move.toMovedIn')
+  return t('move.to', { stage: t(`stages.${toStage}`) })
+}
+
 export function useInquiryMoves({ onStart, onRefused }: MoveListeners = {}): InquiryMoves {
   const { t } = useTranslation('pipeline')
   const getDisplayName = useDisplayName()
@@ -36,7 +42,10 @@ export function useInquiryMoves({ onStart, onRefused }: MoveListeners = {}): Inq
       onSuccess(inquiry) {
         // The next move sends this stage as `fromStage`, and may come before the refetch.
         queryClient.setQueryData(['/inquiries/{id}', { params: { id: inquiry.id } }], inquiry)
-        showSuccessToast(t('move.done', { stage: t(`stages.${inquiry.stage}`) }))
+        const stage = t(`stages.${inquiry.stage}`)
+        showSuccessToast(
+          inquiry.stage === 'moved_in' ? t('move.doneMovedIn') : t('move.done', { stage })
+        )
       },
       onError: (_, move) => onRefused?.(move)
     }
@@ -62,7 +71,7 @@ export function useInquiryMoves({ onStart, onRefused }: MoveListeners = {}): Inq
     const stage = t(`stages.${toStage}`)
     return isStageBefore(toStage, card.stage)
       ? { label: t('move.backTo', { stage }), icon: 'arrow-back', onPress }
-      : { label: t('move.to', { stage }), icon: 'arrow-forward', onPress }
+      : { label: getForwardMoveLabel(t, toStage), icon: 'arrow-forward', onPress }
   }
 
   return {

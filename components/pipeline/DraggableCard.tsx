@@ -30,6 +30,8 @@ export function DraggableCard({
   // A refetch can unmount or recycle this row mid-drag, and its gesture may then never end.
   useEffect(() => (isDragged ? () => cancelDrag() : undefined), [isDragged])
 
+  // A worklet that captured `card` would copy it to the UI thread on every render.
+  const liftCard = (fingerX: number): void => startDrag(card, fingerX)
   const gripOffset = useSharedValue({ x: 0, y: 0 })
   const gesture = Gesture.Pan()
     .enabled(isEnabled)
@@ -37,7 +39,7 @@ export function DraggableCard({
     .onStart(({ x, y, absoluteX, absoluteY }) => {
       gripOffset.set({ x, y })
       position.set({ x: absoluteX - x, y: absoluteY - y })
-      scheduleOnRN(startDrag, card, absoluteX)
+      scheduleOnRN(liftCard, absoluteX)
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       const { x, y } = gripOffset.get()

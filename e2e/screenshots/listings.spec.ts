@@ -101,7 +101,7 @@ test('a new listing', async ({ app, page, server, t }) => {
   await app.capture('listings/manager-unfinished')
 })
 
-test('long content', async ({ app, server }) => {
+test('loading and long content', async ({ app, page, server, t }) => {
   const landlord = await createLandlord(server)
   const title =
     'Fully furnished three-bedroom penthouse with a view of Manila Bay and two parking slots'
@@ -113,7 +113,16 @@ test('long content', async ({ app, server }) => {
   })
   await createProperty(server, landlord, { title: '', pricePhp: 0, photos: [], status: 'draft' })
   await createProperty(server, landlord, { status: 'paused' })
+  let releaseRequests = (): void => {}
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve))
+  await page.route('**/workspaces/*/properties*', async (route) => {
+    await release
+    await route.continue()
+  })
   await app.open({ user: landlord, mode: 'managing' })
+  await app.expectText(t('tabs.Listings'))
+  await app.capture('listings/manager-loading')
+  releaseRequests()
   await app.expectText(title)
   await app.capture('listings/manager-long')
 })

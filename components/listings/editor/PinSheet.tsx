@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
 import { FieldError } from '@/components/common/FieldError'
+import { IconButton } from '@/components/common/IconButton'
 import { Sheet } from '@/components/common/Sheet'
 import { useDevice } from '@/lib/device/DeviceServices'
 import type { Bounds, Coordinate } from '@/lib/device/mapView'
+import { showErrorToast } from '@/lib/feedback'
 import { getPinMapBounds } from '@/lib/listings/pinMap'
+import { getPosition } from '@/lib/position'
 import { PIN_BOUNDS } from '@/server/src/rules/properties'
 import { containsPoint, getCenter } from '@/utils/geo'
 
@@ -26,11 +29,20 @@ export function PinSheet({ initialBounds, onConfirm, onClose }: PinSheetProps): 
   const { MapView } = useDevice()
   const [targetBounds, setTargetBounds] = useState(initialBounds)
   const [center, setCenter] = useState(getCenter(initialBounds))
+  const [isLocating, setIsLocating] = useState(false)
   const isInPhilippines = containsPoint(PIN_BOUNDS, center)
 
   function moveTo(coordinate: Coordinate): void {
     setCenter(coordinate)
     setTargetBounds(getPinMapBounds(coordinate))
+  }
+
+  async function moveToPhone(): Promise<void> {
+    setIsLocating(true)
+    const position = await getPosition()
+    setIsLocating(false)
+    if (typeof position === 'string') showErrorToast(t('pin.locationUnavailable'))
+    else moveTo(position)
   }
 
   const footer = (
@@ -61,6 +73,14 @@ export function PinSheet({ initialBounds, onConfirm, onClose }: PinSheetProps): 
           onPress={moveTo}
         />
         <CenteredPin />
+        <IconButton
+          icon="navigate"
+          label={t('pin.useLocation')}
+          variant="floating"
+          className="absolute bottom-5 right-5"
+          isDisabled={isLocating}
+          onPress={moveToPhone}
+        />
       </View>
     </Sheet>
   )

@@ -4,15 +4,13 @@ import { View } from 'react-native'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { Card } from '@/components/common/Card'
 import { DateField } from '@/components/common/DateField'
-import { DetailRow } from '@/components/common/DetailRow'
 import { PesoField } from '@/components/common/PesoField'
 import { TextField } from '@/components/common/TextField'
+import { MoveInCostCard } from '@/components/explore/MoveInCostCard'
 import { getToday } from '@/lib/dates'
 import type { ListingControl } from '@/lib/listings/form'
-import { formatPesos, parsePesos } from '@/server/src/rules/money'
-import { getMoveInTotal } from '@/server/src/rules/properties'
+import { parsePesos } from '@/server/src/rules/money'
 
 import { RentControlNotice } from '../RentControlNotice'
 
@@ -39,15 +37,7 @@ export function PriceStep({ control }: PriceStepProps): ReactElement {
         />
       </View>
       <RentControlNotice rentPhp={pricePhp} depositPhp={depositPhp} city={city} />
-      <Card variant="surface">
-        <DetailRow label={t('editor.advance')} value={formatPesos(pricePhp)} />
-        <DetailRow label={t('editor.deposit')} value={formatPesos(depositPhp)} />
-        <DetailRow
-          label={t('editor.moveInTotal')}
-          value={formatPesos(getMoveInTotal({ pricePhp, depositPhp }))}
-          isTotal
-        />
-      </Card>
+      <MoveInCostCard pricePhp={pricePhp} depositPhp={depositPhp} />
       <View className="flex-row gap-3">
         <TextField
           control={control}

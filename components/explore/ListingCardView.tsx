@@ -39,8 +39,8 @@ export const ListingCardView = memo(function ListingCardView({
         {card.promoted && <Badge label={t('promoted')} tone="warning" />}
       </View>
       <Pressable role="button" onPress={openDetail} className="gap-0.5 pt-2.5 active:opacity-70">
-        <View className="flex-row items-start gap-3">
-          <AppText variant="subheading" numberOfLines={2} className="flex-1">
+        <View className="flex-row flex-wrap items-start gap-x-3">
+          <AppText variant="subheading" numberOfLines={2} className="grow basis-1/2">
             {card.title}
           </AppText>
           <MonthlyPrice pricePhp={card.pricePhp} />

@@ -58,6 +58,7 @@ function getRank(city: CityRow, joinedQuery: string): number {
   return 4 * Number(isPrefix) + 2 * Number(city.isHighlyUrbanized) + Number(isExact)
 }
 
+/** Matches of equal rank keep the order of `cities`. */
 export function createCityIndex(cities: CityRow[]): CityIndex {
   const citiesByCode = new Map(cities.map((city) => [city.code, city]))
   const index = new MiniSearch({
@@ -67,17 +68,15 @@ export function createCityIndex(cities: CityRow[]): CityIndex {
   })
   index.addAll(cities.map((city) => ({ id: city.code, text: getSearchText(city) })))
 
-  function getCities(codes: string[]): CityRow[] {
-    return codes.flatMap((code) => citiesByCode.get(code) ?? [])
-  }
-
   return {
     search(text) {
-      if (text === '') return getCities(SUGGESTED_CODES)
+      if (text === '') return SUGGESTED_CODES.flatMap((code) => citiesByCode.get(code) ?? [])
       const exactResults = index.search(text)
       const results = exactResults.length > 0 ? exactResults : index.search(text, { fuzzy: 0.2 })
       const joinedQuery = splitWords(text).join('')
-      return getCities(results.map(({ id }) => id))
+      const matchingCodes = new Set(results.map(({ id }) => id))
+      return cities
+        .filter(({ code }) => matchingCodes.has(code))
         .map((city) => ({ city, rank: getRank(city, joinedQuery) }))
         .sort((first, second) => second.rank - first.rank)
         .map(({ city }) => city)

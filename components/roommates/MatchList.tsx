@@ -69,7 +69,11 @@ export function MatchList({ profile }: MatchListProps): ReactElement {
         header={
           profile.isVisible ? undefined : (
             <View className="pb-3">
-              <Notice icon="eye-off" message={t('matches.hidden')} action={editAction} />
+              <Notice
+                icon="eye-off"
+                message={t('matches.hidden')}
+                action={{ ...editAction, label: t('actions.edit', { ns: 'common' }) }}
+              />
             </View>
           )
         }

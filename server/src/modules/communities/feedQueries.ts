@@ -57,10 +57,10 @@ export function selectFeedListings(
     `SELECT STRAIGHT_JOIN p.id, s.published_at AS created_at, s.publish_sequence,
        p.title, p.price_php, p.cover_photo_id
      FROM communities c
-     JOIN property_search s ON s.city_code = c.city_code
+     JOIN property_search s FORCE INDEX (by_city_sequence) ON s.city_code = c.city_code
      JOIN properties p ON p.id = s.property_id
      JOIN workspaces w ON w.id = p.workspace_id
-     WHERE c.id = ? AND s.publish_sequence < ? AND p.vacant_from IS NOT NULL
+     WHERE c.id = ? AND s.publish_sequence < ? AND s.vacant_from IS NOT NULL
        AND ${createUnblockedCondition('w.owner_id')}
      ORDER BY s.publish_sequence DESC LIMIT ?`,
     [communityId, beforeSequence, viewerId, viewerId, limit]

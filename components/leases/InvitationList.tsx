@@ -30,7 +30,7 @@ export function InvitationList({ inviteAction }: InvitationListProps): ReactElem
 
   function renderInvitation(invitation: Schema<'TenantInvitation'>): ReactElement {
     const { identifier, property, unitLabel, rentPhp, expiresAt } = invitation
-    const details = [property.title, unitLabel, formatPesos(rentPhp) + t('common:perMonth')]
+    const details = [unitLabel, formatPesos(rentPhp) + t('common:perMonth')]
     return (
       <Card className="flex-row items-start gap-3">
         <IconTile icon={identifier.includes('@') ? 'mail-outline' : 'phone-portrait-outline'} />
@@ -39,7 +39,7 @@ export function InvitationList({ inviteAction }: InvitationListProps): ReactElem
             {formatPhoneNumber(identifier)}
           </AppText>
           <AppText variant="detail" color="muted">
-            {details.filter(Boolean).join(' · ')}
+            {[property.title, details.filter(Boolean).join(' · ')].filter(Boolean).join('\n')}
           </AppText>
           <View className="flex-row pt-1">
             {invitation.status === 'pending' ? (

@@ -33,10 +33,12 @@ export function RentalCard({ lease }: RentalCardProps): ReactElement {
           <LeaseBadge lease={lease} />
         </View>
       )}
-      <PropertySummaryRow
-        property={lease.property}
-        subtitle={[lease.unitLabel, formatLeasePeriod(lease)].filter(Boolean).join(' · ')}
-      />
+      <View className="-my-2">
+        <PropertySummaryRow
+          property={lease.property}
+          subtitle={[lease.unitLabel, formatLeasePeriod(lease)].filter(Boolean).join(' · ')}
+        />
+      </View>
       {(phase === 'active' || phase === 'ending') && (
         <ProgressBar fraction={getElapsedFraction(lease, getToday())} />
       )}

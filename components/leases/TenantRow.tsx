@@ -18,13 +18,16 @@ type TenantRowProps = { lease: Schema<'LeaseSummary'> }
 export function TenantRow({ lease }: TenantRowProps): ReactElement {
   const { t } = useTranslation(['leases', 'common'])
   const navigation = useAppNavigation()
-  const { tenant, unitLabel, endReason } = lease
-  const wasInForce = endReason === null || endReason === 'completed' || endReason === 'ended_early'
-  const until = wasInForce && t('tenants.until', { date: formatShortDate(lease.endDate) })
+  const { tenant, unitLabel, status, endReason } = lease
+  const hasTakenEffect =
+    status === 'active' || endReason === 'completed' || endReason === 'ended_early'
+  const date = hasTakenEffect
+    ? t('tenants.until', { date: formatShortDate(lease.endDate) })
+    : t('tenants.from', { date: formatShortDate(lease.startDate) })
   return (
     <ListRow
       title={tenant.name || t('common:deletedUser')}
-      subtitle={[unitLabel, until].filter(Boolean).join(' · ')}
+      subtitle={[unitLabel, date].filter(Boolean).join(' · ')}
       leading={<Avatar name={tenant.name} url={tenant.avatarUrl} />}
       trailing={
         <View className="max-w-[45%] items-end gap-0.5">

@@ -12,6 +12,12 @@ import { test } from '../support/test.ts'
 const today = toManilaDate(new Date())
 const terms = { startDate: addDays(today, 21), endDate: addDays(today, 385), unitLabel: 'Bed 4B' }
 
+async function waitForPdf(page) {
+  await page.getByTitle('PDF').waitFor()
+  // Chromium's PDF plugin exposes no event for its first paint.
+  await page.waitForTimeout(2500)
+}
+
 test('rentals and tenants with sample content', async ({ app, page, t }) => {
   test.slow()
   const { renter, landlord } = await app.seed()
@@ -25,7 +31,7 @@ test('rentals and tenants with sample content', async ({ app, page, t }) => {
   await app.capture('leases/lease-tenant')
 
   await app.press(t('leases:document.title'))
-  await page.getByTitle('PDF').waitFor()
+  await waitForPdf(page)
   await app.capture('leases/pdf-viewer')
 
   await app.open({ user: landlord, mode: 'managing' })
@@ -114,7 +120,7 @@ test('inviting a tenant', async ({ app, page, server, t }) => {
   await app.capture('leases/invite-rent-control')
 
   await app.press(t('leases:editor.standardLease'))
-  await page.getByTitle('PDF').waitFor()
+  await waitForPdf(page)
   await app.capture('leases/invite-preview')
 
   await app.press(t('actions.back'))
@@ -144,7 +150,7 @@ test('accepting and signing', async ({ app, page, server, t }) => {
 
   await app.press(t('leases:rentals.review'))
   await app.press(t('leases:signing.title'))
-  await page.getByTitle('PDF').waitFor()
+  await waitForPdf(page)
   await app.capture('leases/sign-read')
 
   await app.press(t('leases:signing.continue'))

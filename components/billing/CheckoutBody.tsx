@@ -44,8 +44,9 @@ export function CheckoutBody({ bill }: CheckoutBodyProps): ReactElement {
         options={PAYMENT_METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
         value={method}
         onChange={selectMethod}
+        className="!bg-border"
       />
-      {isPermissionDenied && method === 'qr' && (
+      {isPermissionDenied && method === 'qr' && !hasFailed && (
         <Notice
           message={t('pay.photosDenied')}
           action={{ label: t('common:actions.openSettings'), onPress: openSettings }}

@@ -16,6 +16,7 @@ import type { PaymentMethod } from '@/server/src/rules/billing'
 import { PayMessage } from './PayMessage'
 
 const QR_SIZE = 244
+const WALLET_PICTURE_HEIGHT = 152
 // Scanners need a margin, which must be part of the saved image.
 const QR_QUIET_ZONE = 18
 
@@ -72,7 +73,9 @@ export function CheckoutPanel({
 
   return (
     <View className="items-center self-stretch">
-      <View className="items-center justify-center" style={{ height: QR_SIZE }}>
+      <View
+        className="items-center justify-center"
+        style={{ height: method === 'qr' ? QR_SIZE : WALLET_PICTURE_HEIGHT }}>
         {renderPicture()}
       </View>
       <View className="min-h-6 max-w-full">

@@ -18,7 +18,9 @@ type DueBillCardProps = { bill: Schema<'BillSummary'> }
 export function DueBillCard({ bill }: DueBillCardProps): ReactElement {
   const { t } = useTranslation('billing')
   const navigation = useAppNavigation()
-  const itemTexts = bill.items.map(({ label, amountPhp }) => `${label} ${formatPesos(amountPhp)}`)
+  const itemTexts = bill.items.map(
+    ({ label, amountPhp }) => `${label}\u00a0${formatPesos(amountPhp)}`
+  )
   return (
     <Card variant="dark" className="gap-3.5">
       <Pressable

@@ -10,7 +10,7 @@ import { test } from '../support/test.ts'
 
 const today = toManilaDate(new Date())
 
-test("the renter's bills and history", async ({ app, t }) => {
+test("the renter's bills and history", async ({ app, page, t }) => {
   await app.open({ user: (await app.seed()).renter })
   await app.press(t('tabs.MyRentals'))
   await app.expectText(t('billing:otherBills'))
@@ -21,7 +21,10 @@ test("the renter's bills and history", async ({ app, t }) => {
   await app.capture('billing/utility-bill')
   await app.press(t('actions.back'))
 
-  await app.press(t('actions.seeAll'))
+  await page
+    .getByRole('button', { name: t('actions.seeAll') })
+    .last()
+    .click()
   await app.expectText(t('billing:paymentStatus.succeeded'))
   await app.capture('billing/history')
   await app.press(t('billing:history.tabs.settled'))

@@ -29,7 +29,10 @@ export function formatBillTitle({
 }: Pick<BillSummary, 'kind' | 'dueDate' | 'items'>): string {
   if (kind === 'move_in') return i18n.t('billing:title.moveIn')
   if (kind !== 'scheduled' && items.length === 1 && items[0]) return items[0].label
-  return i18n.t('billing:title.monthly', { month: formatPattern(dueDate, 'MMMM') })
+  const month = formatPattern(dueDate, 'MMMM')
+  return i18n.t(kind === 'scheduled' ? 'billing:title.monthly' : 'billing:title.statement', {
+    month
+  })
 }
 
 /** Returns the due date of an open bill, and the date on which any other was closed. */

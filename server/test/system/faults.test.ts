@@ -89,7 +89,8 @@ test('killing MySQL under load gives 503, then recovers with nothing lost or dou
 
 test('a frozen MySQL gives 503 instead of a hang', async () => {
   mysql.sendSignal('SIGSTOP')
-  const { status } = await instance.api.get('/health').finally(() => mysql.sendSignal('SIGCONT'))
+  const { status } = await instance.api.get('/health')
+  mysql.sendSignal('SIGCONT')
 
   expect(status).toBe(503)
   await expect.poll(async () => (await instance.api.get('/health')).status).toBe(200)

@@ -4,14 +4,15 @@ import { STAGES } from '@/server/src/rules/pipeline'
 export const COLUMN_GAP = 12
 
 const MAX_COLUMN_WIDTH = 320
-// The part of the next column that shows, so that a card can reach it without scrolling.
-const NEXT_COLUMN_PEEK = 64
+// The share of the screen that shows the next column, so that a card reaches it without scrolling.
+const NEXT_COLUMN_SHARE = 0.16
 const EDGE_ZONE_WIDTH = 28
 
 export type BoardLayout = { viewportWidth: number; columnWidth: number; columnStride: number }
 
 export function getBoardLayout(viewportWidth: number): BoardLayout {
-  const availableWidth = viewportWidth - SCREEN_GUTTER - COLUMN_GAP - NEXT_COLUMN_PEEK
+  const availableWidth =
+    Math.round(viewportWidth * (1 - NEXT_COLUMN_SHARE)) - SCREEN_GUTTER - COLUMN_GAP
   const columnWidth = Math.min(availableWidth, MAX_COLUMN_WIDTH)
   return { viewportWidth, columnWidth, columnStride: columnWidth + COLUMN_GAP }
 }

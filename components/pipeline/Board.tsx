@@ -16,7 +16,7 @@ import { COLUMN_GAP } from '@/utils/boardLayout'
 
 import { AssigneeSheet } from './AssigneeSheet'
 import { BoardCard } from './BoardCard'
-import { BoardColumn, COLUMN_PADDING, type DropState } from './BoardColumn'
+import { BoardColumn, CARD_INSET, type DropState } from './BoardColumn'
 import { DragOverlay } from './DragOverlay'
 import { StageChips } from './StageChips'
 
@@ -112,7 +112,7 @@ export function Board({ board, counts }: BoardProps): ReactElement {
         <DragOverlay
           card={draggedCard}
           position={drag.position}
-          width={layout.columnWidth - 2 * COLUMN_PADDING}
+          width={layout.columnWidth - 2 * CARD_INSET}
         />
       )}
       {cardToAssign && (

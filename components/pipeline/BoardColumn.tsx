@@ -24,7 +24,10 @@ import type { Stage } from '@/server/src/rules/pipeline'
 import { ColumnFailure } from './ColumnFailure'
 import { ColumnPlaceholder } from './ColumnPlaceholder'
 
-export const COLUMN_PADDING = 10
+const BORDER_WIDTH = 2
+
+/** The distance from a column's edge to its cards. */
+export const CARD_INSET = 10
 
 const DROP_STATE_CLASSES = {
   idle: 'border-surface bg-surface',
@@ -70,8 +73,8 @@ export function BoardColumn({
     <View
       role="group"
       aria-label={t(`stages.${stage}`)}
-      className={clsx('overflow-hidden rounded-photo border-2', DROP_STATE_CLASSES[dropState])}
-      style={{ width }}>
+      className={clsx('overflow-hidden rounded-photo', DROP_STATE_CLASSES[dropState])}
+      style={{ width, borderWidth: BORDER_WIDTH }}>
       <View className="flex-row items-center gap-2 px-3 pb-2.5 pt-3">
         <View className="h-2 w-2 rounded-full" style={{ backgroundColor: dotColor }} />
         <AppText role="heading" variant="bodyBold">
@@ -100,7 +103,7 @@ export function BoardColumn({
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingHorizontal: COLUMN_PADDING }}
+        contentContainerStyle={{ paddingHorizontal: CARD_INSET - BORDER_WIDTH }}
       />
     </View>
   )

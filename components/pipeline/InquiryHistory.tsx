@@ -34,7 +34,7 @@ export function InquiryHistory({ inquiry }: InquiryHistoryProps): ReactElement {
             title={
               index === 0 && inquiry.isWithdrawn ? t('withdrawn') : t(`stages.${move.toStage}`)
             }
-            detail={`${getDisplayName(move.authorName)} · ${formatDateTime(move.createdAt)}`}
+            detail={`${getDisplayName(move.authorName)}\n${formatDateTime(move.createdAt)}`}
             isLast={index === newestFirst.length - 1}
           />
         ))}

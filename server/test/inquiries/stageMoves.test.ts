@@ -140,3 +140,13 @@ test('declining an applicant cancels their unsigned lease', async () => {
 
   expect((await admin.api.get(`/leases/${lease.id}`)).body.status).toBe('ended')
 })
+
+test('a signed lease that was cancelled is not a signature', async () => {
+  const property = await createProperty(server, admin)
+  const { id, renter } = await setUp('approved', {}, property.id)
+  const terms = { startDate: '2027-02-01', inquiryId: id }
+  const lease = await createLease(server, property.id, renter, terms)
+  await admin.api.post(`/leases/${lease.id}/cancellation`).expect(200)
+
+  expect((await move(agent, id, 'lease_signed')).body.code).toBe('stage_lease_unsigned')
+})

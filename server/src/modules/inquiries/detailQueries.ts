@@ -38,6 +38,7 @@ export function selectInquiryLease(
      WHERE tenant_id = ? AND property_id = ?
        AND (inquiry_id = ? OR (? AND status <> 'ended'))
        AND (status = 'invited' OR tenant_signed_at IS NOT NULL)
+       AND NOT (end_reason <=> 'cancelled')
      ORDER BY is_signed DESC, id DESC LIMIT 1`,
     [renterId, propertyId, id, isOpen]
   )

@@ -4,6 +4,9 @@ import { toManilaDate } from '../../rules/calendar.ts'
 import { getVacancy } from '../../rules/vacancy.ts'
 import * as queries from './refreshQueries.ts'
 
+// MySQL scans the table when an IN list outgrows the range optimizer's memory.
+const BATCH_SIZE = 500
+
 function getIds(rows: { id: string }[]): string[] {
   return rows.map(({ id }) => id)
 }
@@ -23,21 +26,28 @@ async function refreshVacancy(
   }
 }
 
-/** Rewrites the derived columns of these properties, and their `property_search` rows. */
-export async function refreshProperties(context: Context, propertyIds: string[]): Promise<void> {
-  if (propertyIds.length === 0) return
-  await runInTransaction(context, async (transaction) => {
-    const { db, clock } = transaction
-    const properties = await queries.lockProperties(db, propertyIds)
-    if (properties.length === 0) return
-    await refreshVacancy(transaction, properties)
+async function refreshBatch(transaction: Context, propertyIds: string[]): Promise<void> {
+  const { db, clock } = transaction
+  const properties = await queries.lockProperties(db, propertyIds)
+  if (properties.length === 0) return
+  await refreshVacancy(transaction, properties)
 
-    const states = await queries.selectStates(db, propertyIds)
-    await queries.updateVerified(db, propertyIds, getIds(states.filter((row) => row.isVerified)))
-    const publicIds = getIds(states.filter((row) => row.isPublic))
-    const hiddenIds = getIds(states.filter((row) => !row.isPublic))
-    if (publicIds.length > 0) await queries.upsertSearchRows(db, publicIds, clock.now())
-    if (hiddenIds.length > 0) await queries.deleteSearchRows(db, hiddenIds)
+  const states = await queries.selectStates(db, propertyIds)
+  await queries.updateVerified(db, propertyIds, getIds(states.filter((row) => row.isVerified)))
+  const publicIds = getIds(states.filter((row) => row.isPublic))
+  const hiddenIds = getIds(states.filter((row) => !row.isPublic))
+  if (publicIds.length > 0) await queries.upsertSearchRows(db, publicIds, clock.now())
+  if (hiddenIds.length > 0) await queries.deleteSearchRows(db, hiddenIds)
+}
+
+/** Rewrites the derived columns of these properties, and their `property_search` rows. */
+export function refreshProperties(context: Context, propertyIds: string[]): Promise<void> {
+  // Every transaction locks properties in id order.
+  const sortedIds = propertyIds.toSorted()
+  return runInTransaction(context, async (transaction) => {
+    for (let start = 0; start < sortedIds.length; start += BATCH_SIZE) {
+      await refreshBatch(transaction, sortedIds.slice(start, start + BATCH_SIZE))
+    }
   })
 }
 

@@ -9,8 +9,10 @@ export type SourceRow = Vacancy & {
   availableFrom: CalendarDate
 }
 
-const JOIN_OWNER = `JOIN workspaces w ON w.id = p.workspace_id
-  JOIN users workspace_owner ON workspace_owner.id = w.owner_id`
+// With few workspaces the optimizer would start from them and read all of their properties.
+const PROPERTIES_WITH_OWNER = `properties p FORCE INDEX (PRIMARY)
+  STRAIGHT_JOIN workspaces w ON w.id = p.workspace_id
+  STRAIGHT_JOIN users workspace_owner ON workspace_owner.id = w.owner_id`
 const IS_PUBLIC = "p.status = 'published' AND workspace_owner.status = 'active'"
 const HOLDS_BED = "status IN ('invited', 'active')"
 
@@ -40,7 +42,7 @@ const SEARCH_COLUMNS = {
 const UPSERT_SEARCH_ROWS = `
   INSERT INTO property_search (property_id, published_at, ${Object.keys(SEARCH_COLUMNS).join()})
   SELECT p.id, ?, ${Object.values(SEARCH_COLUMNS).join()}
-  FROM properties p ${JOIN_OWNER} JOIN cities c ON c.code = p.city_code
+  FROM ${PROPERTIES_WITH_OWNER} STRAIGHT_JOIN cities c ON c.code = p.city_code
   WHERE p.id IN (?) AND ${IS_PUBLIC} ORDER BY p.id
   ON DUPLICATE KEY UPDATE ${Object.entries(SEARCH_COLUMNS)
     .map(([column, expression]) => `property_search.${column} = ${expression}`)
@@ -84,7 +86,7 @@ export function selectStates(
   return db.selectAll(
     `SELECT p.id, ${IS_PUBLIC} AS is_public,
        p.status IN ('published', 'paused') AND workspace_owner.id_status = 'verified' AS is_verified
-     FROM properties p ${JOIN_OWNER} WHERE p.id IN (?)`,
+     FROM ${PROPERTIES_WITH_OWNER} WHERE p.id IN (?)`,
     [propertyIds]
   )
 }

@@ -38,7 +38,8 @@ export function MyRentalsScreen(): ReactElement {
               <RentalCard key={lease.id} lease={lease} />
             ))}
             <MyInquiriesSection />
-            {hasLeases ? <RecentTransactionsSection /> : <NoLeaseState />}
+            {currentLeases.length === 0 && <NoLeaseState hasPastLeases={hasLeases} />}
+            {hasLeases && <RecentTransactionsSection />}
             <PastLeasesSection leases={pastLeases} />
             {leases.hasNextPage && (
               <Button

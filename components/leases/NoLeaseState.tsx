@@ -8,34 +8,32 @@ import { ListRow } from '@/components/common/ListRow'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useApplications } from '@/hooks/pipeline/useApplications'
 
-/** Fills My Rentals for a renter with no lease, or shrinks to a card under their applications. */
-export function NoLeaseState(): ReactElement {
+type NoLeaseStateProps = { hasPastLeases: boolean }
+
+/** For a renter with no current lease: fills My Rentals, or is a card beside its other content. */
+export function NoLeaseState({ hasPastLeases }: NoLeaseStateProps): ReactElement {
   const { t } = useTranslation('leases')
   const navigation = useAppNavigation()
   const hasApplications = useApplications(true).items.length > 0
-  const title = t('rentals.empty.title')
+  const title = t(hasPastLeases ? 'rentals.noCurrentLease' : 'rentals.empty.title')
+  const action = {
+    label: t('rentals.empty.action'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Explore' })
+  }
 
-  if (hasApplications) {
-    return (
-      <Card variant="surface" className="py-2">
-        <ListRow
-          icon="key-outline"
-          tone="warning"
-          title={title}
-          subtitle={t('rentals.empty.hint')}
-        />
-      </Card>
-    )
+  if (!hasApplications && !hasPastLeases) {
+    const message = t('rentals.empty.message')
+    return <EmptyState icon="key-outline" title={title} message={message} action={action} />
   }
   return (
-    <EmptyState
-      icon="key-outline"
-      title={title}
-      message={t('rentals.empty.message')}
-      action={{
-        label: t('rentals.empty.action'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Explore' })
-      }}
-    />
+    <Card variant="surface" className="py-2">
+      <ListRow
+        icon="key-outline"
+        tone="warning"
+        title={title}
+        subtitle={hasApplications ? t('rentals.empty.hint') : action.label}
+        onPress={hasApplications ? undefined : action.onPress}
+      />
+    </Card>
   )
 }

@@ -28,8 +28,10 @@ export type TenantSearch = {
   limit: number
 }
 
-const IS_RENEWED = `EXISTS (SELECT 1 FROM leases r WHERE r.previous_lease_id = l.id
-  AND r.tenant_signed_at IS NOT NULL AND r.end_date >= r.start_date)`
+// `previous_lease_id` is mostly NULL, so its statistics would make the optimizer scan the table.
+const IS_RENEWED = `EXISTS (SELECT 1 FROM leases r FORCE INDEX (renewals)
+  WHERE r.previous_lease_id = l.id AND r.tenant_signed_at IS NOT NULL
+    AND r.end_date >= r.start_date)`
 const IS_ENDING = `(l.status = 'active' AND l.end_date <= ? AND NOT ${IS_RENEWED})`
 
 // STRAIGHT_JOIN keeps `leases` first, so that its index supplies the order and LIMIT stops early.

@@ -95,7 +95,7 @@ export const tenantNotifications = {
     }),
     fil: ({ propertyTitle }) => ({
       title: 'Tapos na ang lease mo',
-      body: `Nasa My Rentals pa rin ang pirmadong lease mo sa ${propertyTitle}.`
+      body: `Nasa Upa Ko pa rin ang pirmadong lease mo sa ${propertyTitle}.`
     })
   }),
   landlordLeaving: defineTemplate({

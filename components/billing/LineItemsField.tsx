@@ -51,7 +51,7 @@ export function LineItemsField({ control }: LineItemsFieldProps): ReactElement {
               control={control}
               name={`items.${index}.amountPhp`}
               label={t(isDiscount ? 'items.discountAmount' : 'items.amount', { number })}
-              className="flex-[4]"
+              className="min-w-[122px] flex-[4]"
             />
             {fields.length > 1 && (
               <IconButton

@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query'
+import { notifyManager, type InfiniteData } from '@tanstack/react-query'
 
 import { queryClient } from '@/lib/api/queryClient'
 import type { ApiRequest, ApiResponse, Schema } from '@/lib/api/types'
@@ -42,15 +42,18 @@ function updateColumn(
 /** Takes `card` out of the cached `fromStage` column and puts it in the column of its `stage`. */
 export function moveCachedCard(board: BoardRequest, card: Card, fromStage: Stage): void {
   const removeCard = (cards: Card[]): Card[] => cards.filter(({ id }) => id !== card.id)
-  updateColumn(board, fromStage, removeCard)
-  updateColumn(board, card.stage, (cards, pageIndex) =>
-    [...(pageIndex === 0 ? [card] : []), ...removeCard(cards)].sort((first, second) =>
-      second.updatedAt.localeCompare(first.updatedAt)
+  // Batched, so that both columns and the counts change in the same render.
+  notifyManager.batch(() => {
+    updateColumn(board, fromStage, removeCard)
+    updateColumn(board, card.stage, (cards, pageIndex) =>
+      [...(pageIndex === 0 ? [card] : []), ...removeCard(cards)].sort((first, second) =>
+        second.updatedAt.localeCompare(first.updatedAt)
+      )
     )
-  )
-  updateQuery<Schema<'StageCounts'>>([COUNTS_PATH, board], (counts) => ({
-    ...counts,
-    [fromStage]: Math.max(counts[fromStage] - 1, 0),
-    [card.stage]: counts[card.stage] + 1
-  }))
+    updateQuery<Schema<'StageCounts'>>([COUNTS_PATH, board], (counts) => ({
+      ...counts,
+      [fromStage]: Math.max(counts[fromStage] - 1, 0),
+      [card.stage]: counts[card.stage] + 1
+    }))
+  })
 }

@@ -21,6 +21,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+input:placeholder-shown,
+textarea:placeholder-shown,
 input::placeholder,
 textarea::placeholder {
   color: var(--placeholderTextColor) !important;

@@ -2,7 +2,8 @@ import type { LocalNotifications, ScheduledNotification } from '@/lib/device/Dev
 import { createUserStore } from '@/lib/stores/persistence'
 import { DAY_MS } from '@/server/src/rules/calendar'
 
-const RETENTION_MS = 7 * DAY_MS
+// The server can send a catch-up for a reminder until its bill is due.
+const RETENTION_MS = 45 * DAY_MS
 
 const useTriggerStore = createUserStore<{ triggerTimesById: Record<string, number> }>(
   'reminderTriggers',

@@ -9,7 +9,11 @@ import { TemplatesScreen } from './TemplatesScreen'
 
 export const assistantFlow: Flow = {
   screens: {
-    AssistantSettings: { component: AssistantSettingsScreen, path: 'assistant' },
+    AssistantSettings: {
+      component: AssistantSettingsScreen,
+      path: 'assistant',
+      requiresWorkspace: true
+    },
     Faqs: { component: FaqsScreen },
     FaqEditor: { component: FaqEditorScreen, options: TASK_SCREEN_OPTIONS },
     Templates: { component: TemplatesScreen },

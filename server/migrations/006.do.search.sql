@@ -1,5 +1,5 @@
 -- One row for each public listing, written only by the search module's refreshProperties.
--- Every by_* index holds all the filter columns, so a search reads only the rows that it returns.
+-- Every by_* index holds the filter columns of its searches, so only returned rows are read.
 CREATE TABLE property_search (
   publish_sequence BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
   property_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL UNIQUE,
@@ -35,6 +35,7 @@ CREATE TABLE property_search (
     type, gender_policy, is_verified, amenity_mask, vacant_from, lat_e6, lng_e6),
   KEY by_area (lat_band, lng_e6, lat_e6, price_php,
     type, gender_policy, is_verified, amenity_mask, vacant_from),
+  KEY by_kind (type, gender_policy, is_verified, amenity_mask, price_php, vacant_from),
   KEY promoted (is_promoted, publish_sequence),
   FOREIGN KEY (property_id) REFERENCES properties (id) ON DELETE CASCADE
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;

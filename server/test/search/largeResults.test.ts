@@ -1,9 +1,12 @@
 import { expect, test } from 'vitest'
 
 import { seedListings } from '../../bench/listings.ts'
+import { AMENITIES } from '../../src/rules/properties.ts'
+import { createListings } from '../support/search.ts'
 import { startTestServer } from '../support/testServer.ts'
 
 const server = await startTestServer()
+await createListings(server, { rare: { amenities: AMENITIES } })
 await seedListings(server, { listingCount: 2000, photoCount: 1 })
 
 test('markers stop at 300 and say so', async () => {
@@ -39,4 +42,22 @@ test.each([
 
   expect(expected).not.toEqual([])
   expect(body.items.map(({ id }) => ({ id }))).toEqual(expected)
+})
+
+test('an old listing with a rare set of amenities is found', async () => {
+  const { body } = await server.api.get('/properties', { amenities: AMENITIES })
+
+  expect(body.items.map(({ title }) => title)).toEqual(['rare'])
+})
+
+test('the count with amenities equals a plain count of the listings', async () => {
+  const expected = await server.context.db.selectOne(
+    `SELECT COUNT(*) AS count FROM properties
+     WHERE amenity_mask & 18 = 18 AND type = 'room' AND vacant_from <= '2027-04-11'`
+  )
+
+  const query = { amenities: 'aircon,cctv', type: 'room' }
+  const { body } = await server.api.get('/properties/count', query)
+
+  expect(body.count).toBe(expected.count)
 })

@@ -2,7 +2,7 @@ import { format } from 'mysql2'
 
 import type { Database } from '../../database/database.ts'
 import type { CalendarDate } from '../../rules/calendar.ts'
-import { encodeAmenities } from '../../rules/properties.ts'
+import { encodeAmenities, GENDER_POLICIES, PROPERTY_TYPES } from '../../rules/properties.ts'
 import type { Bounds, SearchSort } from '../../rules/search.ts'
 import { CARD_COLUMNS, type CardRow } from './cardQueries.ts'
 import type { FiltersQuery, Markers } from './schemas.ts'
@@ -97,26 +97,42 @@ function getAreaSource(criteria: Criteria, bounds: Bounds): string {
     WHERE ${getBandCondition(bounds)} AND ${getFilterCondition(criteria)}`
 }
 
+/** A mask that has every bit of another is at least as large, which lets `by_kind` seek. */
+function getKindSource(criteria: Criteria): string {
+  const seekCondition = format(
+    'type IN (?) AND gender_policy IN (?) AND is_verified IN (0, 1) AND amenity_mask >= ?',
+    [[...PROPERTY_TYPES], [...GENDER_POLICIES], encodeAmenities(criteria.amenities ?? [])]
+  )
+  return `FROM property_search FORCE INDEX (by_kind)
+    WHERE ${seekCondition} AND ${getFilterCondition(criteria)}`
+}
+
+/** Returns the unordered source that reads the fewest rows, if one beats a city or a full scan. */
+function findNarrowSource(criteria: Criteria): string | undefined {
+  if (criteria.cityCode) return undefined
+  if (criteria.bounds) return getAreaSource(criteria, criteria.bounds)
+  return criteria.amenities?.length ? getKindSource(criteria) : undefined
+}
+
 /**
- * An ordered index reads about `rowCount / matchShare` rows, and `by_area` reads
+ * An ordered index reads about `rowCount / matchShare` rows, and a narrow source at most
  * `tableSize * areaShare`. The optimizer knows neither share, so both come from a sample. With a
  * table size of SAMPLE_SIZE squared, the comparison reduces to the product of the sample counts.
  */
-async function chooseSource(
-  db: Database,
-  { criteria, sort, rowCount }: Selection
-): Promise<string> {
-  const { bounds, cityCode } = criteria
-  if (!bounds || cityCode) return getOrderedSource(criteria, sort)
+async function chooseSource(db: Database, selection: Selection): Promise<string> {
+  const { criteria, sort, rowCount } = selection
+  const narrowSource = findNarrowSource(criteria)
+  if (!narrowSource) return getOrderedSource(criteria, sort)
+  const areaCondition = criteria.bounds ? getBoundsCondition(criteria.bounds) : 'TRUE'
   const sample = await db.selectOne<{ product: number | null }>(
     `SELECT SUM(is_in_area) * SUM(is_match) AS product FROM (
-       SELECT ${getBoundsCondition(bounds)} AS is_in_area, ${getFilterCondition(criteria)} AS is_match
+       SELECT ${areaCondition} AS is_in_area, ${getFilterCondition(criteria)} AS is_match
        FROM property_search FORCE INDEX (by_sequence)
        ORDER BY publish_sequence DESC LIMIT ${SAMPLE_SIZE}
      ) sample`
   )
   const areMatchesDense = (sample?.product ?? 0) > rowCount
-  return areMatchesDense ? getOrderedSource(criteria, sort) : getAreaSource(criteria, bounds)
+  return areMatchesDense ? getOrderedSource(criteria, sort) : narrowSource
 }
 
 /** Returns FROM and ORDER BY clauses: the keys come from a covering index, then join their rows. */
@@ -154,9 +170,7 @@ export async function countMatches(
   criteria: Criteria,
   maxCount: number
 ): Promise<number> {
-  const { bounds, cityCode } = criteria
-  const source =
-    bounds && !cityCode ? getAreaSource(criteria, bounds) : getOrderedSource(criteria, 'price_asc')
+  const source = findNarrowSource(criteria) ?? getOrderedSource(criteria, 'price_asc')
   const row = await db.selectOne<{ matchCount: number }>(
     `SELECT COUNT(*) AS match_count FROM (SELECT 1 ${source} LIMIT ?) matches`,
     [maxCount]

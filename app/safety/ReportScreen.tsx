@@ -12,6 +12,7 @@ import { Screen } from '@/components/common/Screen'
 import { ScreenBody } from '@/components/common/ScreenBody'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { TextField } from '@/components/common/TextField'
+import { BlockOwnerButton } from '@/components/safety/BlockOwnerButton'
 import { ReasonOptions } from '@/components/safety/ReasonOptions'
 import { useAppForm } from '@/hooks/common/useAppForm'
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard'
@@ -75,6 +76,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
           maxLength={MAX_REPORT_TEXT_LENGTH}
           multiline
         />
+        {subjectType === 'property' && <BlockOwnerButton propertyId={subjectId} />}
       </ScreenBody>
     </Screen>
   )

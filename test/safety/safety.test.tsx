@@ -62,6 +62,16 @@ test('the reason "Something else" needs details', async () => {
   expect(await screen.findByText('This is required')).toBeOnTheScreen()
 })
 
+test("a listing's report screen blocks its owner", async () => {
+  mockApi.onGet('/properties/property-1').reply(200, { owner: otherUser })
+  await renderScreen(ReportScreen, { params: { subjectType: 'property', subjectId: 'property-1' } })
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Block Paolo G.' }))
+  fireEvent.press(await screen.findByRole('button', { name: 'Block' }))
+
+  await waitFor(() => expect(mockApi.history.put).toMatchObject([{ url: '/me/blocks/user-2' }]))
+})
+
 test('a confirmed unblock is sent', async () => {
   mockApi.onGet('/me/blocks').reply(200, createPage([otherUser]))
   await renderScreen(BlockedUsersScreen)

@@ -2,7 +2,7 @@ import { setUserStatus } from '../../server/src/modules/accounts/service.ts'
 import { removeMessage } from '../../server/src/modules/chat/service.ts'
 import { createListingChat, createMessage } from '../../server/test/support/chat.ts'
 import { createLandlord, createMember, createUser } from '../../server/test/support/users.ts'
-import { test } from '../support/test.ts'
+import { expect, test } from '../support/test.ts'
 
 test('the sample inboxes and a flagged thread', async ({ app, t }) => {
   const { renter, landlord } = await app.seed()
@@ -92,6 +92,7 @@ test('sending, offline and failed messages', async ({ app, page, server, t }) =>
   await app.setOffline(false)
   await app.expectText(t('chat:status.failed'))
   await app.expectText(t('chat:restriction.closed'))
+  await expect(page.getByText(t('offline.toastTitle'))).not.toBeInViewport()
   await app.capture('chat/thread-failed')
 })
 

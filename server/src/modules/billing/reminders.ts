@@ -18,7 +18,7 @@ import { selectTenantSchedules, type ScheduleRow } from './scheduleQueries.ts'
 import type { UpcomingReminder } from './schemas.ts'
 
 const REMINDER_TIME = '09:00'
-const BATCH_SIZE = 500
+const BATCH_SIZE = 100
 // Android allows an app 50 notification triggers.
 const MAX_UPCOMING_COUNT = 40
 const UPCOMING_MONTH_COUNT = 12

@@ -8,7 +8,8 @@ import { groupIdsByValue } from './groupIds.ts'
 import { MIN_DATE } from './listQueries.ts'
 import * as queries from './scheduleQueries.ts'
 
-const BATCH_SIZE = 500
+// Larger batches outlive minor garbage collections, which raises peak memory.
+const BATCH_SIZE = 100
 
 function getLastBillableDate({ clock }: Context): CalendarDate {
   return addDays(toManilaDate(clock.now()), BILLING_LEAD_DAYS)

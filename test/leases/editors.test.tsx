@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { randomUUID } from 'expo-crypto'
 
 import { InviteTenantScreen } from '@/app/leases/InviteTenantScreen'
 import { IssueLeaseScreen } from '@/app/leases/IssueLeaseScreen'
@@ -9,6 +10,12 @@ import { renderScreen } from '../support/renderScreen'
 import { landlord } from '../support/users'
 import { createDraft } from './fixtures'
 
+// A form saves its draft on a timer that can fire during the next test, so each test has its own id.
+let id
+beforeEach(() => {
+  id = randomUUID()
+})
+
 async function renderEditor(component, params, draft = createDraft()) {
   mockApi.onGet(/-draft$/).reply(200, draft)
   const rendered = await renderScreen(component, { params, user: landlord })
@@ -16,7 +23,7 @@ async function renderEditor(component, params, draft = createDraft()) {
   return rendered
 }
 
-const renderIssue = () => renderEditor(IssueLeaseScreen, { inquiryId: 'inquiry-1' })
+const renderIssue = () => renderEditor(IssueLeaseScreen, { inquiryId: id })
 const pressSend = () => fireEvent.press(screen.getByRole('button', { name: /^Sign and send/ }))
 
 test('typed pesos are sent as an integer', async () => {
@@ -26,9 +33,7 @@ test('typed pesos are sent as an integer', async () => {
   pressSend()
 
   await waitFor(() =>
-    expect(getRequestBodies('post', '/inquiries/inquiry-1/lease')).toMatchObject([
-      { rentPhp: 12_500 }
-    ])
+    expect(getRequestBodies('post', `/inquiries/${id}/lease`)).toMatchObject([{ rentPhp: 12_500 }])
   )
 })
 
@@ -67,7 +72,7 @@ test('a deposit above two months shows the Rent Control Act warning', async () =
 })
 
 test("a renewal above the year's cap warns of it", async () => {
-  await renderEditor(RenewLeaseScreen, { leaseId: 'lease-1' }, createDraft('2026-12-01'))
+  await renderEditor(RenewLeaseScreen, { leaseId: id }, createDraft('2026-12-01'))
 
   fireEvent.changeText(screen.getByLabelText('Monthly rent'), '3990')
 
@@ -75,7 +80,7 @@ test("a renewal above the year's cap warns of it", async () => {
 })
 
 test('a renewal in a year with no known cap shows only the percentage', async () => {
-  await renderEditor(RenewLeaseScreen, { leaseId: 'lease-1' }, createDraft('2027-02-01'))
+  await renderEditor(RenewLeaseScreen, { leaseId: id }, createDraft('2027-02-01'))
 
   fireEvent.changeText(screen.getByLabelText('Monthly rent'), '3990')
 

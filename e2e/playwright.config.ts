@@ -26,7 +26,10 @@ export default defineConfig<Options>({
     contextOptions: { reducedMotion: 'reduce' },
     // Not Manila, so that a date formatted in the phone's zone fails a test.
     timezoneId: 'America/Los_Angeles',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic', '--disable-gpu'] }
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic', '--disable-gpu', '--font-render-hinting=none']
+    }
   },
   projects: [
     { name: 'flows', testDir: 'flows', use: { viewport: phoneViewport } },

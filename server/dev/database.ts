@@ -15,13 +15,13 @@ async function executeOnServer(databaseUrl: string, sql: string): Promise<void> 
 }
 
 /** Creates the database when it is missing, and migrates it. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
+export async function prepareDatabase(databaseUrl: string, targetVersion?: string): Promise<void> {
   const name = escapeId(getDatabaseName(databaseUrl))
   await executeOnServer(
     databaseUrl,
     `CREATE DATABASE IF NOT EXISTS ${name} CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci`
   )
-  await migrateDatabase(databaseUrl)
+  await migrateDatabase(databaseUrl, targetVersion)
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -29,7 +29,7 @@ export async function openConnection(databaseUrl: string): Promise<Connection> {
 }
 
 /** Applies pending migrations under an advisory lock, so instances may start together. */
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
+export async function migrateDatabase(databaseUrl: string, targetVersion = 'max'): Promise<void> {
   const connection = await openConnection(databaseUrl)
   try {
     const [[lock]] = await connection.query<RowDataPacket[]>(
@@ -46,7 +46,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
       schemaTable: 'schema_versions',
       newline: 'LF',
       execQuery: async (sql) => ({ rows: (await connection.query<RowDataPacket[]>(sql))[0] })
-    }).migrate()
+    }).migrate(targetVersion)
   } finally {
     await connection.end()
   }

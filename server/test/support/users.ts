@@ -26,7 +26,7 @@ export async function createUser(
 ): Promise<TestUser> {
   const { context } = server
   const id = createId()
-  const email = `${id}@pugad.test`
+  const email = `user.${id.slice(-12)}@pugad.test`
   await insertUser(context.db, {
     id,
     name,

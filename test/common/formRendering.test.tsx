@@ -1,0 +1,30 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { z } from 'zod'
+
+import { TextField } from '@/components/common/TextField'
+import { useAppForm } from '@/hooks/common/useAppForm'
+
+import { renderScreen } from '../support/renderScreen'
+
+const schema = z.object({ message: z.string() })
+const Row = jest.fn(() => null)
+
+function FormWithRow() {
+  const form = useAppForm(schema, { message: '' }, 'draft')
+  return (
+    <>
+      <TextField control={form.control} name="message" label="Message" />
+      <Row />
+    </>
+  )
+}
+
+test('a keystroke renders its field and no sibling', async () => {
+  await renderScreen(FormWithRow)
+  Row.mockClear()
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Hello')
+
+  expect(await screen.findByDisplayValue('Hello')).toBeOnTheScreen()
+  expect(Row).not.toHaveBeenCalled()
+})

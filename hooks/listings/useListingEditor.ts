@@ -110,7 +110,7 @@ export function useListingEditor(
   }
 
   async function advanceTo(nextStep: EditorStep): Promise<void> {
-    if (await form.trigger(FIELDS_BY_STEP[step])) setStep(nextStep)
+    if (await form.trigger(FIELDS_BY_STEP[step], { shouldFocus: true })) setStep(nextStep)
   }
 
   async function discardDraft(): Promise<void> {

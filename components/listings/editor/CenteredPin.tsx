@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon'
 /** Covers a map, with the tip of the pin on its centre. */
 export function CenteredPin(): ReactElement {
   return (
-    <View className="pointer-events-none absolute inset-0">
+    <View pointerEvents="none" className="absolute inset-0">
       <View className="h-1/2 items-center justify-end">
         <View className="h-10 w-10 items-center justify-center rounded-full bg-primary">
           <Icon name="home" size={18} color="accent" />

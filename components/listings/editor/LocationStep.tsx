@@ -6,6 +6,7 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
+import { FieldError } from '@/components/common/FieldError'
 import { FieldFrame } from '@/components/common/FieldFrame'
 import { TextField } from '@/components/common/TextField'
 import { CityField } from '@/components/explore/CityField'
@@ -46,7 +47,9 @@ export function LocationStep({ control }: LocationStepProps): ReactElement {
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <FieldFrame label={t('pin.label')} errorCode={pinState.error?.message}>
+      <FieldFrame label={t('pin.label')}>
+        {/* Above the map, whose lower edge is off screen on a small phone. */}
+        <FieldError code={pinState.error?.message} />
         <View
           className={clsx(
             'h-56 overflow-hidden rounded-card border bg-surface',

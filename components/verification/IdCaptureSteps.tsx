@@ -11,7 +11,6 @@ import { PageHeading } from '@/components/common/PageHeading'
 import { ScreenBody } from '@/components/common/ScreenBody'
 import { StepProgress } from '@/components/common/StepProgress'
 import { useCurrentUser } from '@/hooks/account/useCurrentUser'
-import { useDiscardGuard } from '@/hooks/common/useDiscardGuard'
 import { ID_PHOTO_KINDS, useIdSubmission } from '@/hooks/verification/useIdSubmission'
 
 import { CaptureGuide } from './CaptureGuide'
@@ -27,11 +26,7 @@ export function IdCaptureSteps({
 }: IdCaptureStepsProps): ReactElement {
   const { t } = useTranslation(['verification', 'listings'])
   const { name } = useCurrentUser()
-  const { uris, pickers, removePhoto, submit, uploadFraction } = useIdSubmission(() => {
-    allowLeaving()
-    onSubmitted()
-  })
-  const allowLeaving = useDiscardGuard(uris.front !== null || uris.selfie !== null)
+  const { uris, pickers, removePhoto, submit, uploadFraction } = useIdSubmission(onSubmitted)
   const missingKind = ID_PHOTO_KINDS.find((kind) => !uris[kind])
   const step = missingKind ?? 'confirm'
   const percent = Math.round(uploadFraction * 100)

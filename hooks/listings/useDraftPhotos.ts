@@ -63,27 +63,27 @@ export function useDraftPhotos(
   })
   useEffect(() => requeueExpiredUploads(), [])
 
-  const uploadPhoto = useEffectEvent(async (uri: string, signal: AbortSignal) => {
-    try {
-      const reportProgress = (fraction: number): void => setProgress({ uri, fraction })
-      const url = await uploadImage({ files }, uri, 'property', reportProgress, signal)
-      updatePhotos((current) =>
-        current.map((photo) =>
-          photo.uri === uri ? { ...photo, url, uploadedAt: Date.now() } : photo
-        )
+  const recordUpload = useEffectEvent((uri: string, url: string) =>
+    updatePhotos((current) =>
+      current.map((photo) =>
+        photo.uri === uri ? { ...photo, url, uploadedAt: Date.now() } : photo
       )
-    } catch (error) {
-      if (signal.aborted) return
-      setFailedUris((current) => [...current, uri])
-      if (getErrorCode(error) !== 'offline') showRequestError(error)
-    }
-  })
+    )
+  )
   useEffect(() => {
     if (!uploadingUri) return
     const controller = new AbortController()
-    void uploadPhoto(uploadingUri, controller.signal)
+    const reportProgress = (fraction: number): void => setProgress({ uri: uploadingUri, fraction })
+    uploadImage({ files }, uploadingUri, 'property', reportProgress, controller.signal).then(
+      (url) => recordUpload(uploadingUri, url),
+      (error: unknown) => {
+        if (controller.signal.aborted) return
+        setFailedUris((current) => [...current, uploadingUri])
+        if (getErrorCode(error) !== 'offline') showRequestError(error)
+      }
+    )
     return () => controller.abort()
-  }, [uploadingUri])
+  }, [files, uploadingUri])
 
   return {
     photos,

@@ -86,13 +86,14 @@ export function usePickImages({
   }
 
   // Android can end the app while the camera is open, and hands the photo over afterwards.
-  const recoverInterruptedPick = useEffectEvent(async () => {
+  const deliverRecoveredImages = useEffectEvent(deliverImages)
+  useEffect(() => {
     if (usePickRequestStore.getState().requestKey !== requestKey) return
     usePickRequestStore.setState({ requestKey: null })
-    const result = await getPendingResultAsync()
-    if (result && 'assets' in result) await deliverImages(result)
-  })
-  useEffect(() => void recoverInterruptedPick(), [])
+    void getPendingResultAsync().then((result) => {
+      if (result && 'assets' in result) void deliverRecoveredImages(result)
+    })
+  }, [requestKey])
 
   return { openCamera, openGallery, isPreparing }
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
 
+import { useDiscardGuard } from '@/hooks/common/useDiscardGuard'
 import { useWrite, type Write } from '@/hooks/common/useWrite'
 import { usePickImages, type ImagePicker } from '@/hooks/media/usePickImages'
 import { callApi } from '@/lib/api/client'
@@ -42,6 +43,7 @@ function markIdPending(): void {
 export function useIdSubmission(onSubmitted: () => void): IdSubmission {
   const device = useDevice()
   const uris = useIdPhotoStore()
+  const allowLeaving = useDiscardGuard(uris.front !== null || uris.selfie !== null)
   const [fractions, setFractions] = useState({ front: 0, selfie: 0 })
   // A retry sends only the photo that failed.
   const uploadedUrls = useRef(new Map<string, string>())
@@ -75,6 +77,7 @@ export function useIdSubmission(onSubmitted: () => void): IdSubmission {
     },
     {
       onSuccess: () => {
+        allowLeaving()
         markIdPending()
         onSubmitted()
       }

@@ -120,8 +120,10 @@ export function selectReviewQueue(
 ): Promise<QueueRow[]> {
   return db.selectAll(
     `SELECT STRAIGHT_JOIN p.id, p.title, p.price_php, p.cover_photo_id, p.submitted_at,
-       c.name AS city_name, u.name AS owner_name
-     FROM ${RECORD_TABLES}
+       (SELECT name FROM cities WHERE code = p.city_code) AS city_name, u.name AS owner_name
+     FROM properties p
+     JOIN workspaces w ON w.id = p.workspace_id
+     JOIN users u ON u.id = w.owner_id
      LEFT JOIN members m ON m.workspace_id = p.workspace_id AND m.user_id = ?
      WHERE p.status = 'review' AND u.status = 'active' AND m.user_id IS NULL
        AND (p.submitted_at > ? OR (p.submitted_at = ? AND p.id > ?))

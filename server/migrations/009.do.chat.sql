@@ -6,6 +6,8 @@ CREATE TABLE conversations (
   second_user_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin,
   workspace_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin,
   property_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin,
+  -- A copy of the current inquiry's assignee, so that an agent's inbox is one index range.
+  assignee_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin,
   -- The last message's id, or the conversation's own before the first message. Orders the inbox.
   activity_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   last_sequence INT NOT NULL DEFAULT 0,
@@ -22,6 +24,7 @@ CREATE TABLE conversations (
   KEY (first_user_id, activity_id),
   KEY (second_user_id, activity_id),
   KEY (workspace_id, activity_id),
+  KEY (assignee_id, workspace_id, activity_id),
   KEY (workspace_id, second_unread_count),
   KEY (workspace_id, flag_reason),
   FOREIGN KEY (first_user_id) REFERENCES users (id),

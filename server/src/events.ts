@@ -14,7 +14,10 @@ type DomainEvents = {
   workspaceOwnerChanged: { workspaceId: string }
   /** A `properties` row, its photos or its leases changed. */
   propertyChanged: { propertyId: string }
-  inquiryAssigned: { inquiryId: string; previousAssigneeId: string | null }
+  inquiryAssigned: { renterId: string; propertyId: string; previousAssigneeId: string | null }
+  inquiryOpenedOrClosed: { renterId: string; propertyId: string }
+  /** The user lost every inquiry in the workspace, or in all of them when `workspaceId` is null. */
+  assigneeCleared: { userId: string; workspaceId: string | null }
   /** The tenant signed the lease. */
   leaseSigned: { leaseId: string }
   /** A lease's end date moved earlier, or the lease was cancelled before signing. */

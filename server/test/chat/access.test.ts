@@ -88,6 +88,26 @@ test("an agent loses the conversation when the renter's next inquiry is not thei
   expect(await listInboxIds(member)).toEqual([])
 })
 
+test('an agent lists a conversation that was opened after the assignment', async () => {
+  const { member, propertyId } = await createTeamChat('agent')
+  const renter = await createUser(server)
+  await createInquiry(server, propertyId, renter, { assigneeId: member.id })
+
+  const { body } = await renter.api.post(`/properties/${propertyId}/conversations`).expect(200)
+
+  expect(await listInboxIds(member)).toEqual([body.id])
+})
+
+test('an agent who was a viewer in between does not regain the conversation', async () => {
+  const { member, landlord } = await createTeamChat('agent', { isAssigned: true })
+  const path = `/workspaces/${landlord.workspaceId}/members/${member.id}`
+  await landlord.api.patch(path, { role: 'viewer' }).expect(200)
+
+  await landlord.api.patch(path, { role: 'agent' }).expect(200)
+
+  expect(await listInboxIds(member)).toEqual([])
+})
+
 test('the assigned agent replies under their own name', async () => {
   const { memberSocket, conversationId } = await createTeamChat('agent', { isAssigned: true })
 

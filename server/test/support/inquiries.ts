@@ -1,7 +1,7 @@
-import { updateAssignee } from '../../src/modules/inquiries/queries.ts'
 import {
   getInquiryRecord,
   openInquiry,
+  recordAssignee,
   recordStageMove,
   type InquiryRecord
 } from '../../src/modules/inquiries/service.ts'
@@ -18,9 +18,9 @@ export async function createInquiry(
 ): Promise<InquiryRecord> {
   const openingStage = stage === 'declined' ? 'applied' : stage
   const id = await openInquiry(context, propertyId, renter.id, openingStage)
-  if (assigneeId) await updateAssignee(context.db, id, assigneeId)
+  const inquiry = await getInquiryRecord(context, id)
+  if (assigneeId) await recordAssignee(context, inquiry, assigneeId)
   if (stage === 'declined') {
-    const inquiry = await getInquiryRecord(context, id)
     const [adminId = renter.id] = await listAdminIds(context, inquiry.workspaceId)
     await recordStageMove(context, inquiry, stage, adminId)
   }

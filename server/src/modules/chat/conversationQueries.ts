@@ -49,7 +49,7 @@ export type ConversationDetailsRow = {
 }
 
 /** Returns a subquery for `column` of a renter's open inquiry, or else of their latest one. */
-export function buildCurrentInquiryQuery(column: string, renter: string, property: string): string {
+function buildCurrentInquiryQuery(column: string, renter: string, property: string): string {
   return `(SELECT ${column} FROM inquiries WHERE renter_id = ${renter} AND property_id = ${property}
     ORDER BY is_open DESC, id DESC LIMIT 1)`
 }
@@ -85,6 +85,30 @@ export async function insertConversation(
        (id, activity_id, first_user_id, second_user_id, workspace_id, property_id, created_at)
      VALUES (?) ON DUPLICATE KEY UPDATE id = id`,
     [[id, id, firstUserId, secondUserId, workspaceId, propertyId, createdAt]]
+  )
+}
+
+/** Copies the assignee of the renter's current inquiry to their conversation, if there is one. */
+export async function copyAssignee(
+  db: Database,
+  { renterId, propertyId }: { renterId: string; propertyId: string }
+): Promise<void> {
+  await db.execute(
+    `UPDATE conversations SET assignee_id = ${buildCurrentInquiryQuery('assignee_id', '?', '?')}
+     WHERE first_user_id = ? AND property_id = ?`,
+    [renterId, propertyId, renterId, propertyId]
+  )
+}
+
+export async function clearAssignee(
+  db: Database,
+  userId: string,
+  workspaceId: string | null
+): Promise<void> {
+  await db.execute(
+    `UPDATE conversations SET assignee_id = NULL
+     WHERE assignee_id = ? AND workspace_id = COALESCE(?, workspace_id)`,
+    [userId, workspaceId]
   )
 }
 

@@ -1,6 +1,5 @@
 import type { Database, SqlValue } from '../../database/database.ts'
 import type { ConversationSide, SenderType } from '../../rules/chat.ts'
-import { buildCurrentInquiryQuery } from './conversationQueries.ts'
 import type { InboxCounts } from './schemas.ts'
 
 /** `agentId` limits the scope to the conversations assigned to that agent. */
@@ -59,13 +58,7 @@ function selectInboxRows(db: Database, pageQuery: string, values: SqlValue[]): P
 
 function buildScopeCondition({ workspaceId, agentId }: WorkspaceScope): [string, SqlValue[]] {
   if (!agentId) return ['c.workspace_id = ?', [workspaceId]]
-  return [
-    `c.workspace_id = ? AND (c.first_user_id, c.property_id) IN (
-       SELECT i.renter_id, i.property_id FROM inquiries i
-       WHERE i.workspace_id = ? AND i.assignee_id = ? AND (i.is_open OR
-         i.id = ${buildCurrentInquiryQuery('id', 'i.renter_id', 'i.property_id')}))`,
-    [workspaceId, workspaceId, agentId]
-  ]
+  return ['c.workspace_id = ? AND c.assignee_id = ?', [workspaceId, agentId]]
 }
 
 export function selectPersonalInbox(

@@ -1,6 +1,6 @@
 import type { Module } from '../../module.ts'
 import { signalDataChanged } from '../notifications/delivery.ts'
-import { clearFlagsOfRenter } from './conversationQueries.ts'
+import { clearAssignee, clearFlagsOfRenter, copyAssignee } from './conversationQueries.ts'
 import * as messageQueries from './messageQueries.ts'
 import { notifyUnreadMessageTask } from './notifications.ts'
 import { chatRoutes } from './routes.ts'
@@ -19,9 +19,12 @@ export const chatModule: Module = {
       await messageQueries.clearMessagesOfSender(db, userId)
       await messageQueries.clearAssistantRepliesOfOwner(db, userId)
     },
-    async inquiryAssigned(context, { previousAssigneeId }) {
+    async inquiryAssigned(context, { previousAssigneeId, ...inquiry }) {
+      await copyAssignee(context.db, inquiry)
       if (previousAssigneeId) signalDataChanged(context, [previousAssigneeId])
-    }
+    },
+    inquiryOpenedOrClosed: ({ db }, inquiry) => copyAssignee(db, inquiry),
+    assigneeCleared: ({ db }, { userId, workspaceId }) => clearAssignee(db, userId, workspaceId)
   },
   exportUserData: async ({ db }, userId) => ({
     messages: await messageQueries.selectMessagesOfSender(db, userId)

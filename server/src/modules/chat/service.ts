@@ -39,6 +39,8 @@ export async function ensureConversation(
   parties: conversationQueries.ConversationParties
 ): Promise<string> {
   await conversationQueries.insertConversation(db, createId(), parties, clock.now())
+  const { firstUserId: renterId, propertyId } = parties
+  if (propertyId) await conversationQueries.copyAssignee(db, { renterId, propertyId })
   return requireFound(await conversationQueries.selectConversationByParties(db, parties)).id
 }
 

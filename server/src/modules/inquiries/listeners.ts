@@ -1,4 +1,5 @@
-import type { EventListeners } from '../../events.ts'
+import type { Context } from '../../context.ts'
+import { publishEvent, type EventListeners } from '../../events.ts'
 import { canWithdraw, STAGES } from '../../rules/pipeline.ts'
 import { selectUser } from '../accounts/queries.ts'
 import { notifyStaff } from './audience.ts'
@@ -7,9 +8,18 @@ import { applicantVerifiedNotification } from './notifications.ts'
 import { getInquiryRecord, lockInquiry } from './service.ts'
 import { clearAssignee, clearRenterDetails, selectRenterInquiryIds } from './userQueries.ts'
 
+async function unassignInquiries(
+  context: Context,
+  userId: string,
+  workspaceId: string | null
+): Promise<void> {
+  await clearAssignee(context.db, userId, workspaceId)
+  await publishEvent(context, 'assigneeCleared', { userId, workspaceId })
+}
+
 export const inquiryListeners: EventListeners = {
-  async memberChanged({ db }, { workspaceId, userId, role }) {
-    if (role === null || role === 'viewer') await clearAssignee(db, userId, workspaceId)
+  async memberChanged(context, { workspaceId, userId, role }) {
+    if (role === null || role === 'viewer') await unassignInquiries(context, userId, workspaceId)
   },
 
   async idStatusChanged(context, { userId }) {
@@ -21,8 +31,8 @@ export const inquiryListeners: EventListeners = {
   },
 
   /** An assignee who cannot sign in would leave their renters unanswered. */
-  async userStatusChanged({ db }, { userId, status }) {
-    if (status !== 'active') await clearAssignee(db, userId, null)
+  async userStatusChanged(context, { userId, status }) {
+    if (status !== 'active') await unassignInquiries(context, userId, null)
   },
 
   async userErased(context, { userId }) {

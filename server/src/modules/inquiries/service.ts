@@ -1,8 +1,9 @@
 import type { Context } from '../../context.ts'
 import { createId } from '../../database/ids.ts'
 import { runInTransaction } from '../../database/transaction.ts'
+import { publishEvent } from '../../events.ts'
 import { commonErrors, requireFound } from '../../http/errors.ts'
-import { isStageBefore, type Stage } from '../../rules/pipeline.ts'
+import { isOpenStage, isStageBefore, type Stage } from '../../rules/pipeline.ts'
 import { hasPermission, type WorkspaceRole } from '../../rules/workspaces.ts'
 import { requirePermission } from '../workspaces/service.ts'
 import { notifyStaff, signalInquiryChanged } from './audience.ts'
@@ -45,21 +46,35 @@ export async function requireStaffInquiry(
 
 /** Sets the stage and records the move, with no rule check. The caller holds the property lock. */
 export async function recordStageMove(
-  { db, clock }: Context,
-  inquiry: { id: string; renterId: string; stage: Stage | null },
+  context: Context,
+  inquiry: { id: string; renterId: string; propertyId: string; stage: Stage | null },
   toStage: Stage,
   authorId: string
 ): Promise<void> {
+  const { db, clock } = context
+  const { renterId, propertyId, stage } = inquiry
   const move = {
     id: createId(),
     inquiryId: inquiry.id,
     authorId,
-    fromStage: inquiry.stage,
+    fromStage: stage,
     toStage,
     createdAt: clock.now()
   }
-  await queries.updateStage(db, move, toStage === 'declined' && authorId === inquiry.renterId)
+  await queries.updateStage(db, move, toStage === 'declined' && authorId === renterId)
   await queries.insertStageMove(db, move)
+  if (stage === null || isOpenStage(stage) !== isOpenStage(toStage)) {
+    await publishEvent(context, 'inquiryOpenedOrClosed', { renterId, propertyId })
+  }
+}
+
+export async function recordAssignee(
+  context: Context,
+  { id, renterId, propertyId, assigneeId: previousAssigneeId }: queries.InquiryRecord,
+  assigneeId: string | null
+): Promise<void> {
+  await queries.updateAssignee(context.db, id, assigneeId)
+  await publishEvent(context, 'inquiryAssigned', { renterId, propertyId, previousAssigneeId })
 }
 
 /**
@@ -86,7 +101,7 @@ export function openInquiry(
     const id = createId()
     const createdAt = clock.now()
     await queries.insertInquiry(db, { id, workspaceId, propertyId, renterId, stage, createdAt })
-    await recordStageMove(transaction, { id, renterId, stage: null }, stage, renterId)
+    await recordStageMove(transaction, { id, renterId, propertyId, stage: null }, stage, renterId)
     // A booking and an application each send their own, more specific notification.
     if (stage === 'inquiry') {
       const inquiry = await getInquiryRecord(transaction, id)

@@ -1,6 +1,5 @@
 import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
-import { publishEvent } from '../../events.ts'
 import { commonErrors } from '../../http/errors.ts'
 import { getStageMoveError } from '../../rules/pipeline.ts'
 import { hasPermission } from '../../rules/workspaces.ts'
@@ -11,9 +10,15 @@ import { loadInquiryDetail } from './detail.ts'
 import { updateNotes } from './detailQueries.ts'
 import { inquiryErrors } from './errors.ts'
 import { inquiryAssignedNotification, stageChangedNotification } from './notifications.ts'
-import { lockMember, selectOpenInquiry, updateAssignee } from './queries.ts'
+import { lockMember, selectOpenInquiry } from './queries.ts'
 import type { Inquiry, NotesBody, StageMoveBody } from './schemas.ts'
-import { getInquiryRecord, lockInquiry, recordStageMove, requireStaffInquiry } from './service.ts'
+import {
+  getInquiryRecord,
+  lockInquiry,
+  recordAssignee,
+  recordStageMove,
+  requireStaffInquiry
+} from './service.ts'
 
 type StaffInquiry = Awaited<ReturnType<typeof requireStaffInquiry>>
 
@@ -92,11 +97,7 @@ export function assignInquiry(
         throw inquiryErrors.invalid_assignee('assigneeId')
       }
     }
-    await updateAssignee(transaction.db, id, assigneeId)
-    await publishEvent(transaction, 'inquiryAssigned', {
-      inquiryId: id,
-      previousAssigneeId: inquiry.assigneeId
-    })
+    await recordAssignee(transaction, inquiry, assigneeId)
     if (assigneeId && assigneeId !== userId) {
       await sendNotifications(transaction, inquiryAssignedNotification, [
         { userId: assigneeId, params: inquiry, path: `/inquiries/${id}`, actorId: inquiry.renterId }

@@ -92,8 +92,9 @@ async function replyToMessage(context: Context, message: RenterMessage): Promise
 export const replyTask = defineOutboxTask('assistant-reply', replyToMessage)
 
 /** Call inside the message's transaction. The reply is produced after the commit. */
-export async function handleRenterMessage(context: Context, message: RenterMessage): Promise<void> {
-  if (await isAssistantEnabled(context.db, message.propertyId)) {
-    await enqueueTasks(context, replyTask, [message])
-  }
+export async function enqueueAssistantReply(
+  context: Context,
+  message: RenterMessage
+): Promise<void> {
+  await enqueueTasks(context, replyTask, [message])
 }

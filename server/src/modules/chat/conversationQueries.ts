@@ -20,6 +20,7 @@ export type ConversationRow = ConversationParties & {
   flagReason: FlagReason | null
   flaggedSequence: number | null
   lastStaffReplySequence: number
+  isAssistantEnabled: boolean
 }
 
 export type Participant = {
@@ -48,6 +49,11 @@ export type ConversationDetailsRow = {
   flaggedQuestion: string | null
 }
 
+// FOR UPDATE does not extend to a subquery, so the property's row stays unlocked.
+const SELECT_CONVERSATION = `
+  SELECT c.*, (SELECT is_ai_enabled FROM properties WHERE id = c.property_id) AS is_assistant_enabled
+  FROM conversations c WHERE c.id = ?`
+
 /** Returns a subquery for `column` of a renter's open inquiry, or else of their latest one. */
 function buildCurrentInquiryQuery(column: string, renter: string, property: string): string {
   return `(SELECT ${column} FROM inquiries WHERE renter_id = ${renter} AND property_id = ${property}
@@ -55,11 +61,11 @@ function buildCurrentInquiryQuery(column: string, renter: string, property: stri
 }
 
 export function selectConversation(db: Database, id: string): Promise<ConversationRow | undefined> {
-  return db.selectOne('SELECT * FROM conversations WHERE id = ?', [id])
+  return db.selectOne(SELECT_CONVERSATION, [id])
 }
 
 export function lockConversation(db: Database, id: string): Promise<ConversationRow | undefined> {
-  return db.selectOne('SELECT * FROM conversations WHERE id = ? FOR UPDATE', [id])
+  return db.selectOne(`${SELECT_CONVERSATION} FOR UPDATE`, [id])
 }
 
 export function selectConversationByParties(
@@ -117,20 +123,27 @@ export function selectParticipants(
   db: Database,
   { firstUserId, secondUserId, workspaceId, propertyId }: ConversationParties
 ): Promise<Participant[]> {
-  const blockerColumn = `(SELECT MIN(b.blocker_id) FROM blocks b
-    WHERE (b.blocker_id = u.id AND b.blocked_id = ?) OR (b.blocker_id = ? AND b.blocked_id = u.id))`
+  const blockerColumn = 'COALESCE(outgoing.blocker_id, incoming.blocker_id)'
+  const blockJoins = `
+    LEFT JOIN blocks outgoing ON outgoing.blocker_id = u.id AND outgoing.blocked_id = ?
+    LEFT JOIN blocks incoming ON incoming.blocker_id = ? AND incoming.blocked_id = u.id`
   return db.selectAll(
     `SELECT u.id AS user_id, u.name, IF(u.id = ?, 'first', 'second') AS side, NULL AS role,
-       TRUE AS is_principal, u.status = 'active' AS is_active,
-       IF(u.id = ?, NULL, ${blockerColumn}) AS blocker_id
-     FROM users u WHERE u.id IN (?)
+       TRUE AS is_principal, u.status = 'active' AS is_active, ${blockerColumn} AS blocker_id
+     FROM users u ${blockJoins} WHERE u.id IN (?)
      UNION ALL
      SELECT u.id, u.name, 'second', m.role, u.id = w.owner_id, u.status = 'active', ${blockerColumn}
      FROM workspaces w JOIN members m ON m.workspace_id = w.id JOIN users u ON u.id = m.user_id
+     ${blockJoins}
      WHERE w.id = ? AND u.id <> ? AND
        (m.role <> 'agent' OR u.id = ${buildCurrentInquiryQuery('assignee_id', '?', '?')})`,
     [
-      ...[firstUserId, firstUserId, firstUserId, firstUserId, [firstUserId, secondUserId]],
+      ...[
+        firstUserId,
+        firstUserId,
+        firstUserId,
+        secondUserId ? [firstUserId, secondUserId] : [firstUserId]
+      ],
       ...[firstUserId, firstUserId, workspaceId, firstUserId, firstUserId, propertyId]
     ]
   )

@@ -13,7 +13,7 @@ import {
   type ConversationSide
 } from '../../rules/chat.ts'
 import { detectScam } from '../../rules/scamDetection.ts'
-import { handleRenterMessage } from '../assistant/replies.ts'
+import { enqueueAssistantReply } from '../assistant/replies.ts'
 import { markNotificationsRead } from '../notifications/service.ts'
 import {
   canReply,
@@ -130,9 +130,13 @@ export function sendMessage(
       },
       `${userId}:${clientMessageId}`
     )
-    const { propertyId } = thread.conversation
-    if (isNew && propertyId && side === 'first') {
-      await handleRenterMessage(transaction, { conversationId, propertyId, messageId: message.id })
+    const { propertyId, isAssistantEnabled } = thread.conversation
+    if (isNew && propertyId && isAssistantEnabled && side === 'first') {
+      await enqueueAssistantReply(transaction, {
+        conversationId,
+        propertyId,
+        messageId: message.id
+      })
     }
     return redactMessage(thread, message, side)
   })

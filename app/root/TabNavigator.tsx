@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 
@@ -8,7 +7,7 @@ import { useMode, useOptionalWorkspace, usePermission } from '@/hooks/account/us
 import { useInboxBadgeCount } from '@/hooks/chat/useInboxBadgeCount'
 import type { TabName, TabParams } from '@/lib/navigation/routes'
 
-import { flowTabs } from './flows'
+import { TAB_SCREENS } from './tabs'
 
 const Tabs = createBottomTabNavigator<TabParams>()
 
@@ -32,7 +31,7 @@ export function TabNavigator(): ReactElement {
         <Tabs.Screen
           key={name}
           name={name}
-          component={flowTabs[name] ?? View}
+          component={TAB_SCREENS[name]}
           options={{ tabBarBadge: name === 'Inbox' ? inboxBadgeCount : undefined }}
         />
       ))}

@@ -36,10 +36,6 @@ export const flowScreens: Flow['screens'] = Object.assign(
   {},
   ...flows.map(({ screens }) => screens)
 )
-export const flowTabs: NonNullable<Flow['tabs']> = Object.assign(
-  {},
-  ...flows.map(({ tabs }) => tabs)
-)
 
 /** Returns the link path of each screen that the user can open, by screen name. */
 export function getLinkPaths(hasWorkspace: boolean): Record<string, string> {

@@ -13,6 +13,7 @@ import type { Config } from './config.ts'
 import type { Database } from './database/database.ts'
 import type { Module } from './module.ts'
 import type { Language, UserRole } from './rules/accounts.ts'
+import type { WorkspaceRole } from './rules/workspaces.ts'
 
 /** What an entry point hands to the server. */
 export type Dependencies = {
@@ -37,8 +38,15 @@ export type Context = Dependencies & {
   io: SocketServer
   publicUrl: string
   wakeOutboxWorker: () => void
+  /** The caller's roles, read with their session. Present only on GET: a write reads its own. */
+  callerRoles?: WorkspaceRoles
   /** Present only inside a transaction. */
   commitCallbacks?: (() => void)[]
+}
+
+export type WorkspaceRoles = {
+  userId: string
+  byWorkspaceId: Map<string | null, WorkspaceRole | null>
 }
 
 /** The authenticated caller. */

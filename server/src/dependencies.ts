@@ -1,5 +1,3 @@
-import { pino } from 'pino'
-
 import { createAiReplier } from './adapters/aiReplier.ts'
 import { systemClock } from './adapters/clock.ts'
 import { createSmtpMailer } from './adapters/mailer.ts'
@@ -9,12 +7,12 @@ import { socketPushSender } from './adapters/pushSender.ts'
 import { storedSubscriptions } from './adapters/subscriptions.ts'
 import type { Config } from './config.ts'
 import type { Dependencies } from './context.ts'
-import { serializeError } from './logging.ts'
+import { createLogger } from './logging.ts'
 
 export function createDependencies(config: Config): Dependencies {
   return {
     config,
-    logger: pino({ level: config.LOG_LEVEL, serializers: { err: serializeError } }),
+    logger: createLogger(config.LOG_LEVEL),
     clock: systemClock,
     mailer: createSmtpMailer(config),
     mediaStorage: createMediaStorage(config),

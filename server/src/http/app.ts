@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto'
 
 import express, {
+  Router,
   type Express,
   type NextFunction,
   type Request,
   type RequestHandler,
   type Response
 } from 'express'
-import helmet from 'helmet'
 import type { Logger } from 'pino'
 
 import type { Context } from '../context.ts'
@@ -22,6 +22,7 @@ function createRequestLogger(logger: Logger): RequestHandler {
     const startTime = performance.now()
     response.setHeader('X-Request-Id', requestId)
     response.setHeader('Cache-Control', 'no-store')
+    response.setHeader('X-Content-Type-Options', 'nosniff')
     response.on('finish', () => {
       logger.info({
         requestId,
@@ -35,24 +36,35 @@ function createRequestLogger(logger: Logger): RequestHandler {
   }
 }
 
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1]
+}
+
+/** Keeps one router per first path segment, so that a request is matched against few routes. */
+function createApiRouter(context: Context): RequestHandler {
+  const routes = context.modules.flatMap((module) => module.routes ?? [])
+  // Routes without parameters come first: `/properties/markers` must precede `/properties/{id}`.
+  routes.sort((first, second) => Number(Boolean(first.params)) - Number(Boolean(second.params)))
+  const routers = new Map<string | undefined, Router>()
+  for (const route of routes) {
+    const router = routers.get(getFirstSegment(route.path)) ?? Router()
+    routers.set(getFirstSegment(route.path), router)
+    mountRoute(router, context, route)
+  }
+  return (request, response, next) => {
+    const router = routers.get(getFirstSegment(request.path))
+    return router ? router(request, response, next) : next()
+  }
+}
+
 export function createApp(context: Context, middleware: RequestHandler[]): Express {
   const app = express()
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT)
   app.set('etag', false)
-  app.use(
-    createRequestLogger(context.logger),
-    helmet({
-      // Partner sites and link previews embed listing photos.
-      crossOriginResourcePolicy: { policy: 'cross-origin' },
-      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } }
-    }),
-    ...middleware
-  )
+  app.disable('x-powered-by')
+  app.use(createRequestLogger(context.logger), ...middleware)
 
-  // Routes without parameters come first: `/properties/markers` must precede `/properties/{id}`.
-  const routes = context.modules.flatMap((module) => module.routes ?? [])
-  routes.sort((first, second) => Number(Boolean(first.params)) - Number(Boolean(second.params)))
-  for (const route of routes) mountRoute(app, context, route)
+  app.use(createApiRouter(context))
 
   app.use(() => {
     throw commonErrors.not_found()

@@ -1,6 +1,7 @@
-import express, { type Express, type Request, type RequestHandler, type Response } from 'express'
+import express, { type Request, type RequestHandler, type Response, type Router } from 'express'
+import helmet from 'helmet'
 
-import type { Context, SessionUser } from '../context.ts'
+import type { Context, SessionUser, WorkspaceRoles } from '../context.ts'
 import { authenticateToken } from '../modules/accounts/sessions.ts'
 import { commonErrors, parseInput } from './errors.ts'
 import type { Access, Route } from './route.ts'
@@ -11,7 +12,15 @@ const RESPONSE_DEADLINE_MS = 20_000
 const parseJsonBody = express.json({ limit: MAX_BODY_BYTES })
 const parseRawBody = express.raw({ limit: MAX_BODY_BYTES, type: () => true })
 
-function getBodyParsers({ body, bodyFormat }: Route): RequestHandler[] {
+// Only pages and files get these. On JSON they would add 700 bytes that no browser acts on.
+const setBrowserHeaders = helmet({
+  // Partner sites and link previews embed listing photos.
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } }
+})
+
+function getMiddleware({ body, bodyFormat, responseContentType }: Route): RequestHandler[] {
+  if (responseContentType) return [setBrowserHeaders]
   if (bodyFormat === 'raw') return [parseRawBody]
   return body && !bodyFormat ? [parseJsonBody] : []
 }
@@ -20,12 +29,13 @@ async function authorize(
   context: Context,
   access: Access,
   request: Request
-): Promise<SessionUser | undefined> {
+): Promise<{ user?: SessionUser; workspaceRoles?: WorkspaceRoles }> {
   const header = request.headers.authorization
-  if (access === 'public' || (access === 'optional' && !header)) return undefined
-  const user = await authenticateToken(context, header?.replace(/^Bearer /i, ''))
-  if (access === 'moderator' && !user.roles.includes('moderator')) throw commonErrors.forbidden()
-  return user
+  if (access === 'public' || (access === 'optional' && !header)) return {}
+  const caller = await authenticateToken(context, header?.replace(/^Bearer /i, ''))
+  if (access === 'moderator' && !caller.user.roles.includes('moderator'))
+    throw commonErrors.forbidden()
+  return caller
 }
 
 /** Answers 503 when a frozen dependency would otherwise leave the client waiting. */
@@ -36,15 +46,16 @@ function setResponseDeadline(response: Response): void {
   response.on('close', () => clearTimeout(timer))
 }
 
-export function mountRoute(app: Express, serverContext: Context, route: Route): void {
+export function mountRoute(router: Router, serverContext: Context, route: Route): void {
   const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1')
 
-  app[route.method](expressPath, ...getBodyParsers(route), async (request, response) => {
+  router[route.method](expressPath, ...getMiddleware(route), async (request, response) => {
     // An upload's duration depends on the phone's connection.
     if (route.bodyFormat !== 'multipart') setResponseDeadline(response)
     const publicUrl = serverContext.getPublicUrl(request.headers.host)
-    const context = { ...serverContext, publicUrl }
-    const user = await authorize(context, route.access, request)
+    const { user, workspaceRoles } = await authorize(serverContext, route.access, request)
+    const callerRoles = route.method === 'get' ? workspaceRoles : undefined
+    const context = { ...serverContext, publicUrl, callerRoles }
     const params = route.params?.safeParse(request.params)
     if (params && !params.success) throw commonErrors.not_found()
     const query = route.query && parseInput(route.query, request.query)

@@ -28,7 +28,8 @@ export function acceptConnections(context: Context): void {
   context.io.use(async (socket, next) => {
     try {
       const { token } = socket.handshake.auth
-      socket.data.user = await authenticateToken(context, typeof token === 'string' ? token : '')
+      const { user } = await authenticateToken(context, typeof token === 'string' ? token : '')
+      socket.data.user = user
       next()
     } catch (error) {
       // The client reads the error code from `connect_error`.

@@ -106,7 +106,7 @@ export async function startInstance(settings) {
     MEDIA_DIRECTORY: createTemporaryDirectory(),
     ...settings
   }
-  const instance = await startProcess('node', ['dist/main.js'], {
+  const instance = await startProcess('node', ['--max-old-space-size=512', 'dist/main.js'], {
     port,
     env,
     cwd: inject('releaseDirectory')

@@ -1,5 +1,6 @@
 import type { Database } from '../../database/database.ts'
 import type { Language } from '../../rules/accounts.ts'
+import type { WorkspaceRole } from '../../rules/workspaces.ts'
 import type { RoleColumns } from './queries.ts'
 
 type SessionRow = RoleColumns & {
@@ -8,17 +9,20 @@ type SessionRow = RoleColumns & {
   name: string
   language: Language
   expiresAt: Date
+  workspaceId: string | null
+  workspaceRole: WorkspaceRole | null
 }
 
-export function selectSession(
+/** Returns one row for each of the user's workspaces, or a single row without one. */
+export function selectSessionRows(
   db: Database,
   tokenHash: string,
   now: Date
-): Promise<SessionRow | undefined> {
-  return db.selectOne(
+): Promise<SessionRow[]> {
+  return db.selectAll(
     `SELECT u.id, s.id AS session_id, s.expires_at, u.name, u.language,
-       u.is_renter, u.is_landlord, u.is_moderator
-     FROM sessions s JOIN users u ON u.id = s.user_id
+       u.is_renter, u.is_landlord, u.is_moderator, m.workspace_id, m.role AS workspace_role
+     FROM sessions s JOIN users u ON u.id = s.user_id LEFT JOIN members m ON m.user_id = u.id
      WHERE s.token_hash = ? AND s.expires_at > ? AND u.status = 'active'`,
     [tokenHash, now]
   )

@@ -1,4 +1,4 @@
-import type { Context, SessionUser } from '../../context.ts'
+import type { Context, SessionUser, WorkspaceRoles } from '../../context.ts'
 import { createId, createToken, hashToken } from '../../database/ids.ts'
 import { runAfterCommit } from '../../database/transaction.ts'
 import { commonErrors } from '../../http/errors.ts'
@@ -39,15 +39,20 @@ export async function createSession({ db, clock }: Context, userId: string): Pro
 export async function authenticateToken(
   { db, clock }: Context,
   token: string | undefined
-): Promise<SessionUser> {
+): Promise<{ user: SessionUser; workspaceRoles: WorkspaceRoles }> {
   const now = clock.now()
-  const session = token && (await queries.selectSession(db, hashToken(token), now))
+  const rows = token ? await queries.selectSessionRows(db, hashToken(token), now) : []
+  const [session] = rows
   if (!session) throw commonErrors.unauthenticated()
   const { id, sessionId, name, language, expiresAt } = session
   if (expiresAt.getTime() - now.getTime() < SESSION_DURATION_MS / 2) {
     await queries.updateSessionExpiry(db, sessionId, getExpiry(now))
   }
-  return { id, sessionId, name, language, roles: getRoles(session) }
+  const byWorkspaceId = new Map(rows.map((row) => [row.workspaceId, row.workspaceRole]))
+  return {
+    user: { id, sessionId, name, language, roles: getRoles(session) },
+    workspaceRoles: { userId: id, byWorkspaceId }
+  }
 }
 
 /** Deletes the sessions and disconnects their sockets. */

@@ -36,10 +36,11 @@ export async function listMemberships(
 }
 
 export async function findMemberRole(
-  { db }: Context,
+  { db, callerRoles }: Context,
   userId: string,
   workspaceId: string
 ): Promise<WorkspaceRole | undefined> {
+  if (callerRoles?.userId === userId) return callerRoles.byWorkspaceId.get(workspaceId) ?? undefined
   return (await queries.selectMember(db, workspaceId, userId))?.role
 }
 

@@ -1,3 +1,6 @@
+-- The district and city that a card shows, derived from the address by refreshProperties.
+ALTER TABLE properties ADD COLUMN locality VARCHAR(120) NOT NULL DEFAULT '';
+
 -- One row for each public listing, written only by the search module's refreshProperties.
 -- Every by_* index holds the filter columns of its searches, so only returned rows are read.
 CREATE TABLE property_search (
@@ -18,8 +21,7 @@ CREATE TABLE property_search (
   lat_band SMALLINT NOT NULL,
   -- Copied for cards, which then need no join.
   title VARCHAR(100) NOT NULL,
-  address VARCHAR(200) NOT NULL,
-  city_name VARCHAR(80) NOT NULL,
+  locality VARCHAR(120) NOT NULL,
   deposit_php INT NOT NULL,
   capacity INT NOT NULL,
   vacancy_count INT NOT NULL,

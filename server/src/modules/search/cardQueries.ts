@@ -6,8 +6,7 @@ export type CardRow = {
   id: string
   publishSequence: number
   title: string
-  address: string
-  cityName: string
+  locality: string
   type: PropertyType
   genderPolicy: GenderPolicy
   pricePhp: number
@@ -23,8 +22,8 @@ export type CardRow = {
 }
 
 /** Selects a `CardRow` from `property_search s`. Its one parameter is the viewer's id, or null. */
-export const CARD_COLUMNS = `s.property_id AS id, s.publish_sequence, s.title, s.address,
-  s.city_name, s.type, s.gender_policy, s.price_php, s.deposit_php, s.capacity, s.vacancy_count,
+export const CARD_COLUMNS = `s.property_id AS id, s.publish_sequence, s.title, s.locality,
+  s.type, s.gender_policy, s.price_php, s.deposit_php, s.capacity, s.vacancy_count,
   s.vacant_from, s.cover_photo_id, s.photo_count, s.is_verified, s.is_promoted,
   EXISTS (SELECT 1 FROM saved_properties WHERE user_id = ? AND property_id = s.property_id) AS is_saved`
 

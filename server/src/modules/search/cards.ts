@@ -2,7 +2,6 @@ import { z } from 'zod'
 
 import type { Context } from '../../context.ts'
 import { dateOutput, idOutput } from '../../http/fields.ts'
-import { formatLocality } from '../../rules/addresses.ts'
 import { GENDER_POLICIES, getMoveInTotal, PROPERTY_TYPES } from '../../rules/properties.ts'
 import { getMediaUrl } from '../media/urls.ts'
 import { selectCardsByIds, type CardRow } from './cardQueries.ts'
@@ -33,7 +32,7 @@ export function toCard(context: Context, row: CardRow): ListingCard {
   return {
     id: row.id,
     title: row.title,
-    locality: formatLocality(row.address, row.cityName),
+    locality: row.locality,
     type: row.type,
     genderPolicy: row.genderPolicy,
     pricePhp: row.pricePhp,

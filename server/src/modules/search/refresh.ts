@@ -1,5 +1,6 @@
 import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
+import { formatLocality } from '../../rules/addresses.ts'
 import { toManilaDate } from '../../rules/calendar.ts'
 import { getVacancy } from '../../rules/vacancy.ts'
 import * as queries from './refreshQueries.ts'
@@ -26,6 +27,13 @@ async function refreshVacancy(
   }
 }
 
+async function refreshLocality({ db }: Context, states: queries.StateRow[]): Promise<void> {
+  for (const state of states) {
+    const locality = state.cityName ? formatLocality(state.address, state.cityName) : ''
+    if (locality !== state.locality) await queries.updateLocality(db, state.id, locality)
+  }
+}
+
 async function refreshBatch(transaction: Context, propertyIds: string[]): Promise<void> {
   const { db, clock } = transaction
   const properties = await queries.lockProperties(db, propertyIds)
@@ -33,6 +41,7 @@ async function refreshBatch(transaction: Context, propertyIds: string[]): Promis
   await refreshVacancy(transaction, properties)
 
   const states = await queries.selectStates(db, propertyIds)
+  await refreshLocality(transaction, states)
   await queries.updateVerified(db, propertyIds, getIds(states.filter((row) => row.isVerified)))
   const publicIds = getIds(states.filter((row) => row.isPublic))
   const hiddenIds = getIds(states.filter((row) => !row.isPublic))

@@ -9,6 +9,15 @@ export type SourceRow = Vacancy & {
   availableFrom: CalendarDate
 }
 
+export type StateRow = {
+  id: string
+  isPublic: boolean
+  isVerified: boolean
+  address: string
+  cityName: string | null
+  locality: string
+}
+
 // With few workspaces the optimizer would start from them and read all of their properties.
 const PROPERTIES_WITH_OWNER = `properties p FORCE INDEX (PRIMARY)
   STRAIGHT_JOIN workspaces w ON w.id = p.workspace_id
@@ -30,8 +39,7 @@ const SEARCH_COLUMNS = {
   lng_e6: 'ROUND(p.lng * 1000000)',
   lat_band: 'FLOOR(ROUND(p.lat * 1000000) / 10000)',
   title: 'p.title',
-  address: 'p.address',
-  city_name: 'c.name',
+  locality: 'p.locality',
   deposit_php: 'p.deposit_php',
   capacity: 'p.capacity',
   vacancy_count: 'p.vacancy_count',
@@ -42,7 +50,7 @@ const SEARCH_COLUMNS = {
 const UPSERT_SEARCH_ROWS = `
   INSERT INTO property_search (property_id, published_at, ${Object.keys(SEARCH_COLUMNS).join()})
   SELECT p.id, ?, ${Object.values(SEARCH_COLUMNS).join()}
-  FROM ${PROPERTIES_WITH_OWNER} STRAIGHT_JOIN cities c ON c.code = p.city_code
+  FROM ${PROPERTIES_WITH_OWNER}
   WHERE p.id IN (?) AND ${IS_PUBLIC} ORDER BY p.id
   ON DUPLICATE KEY UPDATE ${Object.entries(SEARCH_COLUMNS)
     .map(([column, expression]) => `property_search.${column} = ${expression}`)
@@ -79,16 +87,22 @@ export async function updateVacancy(
 }
 
 /** A plain read: joining `users` in an UPDATE would lock the owner after the property. */
-export function selectStates(
-  db: Database,
-  propertyIds: string[]
-): Promise<{ id: string; isPublic: boolean; isVerified: boolean }[]> {
+export function selectStates(db: Database, propertyIds: string[]): Promise<StateRow[]> {
   return db.selectAll(
-    `SELECT p.id, ${IS_PUBLIC} AS is_public,
+    `SELECT p.id, ${IS_PUBLIC} AS is_public, p.address, p.locality,
+       (SELECT name FROM cities WHERE code = p.city_code) AS city_name,
        p.status IN ('published', 'paused') AND workspace_owner.id_status = 'verified' AS is_verified
      FROM ${PROPERTIES_WITH_OWNER} WHERE p.id IN (?)`,
     [propertyIds]
   )
+}
+
+export async function updateLocality(
+  db: Database,
+  propertyId: string,
+  locality: string
+): Promise<void> {
+  await db.execute('UPDATE properties SET locality = ? WHERE id = ?', [locality, propertyId])
 }
 
 export async function updateVerified(

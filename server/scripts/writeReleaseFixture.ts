@@ -50,9 +50,10 @@ await seedSampleContent(server.context)
 await server.drainOutbox()
 
 const manifest = requireFound(
-  await db.selectOne<{ leaseId: string; photoId: string }>(
+  await db.selectOne<{ leaseFileId: string; photoId: string }>(
     `SELECT (SELECT MAX(version) FROM schema_versions) AS schema_version, l.id AS lease_id,
        l.property_id, p.title, p.cover_photo_id AS photo_id, u.email AS tenant_email,
+       (SELECT file_id FROM lease_documents WHERE lease_id = l.id) AS lease_file_id,
        (SELECT COUNT(*) FROM bills b WHERE b.lease_id = l.id) AS bill_count
      FROM leases l JOIN properties p ON p.id = l.property_id JOIN users u ON u.id = l.tenant_id
      WHERE u.email = 'renter@pugad.test' AND l.status = 'active'`
@@ -64,7 +65,7 @@ await writeFile(join(outputDirectory, 'rows.sql'), await dumpRows(config.DATABAS
 
 // One photo and one lease stand for the media layout; the rest would add megabytes.
 for (const path of await readdir(config.MEDIA_DIRECTORY, { recursive: true })) {
-  if (!path.includes(manifest.photoId) && !path.includes(manifest.leaseId)) continue
+  if (!path.includes(manifest.photoId) && !path.includes(manifest.leaseFileId)) continue
   const destination = join(outputDirectory, 'media', path)
   await mkdir(dirname(destination), { recursive: true })
   await copyFile(join(config.MEDIA_DIRECTORY, path), destination)

@@ -85,8 +85,15 @@ test('an upload is readable from both instances', async () => {
 
 test('both instances run the billing job, and it bills and notifies once', async () => {
   const today = toManilaDate(new Date())
-  const tenancy = await createTenancy(fixtures, { startDate: today, endDate: addDays(today, 365), dueDay: 5 })
-  await saveSchedule(tenancy, { firstDueDate: `${addDays(today, 70).slice(0, 7)}-05`, reminderDays: [] }).expect(200)
+  const tenancy = await createTenancy(fixtures, {
+    startDate: today,
+    endDate: addDays(today, 365),
+    dueDay: 5
+  })
+  await saveSchedule(tenancy, {
+    firstDueDate: `${addDays(today, 70).slice(0, 7)}-05`,
+    reminderDays: []
+  }).expect(200)
   await Promise.all([first.stop('SIGTERM'), second.stop('SIGTERM')])
   await fixtures.context.db.execute(
     'UPDATE billing_schedules SET next_due_date = ? WHERE lease_id = ?',

@@ -19,6 +19,9 @@ export function createSocketServer({ config, logger }: Dependencies): SocketServ
     client.on('error', (error) => logger.warn({ err: error }, 'Redis connection failed'))
   }
   io.adapter(createAdapter(publisher, subscriber))
+  // Messages and revocations may have been missed during an outage. A disconnected app
+  // authenticates again and fetches what it lacks.
+  subscriber.once('ready', () => subscriber.on('ready', () => io.local.disconnectSockets(true)))
 
   async function disconnectAdapter(): Promise<void> {
     await Promise.allSettled(

@@ -7,11 +7,14 @@ import { AssistantPropertyRow } from '@/components/assistant/AssistantPropertyRo
 import { QueryList } from '@/components/common/QueryList'
 import { Screen } from '@/components/common/Screen'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
-import { useWorkspace } from '@/hooks/account/useCurrentUser'
+import { usePermission, useWorkspace } from '@/hooks/account/useCurrentUser'
 import { useApiList } from '@/hooks/common/useApiQuery'
+import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 
 export function AssistantSettingsScreen(): ReactElement {
-  const { t } = useTranslation('assistant')
+  const { t } = useTranslation(['assistant', 'listings'])
+  const navigation = useAppNavigation()
+  const canManage = usePermission('manage')
   const { id } = useWorkspace()
   const properties = useApiList('/workspaces/{id}/assistant-properties', { params: { id } })
 
@@ -27,7 +30,13 @@ export function AssistantSettingsScreen(): ReactElement {
         empty={{
           icon: 'sparkles-outline',
           title: t('settings.emptyTitle'),
-          message: t('settings.emptyMessage')
+          message: t('settings.emptyMessage'),
+          action: canManage
+            ? {
+                label: t('listings:editor.newTitle'),
+                onPress: () => navigation.navigate('ListingEditor')
+              }
+            : undefined
         }}
       />
     </Screen>

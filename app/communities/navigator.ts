@@ -1,6 +1,5 @@
 import { TASK_SCREEN_OPTIONS, type Flow } from '@/lib/navigation/flow'
 
-import { CommunitiesScreen } from './CommunitiesScreen'
 import { CommunityDirectoryScreen } from './CommunityDirectoryScreen'
 import { CommunityScreen } from './CommunityScreen'
 import { ComposePostScreen } from './ComposePostScreen'
@@ -8,7 +7,6 @@ import { CreateCommunityScreen } from './CreateCommunityScreen'
 import { EditCommunityScreen } from './EditCommunityScreen'
 
 export const communitiesFlow: Flow = {
-  tabs: { Communities: CommunitiesScreen },
   screens: {
     CommunityDirectory: { component: CommunityDirectoryScreen, path: 'communities' },
     Community: { component: CommunityScreen, path: 'communities/:communityId' },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
+import { AppText } from '@/components/common/AppText'
 import { Avatar } from '@/components/common/Avatar'
 import { Button } from '@/components/common/Button'
 import { ListRow } from '@/components/common/ListRow'
@@ -20,7 +21,7 @@ export function BlockedUsersScreen(): ReactElement {
 
   async function confirmUnblock({ id, name }: Schema<'UserSummary'>): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('blocked.unblockTitle', { name }),
+      title: t('blocked.unblockTitle', { name: name || t('deletedUser', { ns: 'common' }) }),
       message: t('blocked.unblockMessage'),
       confirmLabel: t('blocked.unblock')
     })
@@ -33,6 +34,13 @@ export function BlockedUsersScreen(): ReactElement {
       <QueryList
         query={blockedUsers}
         getKey={({ id }) => id}
+        header={
+          blockedUsers.items.length > 0 ? (
+            <AppText color="muted" className="pb-2">
+              {t('blocked.intro')}
+            </AppText>
+          ) : undefined
+        }
         empty={{
           icon: 'shield-checkmark-outline',
           title: t('blocked.emptyTitle'),

@@ -3,8 +3,8 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { AppText } from '@/components/common/AppText'
-import { Icon } from '@/components/common/Icon'
+import { MessageCaption } from '@/components/chat/MessageCaption'
+import { SpeechBalloon } from '@/components/chat/SpeechBalloon'
 import { Notice } from '@/components/common/Notice'
 import type { Schema } from '@/lib/api/types'
 
@@ -21,21 +21,10 @@ export function ReplyPreview({ question, reply, onAddFaq }: ReplyPreviewProps): 
 
   return (
     <View aria-live="polite" className="gap-2">
-      <View className="max-w-[85%] self-start rounded-card rounded-bl-md bg-white px-3.5 py-2.5">
-        <AppText>{question}</AppText>
-      </View>
-      {body ? (
-        <View className="max-w-[85%] self-end rounded-card rounded-br-md bg-primary px-3.5 py-2.5">
-          <AppText color="white">{body}</AppText>
-        </View>
-      ) : null}
+      <SpeechBalloon text={question} variant="incomingOnSurface" />
+      {body ? <SpeechBalloon text={body} variant="own" /> : null}
       {outcome === 'answered' && (
-        <View className="flex-row items-center justify-end gap-1">
-          <Icon name="sparkles" size={13} color="warning" />
-          <AppText variant="caption" color="muted" className="shrink">
-            {sourceText}
-          </AppText>
-        </View>
+        <MessageCaption text={sourceText} isOwnSide icon="sparkles" iconColor="warning" />
       )}
       {outcome === 'unsure' && (
         <Notice

@@ -11,7 +11,7 @@ import { checkOnline } from '@/hooks/common/useWrite'
 import { useRequestNotificationPermission } from '@/hooks/notifications/useRequestNotificationPermission'
 import type { Schema } from '@/lib/api/types'
 import { playSelectionHaptic } from '@/lib/haptics'
-import { saveMessageDraft, useMessageDraft } from '@/lib/stores/chatDrafts'
+import { appendToMessageDraft, saveMessageDraft, useMessageDraft } from '@/lib/stores/chatDrafts'
 import { enqueueMessage } from '@/lib/stores/chatOutbox'
 import { MAX_MESSAGE_LENGTH } from '@/server/src/rules/chat'
 
@@ -29,7 +29,7 @@ export function Composer({ conversation: { id, side, workspaceId } }: ComposerPr
   const excessLength = body.length - MAX_MESSAGE_LENGTH
 
   function insertText(text: string): void {
-    saveMessageDraft(id, body ? `${body}\n${text}` : text)
+    appendToMessageDraft(id, text)
     input.current?.focus()
   }
 

@@ -9,6 +9,7 @@ import type { ColorName } from '@/constants/theme'
 const VARIANTS = {
   own: { surfaceClass: 'self-end rounded-br-md bg-primary', color: 'white' },
   incoming: { surfaceClass: 'self-start rounded-bl-md bg-surface', color: 'primary' },
+  incomingOnSurface: { surfaceClass: 'self-start rounded-bl-md bg-white', color: 'primary' },
   sending: { surfaceClass: 'self-end rounded-br-md bg-muted', color: 'white' },
   failed: { surfaceClass: 'self-end rounded-br-md bg-dangerSoft', color: 'primary' }
 } satisfies Record<string, { surfaceClass: string; color: ColorName }>

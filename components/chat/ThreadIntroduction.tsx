@@ -7,7 +7,7 @@ import { AppText } from '@/components/common/AppText'
 import { Avatar } from '@/components/common/Avatar'
 import { Chip } from '@/components/common/Chip'
 import type { Schema } from '@/lib/api/types'
-import { saveMessageDraft } from '@/lib/stores/chatDrafts'
+import { appendToMessageDraft } from '@/lib/stores/chatDrafts'
 
 const SUGGESTIONS = ['availability', 'deposit', 'amenities'] as const
 
@@ -39,7 +39,11 @@ export function ThreadIntroduction({ conversation }: ThreadIntroductionProps): R
           {SUGGESTIONS.map((name) => {
             const question = t(`suggestions.${name}`)
             return (
-              <Chip key={name} label={question} onPress={() => saveMessageDraft(id, question)} />
+              <Chip
+                key={name}
+                label={question}
+                onPress={() => appendToMessageDraft(id, question)}
+              />
             )
           })}
         </View>

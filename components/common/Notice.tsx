@@ -28,27 +28,30 @@ export function Notice({
       className="flex-row items-center gap-3 rounded-control p-3.5"
       style={{ backgroundColor: colors[background] }}>
       <Icon name={icon} color={foreground} />
-      <View className="flex-1">
-        {title ? (
-          <AppText variant="label" color={foreground}>
-            {title}
+      {/* The action wraps below the text when a narrow screen has no space for both. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className="shrink grow basis-44">
+          {title ? (
+            <AppText variant="label" color={foreground}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText variant="detail" color={foreground}>
+            {message}
           </AppText>
-        ) : null}
-        <AppText variant="detail" color={foreground}>
-          {message}
-        </AppText>
+        </View>
+        {action && (
+          <Pressable
+            role="button"
+            hitSlop={13}
+            onPress={() => action.onPress()}
+            className="max-w-full active:opacity-70">
+            <AppText variant="label" color={foreground} className="underline">
+              {action.label}
+            </AppText>
+          </Pressable>
+        )}
       </View>
-      {action && (
-        <Pressable
-          role="button"
-          hitSlop={13}
-          onPress={() => action.onPress()}
-          className="max-w-[35%] active:opacity-70">
-          <AppText variant="label" color={foreground} className="text-right underline">
-            {action.label}
-          </AppText>
-        </Pressable>
-      )}
     </View>
   )
 }

@@ -26,38 +26,44 @@ export function CommunityFeed({ community }: CommunityFeedProps): ReactElement {
   )
   const emptyName = filter === 'listings' ? 'listings' : 'posts'
 
+  const header = (
+    <View className="gap-3 pb-1">
+      {community.description ? (
+        <AppText variant="detail" color="muted">
+          {community.description}
+        </AppText>
+      ) : null}
+      <ComposePrompt community={community} />
+      <SegmentedControl
+        options={FEED_FILTERS.map((value) => ({ value, label: t(`feed.filters.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+    </View>
+  )
+
   return (
-    <QueryList
-      query={feed}
-      getKey={({ id }) => id}
-      skeleton="photos"
-      header={
-        <View className="gap-3 pb-1">
-          {community.description ? (
-            <AppText variant="detail" color="muted">
-              {community.description}
-            </AppText>
-          ) : null}
-          <ComposePrompt community={community} />
-          <SegmentedControl
-            options={FEED_FILTERS.map((value) => ({ value, label: t(`feed.filters.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
-          />
-        </View>
-      }
-      renderItem={(item) =>
-        item.kind === 'post' ? (
-          <FeedPost post={item} />
-        ) : (
-          <FeedListing listing={item} cityName={community.cityName} />
-        )
-      }
-      empty={{
-        icon: filter === 'listings' ? 'bed-outline' : 'chatbubbles-outline',
-        title: t(`feed.empty.${emptyName}.title`),
-        message: t(`feed.empty.${emptyName}.message`, { city: community.cityName })
-      }}
-    />
+    <>
+      {/* Without data there is no list, and the filter must stay in reach. */}
+      {feed.data === undefined && <View className="px-5 py-2">{header}</View>}
+      <QueryList
+        query={feed}
+        getKey={({ id }) => id}
+        skeleton="photos"
+        header={header}
+        renderItem={(item) =>
+          item.kind === 'post' ? (
+            <FeedPost post={item} />
+          ) : (
+            <FeedListing listing={item} cityName={community.cityName} />
+          )
+        }
+        empty={{
+          icon: filter === 'listings' ? 'bed-outline' : 'chatbubbles-outline',
+          title: t(`feed.empty.${emptyName}.title`),
+          message: t(`feed.empty.${emptyName}.message`, { city: community.cityName })
+        }}
+      />
+    </>
   )
 }

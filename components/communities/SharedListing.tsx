@@ -20,8 +20,8 @@ export function SharedListing({ property }: SharedListingProps): ReactElement {
       onPress={() => navigation.navigate('ListingDetail', { propertyId: property.id })}
       className="overflow-hidden rounded-card border border-border active:opacity-70">
       <Photo url={property.photoUrl} className="aspect-[7/3] w-full" />
-      <View className="flex-row items-center gap-3 px-3.5 py-3">
-        <AppText variant="bodyBold" numberOfLines={2} className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 px-3.5 py-3">
+        <AppText variant="bodyBold" numberOfLines={2} className="shrink grow basis-36">
           {property.title}
         </AppText>
         <AppText weight="extrabold">

@@ -26,7 +26,7 @@ export function ScoreRing({ score }: ScoreRingProps): ReactElement {
       aria-label={t('scoreLabel', { score })}
       className="items-center justify-center"
       style={{ width: SIZE, height: SIZE }}>
-      <View className="-rotate-90" style={StyleSheet.absoluteFill}>
+      <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...CIRCLE} stroke={colors.border} />
           <Circle

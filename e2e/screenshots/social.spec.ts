@@ -1,5 +1,6 @@
 import { createProperty } from '../../server/test/support/properties.ts'
 import {
+  connectRoommates,
   createRoommate,
   createTestCommunity,
   createTestPost
@@ -92,6 +93,52 @@ test('loading and failed matches', async ({ app, page, server, t }) => {
   await app.press(t('roommates:matches.verifiedOnly'))
   await app.expectText(t('offline.emptyTitle'))
   await app.capture('social/matches-failed')
+})
+
+test('sent, connected and declined requests', async ({ app, server, t }) => {
+  const user = await createRoommate(server)
+  const friend = await createRoommate(server, {}, { name: 'Ana Lopez' })
+  const asked = await createRoommate(server, { sleep: 'late' }, { name: 'Joy Dizon' })
+  const decliner = await createRoommate(server, {}, { name: 'Kim Valdez', idStatus: 'none' })
+  await connectRoommates(user, friend)
+  await user.api.post('/roommates/requests', { userId: asked.id })
+  const { body } = await user.api.post('/roommates/requests', { userId: decliner.id })
+  await decliner.api.post(`/roommates/requests/${body.connection.requestId}/decline`)
+
+  await app.open({ user, link: '/roommate-requests' })
+  await app.expectText(t('roommates:requests.received.emptyTitle'))
+  await app.capture('social/requests-empty')
+  await app.press(t('roommates:requests.sent.label'))
+  await app.expectText('Joy D.')
+  await app.capture('social/requests-sent')
+  await app.press(t('roommates:requests.connected.label'))
+  await app.expectText('Ana L.')
+  await app.capture('social/requests-connected')
+
+  await app.press(t('actions.back'))
+  await app.press(t('tabs.Roommates'))
+  await app.press('Kim V.')
+  await app.expectText(t('roommates:profile.scoreTitle'))
+  await app.capture('social/profile-declined')
+})
+
+test('empty safety lists', async ({ app, server, t }) => {
+  const moderator = await createModerator(server)
+  await app.open({ user: moderator, link: '/blocked-users' })
+  await app.expectText(t('safety:blocked.emptyTitle'))
+  await app.capture('social/blocked-empty')
+
+  await app.open({ user: moderator, link: '/moderation/reports' })
+  await app.expectText(t('safety:queue.emptyTitle'))
+  await app.capture('social/report-queue-empty')
+})
+
+test('a feed that fails to load', async ({ app, page, server, t }) => {
+  const { id } = await createTestCommunity(server, { name: 'University Belt' })
+  await page.route('**/feed*', (route) => route.abort())
+  await app.open({ user: await createUser(server), link: `/communities/${id}` })
+  await app.expectText(t('offline.emptyTitle'))
+  await app.capture('social/feed-failed')
 })
 
 test('composing', async ({ app, server, t }) => {

@@ -1,11 +1,7 @@
-import type { InfiniteData } from '@tanstack/react-query'
-
 import { useWrite, type Write } from '@/hooks/common/useWrite'
 import { callApi } from '@/lib/api/client'
+import { updateCachedItems } from '@/lib/api/listCache'
 import { queryClient } from '@/lib/api/queryClient'
-import type { ApiResponse } from '@/lib/api/types'
-
-const LIST_PATH = '/workspaces/{id}/assistant-properties'
 
 type SwitchState = { id: string; aiEnabled: boolean }
 
@@ -17,14 +13,7 @@ function updateCache({ id, aiEnabled }: SwitchState): void {
     { queryKey: ['/properties/{id}', { params: { id } }] },
     (property) => property && applyChange(property)
   )
-  queryClient.setQueriesData<InfiniteData<ApiResponse<'get', typeof LIST_PATH>>>(
-    { queryKey: [LIST_PATH] },
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({ ...page, items: page.items.map(applyChange) }))
-      }
-  )
+  updateCachedItems('/workspaces/{id}/assistant-properties', applyChange)
 }
 
 /** Moves the switch at once, and moves it back if the request fails. */

@@ -64,6 +64,15 @@ test("the user's own post offers only delete", async () => {
   expect(screen.queryByText('Report post')).toBeNull()
 })
 
+test('the feed filter stays available when a filter fails to load', async () => {
+  mockApi.onGet('/communities/community-1/feed').networkError()
+  await renderScreen(CommunityScreen, { params })
+
+  await screen.findByText('Nothing to show yet')
+
+  expect(screen.getByText('Posts')).toBeOnTheScreen()
+})
+
 test('a post that fails to send stays as a draft', async () => {
   mockApi.onPost('/communities/community-1/posts').reply(429, { code: 'rate_limited' })
   await renderScreen(ComposePostScreen, { params })

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 
+import { removeMessage } from '../../src/modules/chat/service.ts'
 import { connectSocket, createListingChat, createMessage } from '../support/chat.ts'
 import { listNotifications } from '../support/notifications.ts'
 import { startTestServer } from '../support/testServer.ts'
@@ -71,4 +72,14 @@ test('reading a thread marks its notification as read', async () => {
   await socket.emitWithAck('message:read', { conversationId, sequence: 1 })
 
   expect((await renter.api.get('/me/notifications')).body.items).toMatchObject([{ isRead: true }])
+})
+
+test('removing a message deletes the notification that quotes it', async () => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  const { id } = await createMessage(server, renter, conversationId, 'An insult')
+  await server.drainOutbox()
+
+  await removeMessage(server.context, id)
+
+  expect(await listMessageNotifications(landlord)).toEqual([])
 })

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 
 import { publishEvent } from '../../src/events.ts'
+import { setUserStatus } from '../../src/modules/accounts/service.ts'
 import { chatModule } from '../../src/modules/chat/module.ts'
 import {
   getReportableMessage,
@@ -89,6 +90,16 @@ async function createExchange() {
   await createMessage(server, chat.landlord, chat.conversationId, 'Welcome')
   return chat
 }
+
+test("requesting deletion hides the renter's name from the inbox and the thread", async () => {
+  const { renter, landlord, conversationId } = await createExchange()
+
+  await setUserStatus(server.context, renter.id, 'deleting')
+
+  const inbox = await landlord.api.get('/conversations', { workspaceId: landlord.workspaceId })
+  const thread = await landlord.api.get(`/conversations/${conversationId}`)
+  expect([inbox.body.items[0].title, thread.body.counterpart.name]).toEqual(['', ''])
+})
 
 test("erasure clears the user's message text and keeps the other side's", async () => {
   const { renter, landlord, conversationId } = await createExchange()

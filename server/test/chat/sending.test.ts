@@ -38,6 +38,14 @@ test('a repeated clientMessageId is stored and delivered once', async () => {
   expect(await landlordSocket.listEvents('message:new')).toHaveLength(1)
 })
 
+test('a stored message that is retried after a block is acknowledged', async () => {
+  const { renter, landlord, renterSocket, conversationId } = await connectChat()
+  const first = await renterSocket.send(conversationId, 'Hello', 'client-1')
+  await landlord.api.put(`/me/blocks/${renter.id}`).expect(200)
+
+  expect(await renterSocket.send(conversationId, 'Hello', 'client-1')).toEqual(first)
+})
+
 test('two senders can use the same clientMessageId', async () => {
   const { renterSocket, landlordSocket, conversationId, listBodies } = await connectChat()
 

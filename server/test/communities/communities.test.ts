@@ -58,6 +58,12 @@ test('search ignores case, accents and word order, and reads the city', async ()
   expect(await listCommunityIds(renter, { query: 'manila ESPANA' })).toEqual([id])
 })
 
+test("search understands a city's nickname", async () => {
+  const { id } = await createTestCommunity(server, { name: 'Diliman', cityCode: '1381300000' })
+
+  expect(await listCommunityIds(renter, { query: 'QC' })).toContain(id)
+})
+
 test('search treats a percent sign as text', async () => {
   await createTestCommunity(server)
 

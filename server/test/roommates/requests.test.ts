@@ -139,3 +139,17 @@ test('the sender is notified of acceptance with a link to the conversation', asy
     { title: 'Ana L. accepted your request', path: `/conversations/${conversationId}` }
   ])
 })
+
+test('cancelling a request deletes its notification', async () => {
+  await sender.api.delete(await createRequestPath()).expect(200)
+
+  expect(await listNotifications(server, recipient.id)).toEqual([])
+})
+
+test("blocking the sender deletes the request's notification", async () => {
+  await sendRequest().expect(200)
+
+  await recipient.api.put(`/me/blocks/${sender.id}`).expect(200)
+
+  expect(await listNotifications(server, recipient.id)).toEqual([])
+})

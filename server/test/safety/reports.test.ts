@@ -15,7 +15,7 @@ import {
   takeUnusedCityCode
 } from '../support/social.ts'
 import { startTestServer } from '../support/testServer.ts'
-import { createLandlord, createModerator, type TestUser } from '../support/users.ts'
+import { createLandlord, createMember, createModerator, type TestUser } from '../support/users.ts'
 
 const server = await startTestServer()
 const moderator = await createModerator(server)
@@ -197,4 +197,14 @@ test('a moderator cannot decide their own report', async () => {
   const user = await createModerator(server)
 
   await decideReport(await createReportId('post', postId, user), 'remove', { user }).expect(403)
+})
+
+test("a moderator can neither see nor decide a report about their workspace's listing", async () => {
+  const landlord = await createLandlord(server)
+  const { id } = await createProperty(server, landlord)
+  const user = await createMember(server, landlord.workspaceId, 'agent', { role: 'moderator' })
+  const reportId = await createReportId('property', id)
+
+  expect(await listReports(id, user)).toEqual([])
+  await decideReport(reportId, 'dismiss', { user }).expect(403)
 })

@@ -5,12 +5,14 @@ import { toManilaDate } from '../../rules/calendar.ts'
 import { decodeAmenities } from '../../rules/properties.ts'
 import type { PropertyRecord } from '../properties/access.ts'
 import { selectApplicableFaqs } from './faqQueries.ts'
-import { selectParticipants } from './queries.ts'
+import { selectAskerAndMembers } from './queries.ts'
 import { ASSISTANT_WORDING } from './wording.ts'
 
 export type ComposedReply =
   | { outcome: 'answered' | 'unsure'; body: string; sourceLabel: string | null; language: Language }
   | { outcome: 'failed'; body: null; sourceLabel: null }
+
+export const FAILED_REPLY: ComposedReply = { outcome: 'failed', body: null, sourceLabel: null }
 
 type Question = Pick<ReplyRequest, 'question' | 'history'> & { askerId: string }
 
@@ -52,7 +54,7 @@ export async function composeReply(
 ): Promise<ComposedReply> {
   const [faqs, participants] = await Promise.all([
     selectApplicableFaqs(context.db, property.workspaceId, property.id),
-    selectParticipants(context.db, property.workspaceId, askerId)
+    selectAskerAndMembers(context.db, property.workspaceId, askerId)
   ])
   const language = participants.find(({ id }) => id === askerId)?.language ?? 'en'
   const reply = await requestReply(context, {
@@ -67,7 +69,7 @@ export async function composeReply(
     context.logger.warn({ err: error, propertyId: property.id }, 'AiReplier failed')
   })
 
-  if (!reply) return { outcome: 'failed', body: null, sourceLabel: null }
+  if (!reply) return FAILED_REPLY
   if (reply.kind === 'unsure') {
     const body = ASSISTANT_WORDING[language].unsureReply
     return { outcome: 'unsure', body, sourceLabel: null, language }

@@ -36,8 +36,7 @@ export async function isAssistantEnabled(db: Database, propertyId: string): Prom
   return row !== undefined
 }
 
-/** Returns the user who is asking and the workspace's members. */
-export function selectParticipants(
+export function selectAskerAndMembers(
   db: Database,
   workspaceId: string,
   askerId: string

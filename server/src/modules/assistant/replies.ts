@@ -1,8 +1,10 @@
 import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
+import { ApiError } from '../../http/errors.ts'
+import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts'
 import { defineOutboxTask, enqueueTasks } from '../../jobs/outbox.ts'
 import type { Language } from '../../rules/accounts.ts'
-import { HOUR_MS } from '../../rules/calendar.ts'
+import { HOUR_MS, MINUTE_MS } from '../../rules/calendar.ts'
 import { findClosedPeriod } from '../../rules/officeHours.ts'
 import { foldText } from '../../rules/textNormalization.ts'
 import {
@@ -12,7 +14,7 @@ import {
   type AssistantThread
 } from '../chat/service.ts'
 import { getPropertyRecord } from '../properties/access.ts'
-import { composeReply, type ComposedReply } from './composition.ts'
+import { composeReply, FAILED_REPLY, type ComposedReply } from './composition.ts'
 import { selectOfficeHours } from './officeHoursQueries.ts'
 import { isAssistantEnabled } from './queries.ts'
 import { ASSISTANT_WORDING } from './wording.ts'
@@ -21,6 +23,8 @@ type RenterMessage = { conversationId: string; propertyId: string; messageId: st
 
 const SILENCE_AFTER_STAFF_REPLY_MS = HOUR_MS
 const HISTORY_MESSAGE_COUNT = 8
+// Replies share one queue, so a flood from one renter would delay every other renter's answer.
+const REPLY_LIMIT: RateLimit = { name: 'assistant-reply', maxCount: 30, windowMs: 10 * MINUTE_MS }
 const ACKNOWLEDGEMENT =
   /^(?:(?:ok|okay|sige|noted|thanks|thank you|ty|salamat|maraming|so much|got it|po|ah)\b[\s,.!]*|[👍🙏😊❤🙂]\p{EMod}?\s*)+$/u
 
@@ -75,6 +79,17 @@ async function deliverReply(
   }
 }
 
+/** Counts one question of the renter, and returns false past REPLY_LIMIT. */
+async function tryConsumeReplyLimit(context: Context, renterId: string): Promise<boolean> {
+  try {
+    await consumeRateLimit(context, REPLY_LIMIT, renterId)
+    return true
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'rate_limited') return false
+    throw error
+  }
+}
+
 async function replyToMessage(context: Context, message: RenterMessage): Promise<void> {
   const thread = await findAnswerableThread(context, message)
   if (!thread) return
@@ -85,7 +100,9 @@ async function replyToMessage(context: Context, message: RenterMessage): Promise
 
   const history = recentMessages.slice(0, index).slice(-HISTORY_MESSAGE_COUNT)
   const property = await getPropertyRecord(context, message.propertyId)
-  const reply = await composeReply(context, property, { question, history, askerId: renterId })
+  const reply = (await tryConsumeReplyLimit(context, renterId))
+    ? await composeReply(context, property, { question, history, askerId: renterId })
+    : FAILED_REPLY
   await runInTransaction(context, (transaction) => deliverReply(transaction, message, reply))
 }
 

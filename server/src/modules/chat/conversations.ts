@@ -48,7 +48,6 @@ export async function getConversation(
         })
       : null,
     inquiry: inquiryId && stage ? { id: inquiryId, stage } : null,
-    isFlagged: flagReason !== null,
     flag: flagReason && { reason: flagReason, question: details.flaggedQuestion ?? '' },
     lastSequence: conversation.lastSequence,
     readSequence: conversation[`${side}ReadSequence`],

@@ -113,9 +113,19 @@ export function sendMessage(
     const thread = await lockThread(transaction, conversationId)
     const sender = requireParticipant(thread, userId)
     if (!canReply(sender)) throw commonErrors.forbidden()
-    if (isClosed(thread.participants)) throw chatErrors.conversation_closed()
-
     const { side, name: senderName } = sender
+    const idempotencyKey = `${userId}:${clientMessageId}`
+    if (isClosed(thread.participants)) {
+      // A retry of a message that was stored before the conversation closed still succeeds.
+      const stored = await queries.selectMessageByKey(
+        transaction.db,
+        conversationId,
+        idempotencyKey
+      )
+      if (!stored) throw chatErrors.conversation_closed()
+      return redactMessage(thread, stored, side)
+    }
+
     const { message, isNew } = await appendMessage(
       transaction,
       thread,
@@ -128,7 +138,7 @@ export function sendMessage(
         body,
         sourceLabel: null
       },
-      `${userId}:${clientMessageId}`
+      idempotencyKey
     )
     const { propertyId, isAssistantEnabled } = thread.conversation
     if (isNew && propertyId && isAssistantEnabled && side === 'first') {

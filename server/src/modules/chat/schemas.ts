@@ -75,7 +75,6 @@ export const conversationSchema = z
     }),
     property: z.union([propertySummarySchema, z.null()]),
     inquiry: z.object({ id: idOutput, stage: z.enum(STAGES) }).nullable(),
-    isFlagged: z.boolean(),
     flag: z.object({ reason: z.enum(FLAG_REASONS), question: z.string() }).nullable(),
     lastSequence: z.number(),
     readSequence: z.number(),

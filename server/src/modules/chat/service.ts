@@ -3,13 +3,20 @@ import { createId } from '../../database/ids.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { commonErrors, requireFound } from '../../http/errors.ts'
 import type { FlagReason } from '../../rules/chat.ts'
-import { signalDataChanged } from '../notifications/delivery.ts'
-import { getPrincipal, getThread, isClosed, lockThread, requireParticipant } from './access.ts'
+import { retractNotifications } from '../notifications/service.ts'
+import {
+  getPrincipal,
+  getThread,
+  isClosed,
+  lockThread,
+  requireParticipant,
+  type Thread
+} from './access.ts'
 import { emitToParticipants } from './broadcast.ts'
 import * as conversationQueries from './conversationQueries.ts'
 import * as messageQueries from './messageQueries.ts'
 import { appendMessage } from './messages.ts'
-import { notifyStaffOfFlag } from './notifications.ts'
+import { getConversationPath, notifyStaffOfFlag } from './notifications.ts'
 import type { Message } from './schemas.ts'
 
 const ASSISTANT_CONTEXT_MESSAGE_COUNT = 30
@@ -118,7 +125,12 @@ export async function getAssistantThread(
   }
 }
 
-/** Throws a 404 unless the user can read the message. The owner answers for an automated one. */
+/** The workspace's owner is responsible for an automated message. */
+function getResponsibleUserId(thread: Thread, { senderId, side }: Message): string {
+  return senderId ?? getPrincipal(thread, side).userId
+}
+
+/** Throws a 404 unless the user can read the message. */
 export async function getReportableMessage(
   context: Context,
   userId: string,
@@ -128,17 +140,18 @@ export async function getReportableMessage(
   const thread = await getThread(context, message.conversationId)
   requireParticipant(thread, userId)
   if (message.isRemoved) throw commonErrors.not_found()
-  const senderId = message.senderId ?? getPrincipal(thread, message.side).userId
-  return { senderId, body: message.body }
+  return { senderId: getResponsibleUserId(thread, message), body: message.body }
 }
 
 /** Clears the message's text. Its row stays, so that sequences have no gaps. */
 export async function removeMessage(context: Context, messageId: string): Promise<void> {
   const message = requireFound(await messageQueries.selectMessage(context.db, messageId))
   await messageQueries.clearMessage(context.db, messageId)
-  const { participants } = await getThread(context, message.conversationId)
-  signalDataChanged(
-    context,
-    participants.map(({ userId }) => userId)
-  )
+  const thread = await getThread(context, message.conversationId)
+  const participantIds = thread.participants.map(({ userId }) => userId)
+  // A notification can quote the message.
+  await retractNotifications(context, participantIds, {
+    actorId: getResponsibleUserId(thread, message),
+    path: getConversationPath(message.conversationId)
+  })
 }

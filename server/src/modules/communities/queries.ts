@@ -20,7 +20,7 @@ export function selectCommunity(
 export function selectCommunities(
   db: Database,
   viewerId: string,
-  { query, kind, joinedOnly, limit }: CommunitiesQuery,
+  { query, cityCode, kind, joinedOnly, limit }: CommunitiesQuery & { cityCode?: string },
   after: Community | undefined
 ): Promise<Community[]> {
   const conditions = [joinedOnly ? 'm.user_id IS NOT NULL' : 'TRUE']
@@ -28,6 +28,10 @@ export function selectCommunities(
   for (const word of query.split(' ').filter(Boolean)) {
     conditions.push("CONCAT_WS(' ', c.name, c.description, city.name, city.province) LIKE ?")
     values.push(toContainsPattern(word))
+  }
+  if (cityCode) {
+    conditions.push('c.city_code = ?')
+    values.push(cityCode)
   }
   if (kind) {
     conditions.push('c.kind = ?')

@@ -5,7 +5,7 @@ import { runInTransaction } from '../../database/transaction.ts'
 import { requireFound } from '../../http/errors.ts'
 import { idInput } from '../../http/fields.ts'
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts'
-import { requireCity } from '../cities/service.ts'
+import { requireCity, searchCities } from '../cities/service.ts'
 import { communityErrors } from './errors.ts'
 import * as queries from './queries.ts'
 import type { CommunitiesQuery, Community, CommunityBody, CommunityDetail } from './schemas.ts'
@@ -27,6 +27,21 @@ export async function getCommunityDetail(
   return { ...community, city: await requireCity(context, community.cityCode, 'cityCode') }
 }
 
+/** When no community matches the text, reads it as a city, so that "QC" finds Quezon City's. */
+async function searchCommunities(
+  context: Context,
+  viewerId: string,
+  query: CommunitiesQuery,
+  after: Community | undefined
+): Promise<Community[]> {
+  const rows = await queries.selectCommunities(context.db, viewerId, query, after)
+  if (rows.length > 0 || query.query === '') return rows
+  const [city] = (await searchCities(context, { query: query.query, limit: 1 })).items
+  if (!city) return []
+  const cityQuery = { ...query, query: '', cityCode: city.code }
+  return queries.selectCommunities(context.db, viewerId, cityQuery, after)
+}
+
 export async function listCommunities(
   context: Context,
   viewerId: string,
@@ -34,7 +49,7 @@ export async function listCommunities(
 ): Promise<Page<Community>> {
   const afterId = decodeCursor(query.cursor, idInput)
   const after = afterId ? await getCommunity(context, viewerId, afterId) : undefined
-  const rows = await queries.selectCommunities(context.db, viewerId, query, after)
+  const rows = await searchCommunities(context, viewerId, query, after)
   return createPage(rows, query.limit, ({ id }) => id)
 }
 

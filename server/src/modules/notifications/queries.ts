@@ -90,6 +90,20 @@ export function deleteNotificationsBefore(
   return db.execute('DELETE FROM notifications WHERE created_at < ? LIMIT ?', [cutoff, limit])
 }
 
+export type NotificationOrigin = { actorId: string; path: string }
+
+export async function deleteByOrigin(
+  db: Database,
+  userIds: string[],
+  { actorId, path }: NotificationOrigin
+): Promise<void> {
+  await db.execute('DELETE FROM notifications WHERE user_id IN (?) AND actor_id = ? AND path = ?', [
+    userIds,
+    actorId,
+    path
+  ])
+}
+
 /** Deletes the user's own rows, and other users' notifications that name or quote them. */
 export async function deleteUserRows(db: Database, userId: string): Promise<void> {
   await db.execute('DELETE FROM notifications WHERE user_id = ?', [userId])

@@ -2,6 +2,7 @@ import type { Context } from '../../context.ts'
 import { createPage, decodeIdCursor, type Page, type PageQuery } from '../../http/pagination.ts'
 import { DAY_MS } from '../../rules/calendar.ts'
 import { NOTIFICATION_CATEGORIES } from '../../rules/notifications.ts'
+import { signalDataChanged } from './delivery.ts'
 import * as queries from './queries.ts'
 import type { Notification } from './schemas.ts'
 
@@ -30,6 +31,16 @@ export function markNotificationsRead(
   path?: string
 ): Promise<void> {
   return queries.updateToRead(db, userId, path ?? null)
+}
+
+/** Deletes the notifications from `origin` that the users have received, and refreshes their apps. */
+export async function retractNotifications(
+  context: Context,
+  userIds: string[],
+  origin: queries.NotificationOrigin
+): Promise<void> {
+  await queries.deleteByOrigin(context.db, userIds, origin)
+  signalDataChanged(context, userIds)
 }
 
 export async function listPreferences(

@@ -1,19 +1,16 @@
 import type { Module } from '../../module.ts'
 import { deleteProfile } from './profileQueries.ts'
 import { findProfile } from './profiles.ts'
-import {
-  deletePendingRequestsBetween,
-  deleteUserRequests,
-  selectUserRequests
-} from './requestQueries.ts'
+import { deleteUserRequests, selectUserRequests } from './requestQueries.ts'
+import { cancelRequestsBetween } from './requests.ts'
 import { roommateRoutes } from './routes.ts'
 
 export const roommatesModule: Module = {
   name: 'roommates',
   routes: roommateRoutes,
   listeners: {
-    userBlocked: ({ db }, { blockerId, blockedId }) =>
-      deletePendingRequestsBetween(db, [blockerId, blockedId]),
+    userBlocked: (context, { blockerId, blockedId }) =>
+      cancelRequestsBetween(context, blockerId, blockedId),
     async userErased({ db }, { userId }) {
       await deleteProfile(db, userId)
       await deleteUserRequests(db, userId)

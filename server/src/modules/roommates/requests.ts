@@ -6,6 +6,7 @@ import { createPage, decodeIdCursor, type Page } from '../../http/pagination.ts'
 import { abbreviateName } from '../../rules/names.ts'
 import { openDirectConversation } from '../chat/service.ts'
 import { sendNotifications, signalDataChanged } from '../notifications/delivery.ts'
+import { retractNotifications } from '../notifications/service.ts'
 import { roommateErrors } from './errors.ts'
 import { getMatch, toMatch } from './matches.ts'
 import { selectCandidates } from './matchQueries.ts'
@@ -14,6 +15,8 @@ import { lockProfiles } from './profileQueries.ts'
 import { requireProfile } from './profiles.ts'
 import * as queries from './requestQueries.ts'
 import type { Match, RequestsQuery } from './schemas.ts'
+
+const REQUESTS_PATH = '/roommate-requests'
 
 /** Throws a 404 unless `userId` is the request's `party`. */
 async function lockRequest(
@@ -91,7 +94,7 @@ export function sendRequest(context: Context, user: SessionUser, toId: string): 
         userId: toId,
         actorId: user.id,
         params: { name: abbreviateName(user.name), score: match.score },
-        path: '/roommate-requests'
+        path: REQUESTS_PATH
       }
     ])
     return { ...match, connection: { status: 'sent', requestId: id, conversationId: null } }
@@ -112,6 +115,17 @@ export function cancelRequest(context: Context, userId: string, requestId: strin
     const { toId, status } = await lockRequest(transaction, requestId, 'fromId', userId)
     if (status !== 'pending') throw roommateErrors.roommate_request_answered()
     await queries.deleteRequest(transaction.db, requestId)
-    signalDataChanged(transaction, [toId])
+    await retractNotifications(transaction, [toId], { actorId: userId, path: REQUESTS_PATH })
   })
+}
+
+/** Deletes a pending request in either direction, with its notification. */
+export async function cancelRequestsBetween(
+  context: Context,
+  firstUserId: string,
+  secondUserId: string
+): Promise<void> {
+  await queries.deletePendingRequestsBetween(context.db, [firstUserId, secondUserId])
+  await retractNotifications(context, [firstUserId], { actorId: secondUserId, path: REQUESTS_PATH })
+  await retractNotifications(context, [secondUserId], { actorId: firstUserId, path: REQUESTS_PATH })
 }

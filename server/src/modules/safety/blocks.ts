@@ -31,8 +31,13 @@ export function blockUser(context: Context, blockerId: string, blockedId: string
   })
 }
 
-export function unblockUser({ db }: Context, blockerId: string, blockedId: string): Promise<void> {
-  return queries.deleteBlock(db, blockerId, blockedId)
+export async function unblockUser(
+  context: Context,
+  blockerId: string,
+  blockedId: string
+): Promise<void> {
+  await queries.deleteBlock(context.db, blockerId, blockedId)
+  signalDataChanged(context, [blockerId, blockedId])
 }
 
 export async function listBlockedUsers(

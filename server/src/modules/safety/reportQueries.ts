@@ -25,7 +25,13 @@ export async function upsertReport(db: Database, report: ReportRow): Promise<voi
   )
 }
 
-/** Oldest first, without the reports that the moderator made or is the subject of. */
+// True when the moderator made report `r`, is its subject, or works for the reported listing's
+// workspace. Takes the moderator's id twice.
+const INVOLVES_MODERATOR = `(? IN (r.reporter_id, r.reported_user_id) OR EXISTS (
+  SELECT 1 FROM properties p JOIN members m ON m.workspace_id = p.workspace_id
+  WHERE r.subject_type = 'property' AND p.id = r.subject_id AND m.user_id = ?))`
+
+/** Oldest first, without the reports that involve the moderator. */
 export function selectReportQueue(
   db: Database,
   moderatorId: string,
@@ -39,13 +45,20 @@ export function selectReportQueue(
      FROM reports r
      JOIN users reporter ON reporter.id = r.reporter_id
      JOIN users u ON u.id = r.reported_user_id
-     WHERE r.id > ? AND ? NOT IN (r.reporter_id, r.reported_user_id) ORDER BY r.id LIMIT ?`,
-    [afterId, moderatorId, limit]
+     WHERE r.id > ? AND NOT ${INVOLVES_MODERATOR} ORDER BY r.id LIMIT ?`,
+    [afterId, moderatorId, moderatorId, limit]
   )
 }
 
-export function selectReport(db: Database, reportId: string): Promise<ReportRow | undefined> {
-  return db.selectOne('SELECT * FROM reports WHERE id = ?', [reportId])
+export function selectReport(
+  db: Database,
+  moderatorId: string,
+  reportId: string
+): Promise<(ReportRow & { isModeratorInvolved: boolean }) | undefined> {
+  return db.selectOne(
+    `SELECT r.*, ${INVOLVES_MODERATOR} AS is_moderator_involved FROM reports r WHERE r.id = ?`,
+    [moderatorId, moderatorId, reportId]
+  )
 }
 
 /** Returns the number of reports deleted. */

@@ -64,12 +64,10 @@ export function decideReport(
   { action, reason }: ReportDecisionBody
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const report = await queries.selectReport(transaction.db, reportId)
+    const report = await queries.selectReport(transaction.db, moderatorId, reportId)
     if (!report) throw safetyErrors.report_already_decided()
-    const { reporterId, reportedUserId, subjectType } = report
-    if (moderatorId === reporterId || moderatorId === reportedUserId) {
-      throw safetyErrors.report_involves_moderator()
-    }
+    if (report.isModeratorInvolved) throw safetyErrors.report_involves_moderator()
+    const { reportedUserId, subjectType } = report
     await lockUser(transaction.db, reportedUserId)
     const closedCount = await queries.deleteSubjectReports(transaction.db, report)
     if (closedCount === 0) throw safetyErrors.report_already_decided()

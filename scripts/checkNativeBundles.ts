@@ -1,8 +1,12 @@
 import { execSync } from 'node:child_process'
-import { readFileSync, statSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
+
+import tokens from '../constants/tokens.json'
 
 const MAX_BUNDLE_BYTES = 6_500_000
 const EXPECTED_FONT_COUNT = 4
+// The tokens are upper case, so only NativeWind's compiled styles contain this spelling.
+const COMPILED_COLOR = tokens.colors.accent.toLowerCase()
 
 type ExportMetadata = {
   fileMetadata: Record<string, { bundle: string; assets: { ext: string }[] }>
@@ -19,7 +23,8 @@ function checkPlatform(platform: string): void {
   )
   const { bundle, assets } = metadata.fileMetadata[platform] ?? { bundle: '', assets: [] }
   const bundlePath = `${outputDirectory}/${bundle}`
-  const { size } = statSync(bundlePath)
+  const bytecode = readFileSync(bundlePath)
+  const size = bytecode.length
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'))
   const developmentSources = sources.filter((path) => /^\/?(server\/)?(dev|test|e2e)\//.test(path))
   const fontCount = assets.filter(({ ext }) => ext === 'ttf').length
@@ -30,6 +35,8 @@ function checkPlatform(platform: string): void {
   }
   if (developmentSources.length > 0)
     throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}`)
+  if (!bytecode.includes(COMPILED_COLOR))
+    throw new Error(`The ${platform} bundle has no compiled styles`)
   if (size > MAX_BUNDLE_BYTES)
     throw new Error(`The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`)
   if (fontCount !== EXPECTED_FONT_COUNT)

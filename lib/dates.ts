@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz'
 import { format } from 'date-fns/format'
 
 import { getLanguage, i18n } from '@/lib/i18n'
@@ -6,9 +5,8 @@ import {
   countDaysBetween,
   HOUR_MS,
   MINUTE_MS,
-  TIME_ZONE,
-  toInstant,
   toManilaDate,
+  toManilaTime,
   type CalendarDate
 } from '@/server/src/rules/calendar'
 
@@ -17,18 +15,25 @@ import { DATE_LOCALES } from './dateLocales'
 /** A calendar date (YYYY-MM-DD) or an ISO instant. Either is shown in Manila time. */
 type DateValue = string
 
-function toDate(value: DateValue): Date {
-  return value.includes('T') ? new Date(value) : toInstant(value)
+// No time zone changed its clocks on this date, so every time of day exists on it.
+const REFERENCE_DATE = '2001-01-15'
+
+function toCalendarDate(value: DateValue): CalendarDate {
+  return value.includes('T') ? toManilaDate(new Date(value)) : value
+}
+
+/** Formats `date` and `time` as written. Converting zones needs `Intl`, which varies on Hermes. */
+function formatWallClock(date: CalendarDate, time: string, pattern: string): string {
+  return format(new Date(`${date}T${time}:00`), pattern, { locale: DATE_LOCALES[getLanguage()] })
 }
 
 export function getToday(): CalendarDate {
   return toManilaDate(new Date())
 }
 
-/** Formats with a date-fns `pattern` in the app's language. */
+/** Formats in the app's language with a date-fns `pattern` that has no time fields. */
 export function formatPattern(value: DateValue, pattern: string): string {
-  const locale = DATE_LOCALES[getLanguage()]
-  return format(new TZDate(toDate(value), TIME_ZONE), pattern, { locale })
+  return formatWallClock(toCalendarDate(value), '12:00', pattern)
 }
 
 /** "Feb 5, 2027" */
@@ -38,18 +43,18 @@ export function formatDate(value: DateValue): string {
 
 /** "Feb 5", with the year unless it is the current one. */
 export function formatShortDate(value: DateValue): string {
-  const isCurrentYear = formatPattern(value, 'yyyy') === getToday().slice(0, 4)
+  const isCurrentYear = toCalendarDate(value).slice(0, 4) === getToday().slice(0, 4)
   return isCurrentYear ? formatPattern(value, 'MMM d') : formatDate(value)
 }
 
 /** "1:30 PM" */
 export function formatTime(instant: string): string {
-  return formatPattern(instant, 'h:mm a')
+  return formatTimeOfDay(toManilaTime(new Date(instant)))
 }
 
 /** Formats a time of day given as HH:mm. */
 export function formatTimeOfDay(time: string): string {
-  return formatTime(toInstant(getToday(), time).toISOString())
+  return formatWallClock(REFERENCE_DATE, time, 'h:mm a')
 }
 
 /** "Sat, Jan 16 at 1:30 PM" */
@@ -60,7 +65,7 @@ export function formatDateTime(instant: string): string {
 
 /** "Today", "Yesterday", a weekday within the past week, or the date. */
 export function formatRelativeDay(value: DateValue): string {
-  const dayCount = countDaysBetween(toManilaDate(toDate(value)), getToday())
+  const dayCount = countDaysBetween(toCalendarDate(value), getToday())
   if (dayCount === 0) return i18n.t('dates.today')
   if (dayCount === 1) return i18n.t('dates.yesterday')
   return dayCount > 1 && dayCount < 7 ? formatPattern(value, 'EEE') : formatShortDate(value)

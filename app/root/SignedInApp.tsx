@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 
 import { CurrentUserContext } from '@/hooks/account/useCurrentUser'
 import type { Schema } from '@/lib/api/types'
-import { createSocket } from '@/lib/socket/client'
+import { createSocket, maintainConnection } from '@/lib/socket/client'
 import { SocketContext } from '@/lib/socket/SocketContext'
 
 import { flowScreens } from './flows'
@@ -17,10 +17,7 @@ type SignedInAppProps = { apiUrl: string; token: string; user: Schema<'User'> }
 export function SignedInApp({ apiUrl, token, user }: SignedInAppProps): ReactElement {
   const [socket] = useState(() => createSocket(apiUrl, token))
 
-  useEffect(() => {
-    socket.connect()
-    return () => void socket.disconnect()
-  }, [socket])
+  useEffect(() => maintainConnection(socket, token), [socket, token])
 
   return (
     <CurrentUserContext value={user}>

@@ -15,7 +15,7 @@ import { persistOptions, queryClient } from '@/lib/api/queryClient'
 import { trackConnectivity } from '@/lib/connectivity'
 import type { DeviceServices } from '@/lib/device/DeviceServices'
 import { openLink } from '@/lib/stores/pendingLink'
-import { waitForStores } from '@/lib/stores/persistence'
+import { hydrateStores } from '@/lib/stores/persistence'
 
 import { AppProviders } from './root/AppProviders'
 import { RootNavigator } from './root/RootNavigator'
@@ -27,7 +27,7 @@ async function loadStartupResources(): Promise<void> {
   const [, cacheRestoration] = persistQueryClient({ queryClient, ...persistOptions })
   await Promise.allSettled([
     cacheRestoration,
-    waitForStores(),
+    hydrateStores(),
     loadFonts({
       PlusJakartaSans_500Medium,
       PlusJakartaSans_700Bold,

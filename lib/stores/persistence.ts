@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware'
 
 type Store<State> = UseBoundStore<StoreApi<State>>
 
-const hydrations: Promise<void>[] = []
+const storeHydrators: (() => Promise<void> | void)[] = []
 const userStoreResetters: (() => void)[] = []
 
 /** Creates a store that AsyncStorage keeps under `pugad.<name>`. `initialState` holds only data. */
@@ -20,7 +20,7 @@ export function createPersistedStore<State extends object>(
       skipHydration: true
     })
   )
-  hydrations.push(Promise.resolve(store.persist.rehydrate()))
+  storeHydrators.push(store.persist.rehydrate)
   return store
 }
 
@@ -38,6 +38,7 @@ export function resetUserStores(): void {
   for (const resetStore of userStoreResetters) resetStore()
 }
 
-export async function waitForStores(): Promise<void> {
-  await Promise.all(hydrations)
+/** Loads every store from AsyncStorage. Call it before the first render and before any write. */
+export async function hydrateStores(): Promise<void> {
+  await Promise.all(storeHydrators.map((hydrateStore) => hydrateStore()))
 }

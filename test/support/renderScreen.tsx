@@ -14,7 +14,7 @@ import type { Schema } from '@/lib/api/types'
 import type { DeviceServices } from '@/lib/device/DeviceServices'
 import { useDialogStore } from '@/lib/feedback'
 import { SocketContext } from '@/lib/socket/SocketContext'
-import { resetUserStores, waitForStores } from '@/lib/stores/persistence'
+import { hydrateStores, resetUserStores } from '@/lib/stores/persistence'
 import { useSessionStore } from '@/lib/stores/session'
 
 import { createFakeDevice } from './fakeDevice'
@@ -33,7 +33,7 @@ type RenderedScreen = {
   onNavigate: jest.Mock
 }
 
-beforeAll(waitForStores)
+beforeAll(hydrateStores)
 
 afterEach(() => {
   cleanup()

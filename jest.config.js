@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'nativewind',
   '@shopify/flash-list',
   '@gorhom',
+  '@notifee',
   'supercluster',
   'kdbush'
 ]

@@ -5,12 +5,15 @@ import { clsx } from 'clsx'
 import { Image, type ImageProps } from 'expo-image'
 
 import { getAuthorizationHeaders } from '@/lib/api/client'
+import { useDevice } from '@/lib/device/DeviceServices'
 
 import { Icon } from './Icon'
 
 type PhotoProps = {
   /** Null shows a neutral tile. */
   url: string | null | undefined
+  /** A smaller copy, shown until `url` has loaded. */
+  placeholderUrl?: string
   /** Sets the size and the corners. */
   className: string
   label?: string
@@ -21,11 +24,13 @@ type PhotoProps = {
 
 export function Photo({
   url,
+  placeholderUrl,
   className,
   label = '',
   contentFit = 'cover',
   isPrivate = false
 }: PhotoProps): ReactElement {
+  const { files } = useDevice()
   const isCropped = contentFit === 'cover'
   return (
     <View
@@ -37,10 +42,15 @@ export function Photo({
       {isCropped && <Icon name="image-outline" color="inputBorder" />}
       {url ? (
         <Image
-          source={{ uri: url, headers: isPrivate ? getAuthorizationHeaders() : undefined }}
+          source={{
+            uri: files.relocateRetained?.(url) ?? url,
+            headers: isPrivate ? getAuthorizationHeaders() : undefined
+          }}
           cachePolicy={isPrivate ? 'none' : 'memory-disk'}
           recyclingKey={url}
           contentFit={contentFit}
+          placeholder={placeholderUrl ? { uri: placeholderUrl } : undefined}
+          placeholderContentFit={contentFit}
           alt={label}
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}

@@ -44,8 +44,10 @@ export type Files = {
   saveRemoteFile: (file: RemoteFile) => Promise<void>
   /** Copies a temporary file to storage that survives a restart, and returns its URI. */
   retain: (uri: string) => Promise<string>
+  /** Returns where a retained file is now, on a system that moves them. Other URIs are unchanged. */
+  relocateRetained?: (uri: string) => string
   deleteRetained: (uri: string) => Promise<void>
-  /** Deletes every retained and downloaded file. */
+  /** Deletes every retained, downloaded and picked file. */
   deleteAll: () => Promise<void>
   toFormPart: (file: UploadFile) => Promise<Blob>
 }

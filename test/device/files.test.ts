@@ -57,3 +57,31 @@ test('deleteAll removes retained files', async () => {
 
   expect(copy.exists).toBe(false)
 })
+
+test('deleteAll removes the copies that the picker and the PDF view cached', async () => {
+  new Directory(Paths.cache, 'ImagePicker').create()
+  const copies = [
+    new File(Paths.cache, 'ImagePicker', 'id.jpg'),
+    new File(Paths.cache, 'lease.pdf')
+  ]
+  for (const copy of copies) copy.write('private')
+
+  await nativeFiles.deleteAll()
+
+  expect(copies.map(({ exists }) => exists)).toEqual([false, false])
+})
+
+test('a retained file is uploaded from its new path after an app update', async () => {
+  const copy = await retainPhoto()
+  const uri = `file:///previous-container/Documents/retained/${copy.name}`
+
+  const part = await nativeFiles.toFormPart({ uri, name: 'photo.jpg', mimeType: 'image/jpeg' })
+
+  expect(part).toEqual({ uri: copy.uri, name: 'photo.jpg', type: 'image/jpeg' })
+})
+
+test('a web address is not relocated', () => {
+  const url = 'https://pugad.test/retained/photo.jpg'
+
+  expect(nativeFiles.relocateRetained(url)).toBe(url)
+})

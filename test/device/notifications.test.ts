@@ -8,6 +8,12 @@ jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-nati
 
 const notification = { id: 'n1', title: 'Rent', body: '<b>5</b> & more', path: '/bills/1' }
 
+const [[handleForegroundEvent]] = notifee.onForegroundEvent.mock.calls
+const pressEvent = {
+  type: EventType.PRESS,
+  detail: { notification: { data: { path: '/bills/1' } } }
+}
+
 afterEach(jest.clearAllMocks)
 
 test('text is escaped only where the system would read it as HTML', async () => {
@@ -32,13 +38,20 @@ test('only the 50 earliest future triggers are scheduled', async () => {
 
 test('a press reports the path of its notification', async () => {
   const listener = jest.fn()
-  nativeNotifications.subscribeToPresses(listener)
-  const [[handleEvent]] = notifee.onForegroundEvent.mock.calls
+  const unsubscribe = nativeNotifications.subscribeToPresses(listener)
 
-  await handleEvent({
-    type: EventType.PRESS,
-    detail: { notification: { data: { path: '/bills/1' } } }
-  })
+  await handleForegroundEvent(pressEvent)
+  unsubscribe()
+
+  expect(listener).toHaveBeenCalledWith('/bills/1')
+})
+
+test('a press that launches the app is reported once the app subscribes', async () => {
+  const listener = jest.fn()
+  await handleForegroundEvent(pressEvent)
+
+  const unsubscribe = nativeNotifications.subscribeToPresses(listener)
+  unsubscribe()
 
   expect(listener).toHaveBeenCalledWith('/bills/1')
 })

@@ -27,3 +27,16 @@ test.each([
 
   expect(onChange).toHaveBeenCalledWith(expected)
 })
+
+test("the picker's callbacks keep their identity across renders", () => {
+  const createPicker = () => (
+    <NativeDatePicker mode="date" value="2027-01-11" onChange={() => {}} onDismiss={() => {}} />
+  )
+  render(createPicker())
+  const { onValueChange, onDismiss } = screen.UNSAFE_getByType(DateTimePicker).props
+
+  screen.rerender(createPicker())
+
+  expect(screen.UNSAFE_getByType(DateTimePicker).props.onValueChange).toBe(onValueChange)
+  expect(screen.UNSAFE_getByType(DateTimePicker).props.onDismiss).toBe(onDismiss)
+})

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useCallback, useEffect, useRef, type ReactElement } from 'react'
 import { Platform } from 'react-native'
 
 import DateTimePicker from '@react-native-community/datetimepicker'
@@ -19,6 +19,19 @@ export function NativeDatePicker({
   onDismiss
 }: DatePickerProps): ReactElement {
   const isDate = mode === 'date'
+
+  // Android resets its open dialog to `value` whenever a callback's identity changes.
+  const callbacks = useRef({ onChange, onDismiss })
+  useEffect(() => {
+    callbacks.current = { onChange, onDismiss }
+  })
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) =>
+      callbacks.current.onChange(isDate ? toManilaDate(date) : toManilaTime(date)),
+    [isDate]
+  )
+  const handleDismiss = useCallback(() => callbacks.current.onDismiss(), [])
+
   return (
     <DateTimePicker
       mode={mode}
@@ -28,8 +41,8 @@ export function NativeDatePicker({
       value={isDate ? toInstant(value, '12:00') : toInstant(toManilaDate(new Date()), value)}
       minimumDate={minimumDate ? toInstant(minimumDate) : undefined}
       maximumDate={maximumDate ? toInstant(maximumDate, '23:59') : undefined}
-      onValueChange={(_event, date) => onChange(isDate ? toManilaDate(date) : toManilaTime(date))}
-      onDismiss={onDismiss}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   )
 }

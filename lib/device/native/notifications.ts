@@ -2,6 +2,7 @@ import { Platform } from 'react-native'
 
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -17,21 +18,31 @@ import type { LocalNotification, LocalNotifications } from '../DeviceServices'
 const MAX_TRIGGER_COUNT = 50
 
 let pressListener: ((path: string) => void) | undefined
+/** A press that launches the app can arrive before the app subscribes. */
+let undeliveredPath: string | undefined
 
 function reportPress(notification: Notification | undefined): void {
   const path = notification?.data?.path
-  if (typeof path === 'string') pressListener?.(path)
+  if (typeof path !== 'string') return
+  if (pressListener) pressListener(path)
+  else undeliveredPath = path
 }
 
 async function handleEvent({ type, detail }: Event): Promise<void> {
   if (type === EventType.PRESS) reportPress(detail.notification)
 }
 
-// Notifee requires the background handler to be registered when the bundle loads.
+// Notifee drops an event that has no handler, so both are registered when the bundle loads.
 notifee.onBackgroundEvent(handleEvent)
+notifee.onForegroundEvent(handleEvent)
 
 function createChannel(): Promise<string> {
-  return notifee.createChannel({ id: 'updates', name: 'Pugad', importance: AndroidImportance.HIGH })
+  return notifee.createChannel({
+    id: 'updates',
+    name: 'Pugad',
+    importance: AndroidImportance.HIGH,
+    sound: 'default'
+  })
 }
 
 /** Android reads a notification's text as HTML, and a push quotes what users wrote. */
@@ -41,8 +52,23 @@ function escapeText(text: string): string {
 }
 
 function toNotifee({ id, title, body, path }: LocalNotification, channelId: string): Notification {
-  const android = { channelId, color: colors.primary, pressAction: { id: 'default' } }
-  return { id, title: escapeText(title), body: escapeText(body), data: { path }, android }
+  const text = escapeText(body)
+  return {
+    id,
+    title: escapeText(title),
+    body: text,
+    data: { path },
+    ios: { sound: 'default' },
+    android: {
+      channelId,
+      // The drawable that plugins/withAndroidBranding.js adds.
+      smallIcon: 'notification_icon',
+      color: colors.primary,
+      // Notifee rejects a style with empty text.
+      style: text ? { type: AndroidStyle.BIGTEXT, text } : undefined,
+      pressAction: { id: 'default' }
+    }
+  }
 }
 
 export const nativeNotifications: LocalNotifications = {
@@ -74,7 +100,11 @@ export const nativeNotifications: LocalNotifications = {
   cancelAll: () => notifee.cancelAllNotifications(),
   subscribeToPresses(listener) {
     pressListener = listener
+    if (undeliveredPath) listener(undeliveredPath)
+    undeliveredPath = undefined
     void notifee.getInitialNotification().then((initial) => reportPress(initial?.notification))
-    return notifee.onForegroundEvent(handleEvent)
+    return () => {
+      pressListener = undefined
+    }
   }
 }

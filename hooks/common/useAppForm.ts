@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
 import { zodResolver } from '@hookform/resolvers/zod'
 import {
@@ -12,6 +12,7 @@ import {
 import type { z } from 'zod'
 
 import { deleteFormDraft, saveFormDraft, useFormDraftStore } from '@/lib/stores/formDrafts'
+import { useSessionStore } from '@/lib/stores/session'
 
 const DRAFT_SAVE_DELAY_MS = 300
 
@@ -33,20 +34,33 @@ export function useAppForm<Values extends FieldValues, Output>(
     resolver: zodResolver(schema),
     defaultValues: { ...initialValues, ...(draft as object) } as DefaultValues<Values>
   })
-  const [draftTimer] = useState<{ id?: ReturnType<typeof setTimeout> }>({})
+  const unsavedValues = useRef<Values>(undefined)
   const { subscribe } = form
 
   useEffect(() => {
     if (!draftKey) return
-    return subscribe({
+    let timer: ReturnType<typeof setTimeout> | undefined
+    const saveDraft = (): void => {
+      clearTimeout(timer)
+      if (unsavedValues.current) saveFormDraft(draftKey, unsavedValues.current)
+      unsavedValues.current = undefined
+    }
+    const unsubscribe = subscribe({
       formState: { values: true },
       callback: ({ values, name }) => {
         if (!name) return
-        clearTimeout(draftTimer.id)
-        draftTimer.id = setTimeout(() => saveFormDraft(draftKey, values), DRAFT_SAVE_DELAY_MS)
+        unsavedValues.current = values
+        clearTimeout(timer)
+        timer = setTimeout(saveDraft, DRAFT_SAVE_DELAY_MS)
       }
     })
-  }, [draftKey, draftTimer, subscribe])
+    return () => {
+      unsubscribe()
+      // Signing out unmounts the form after the user's stores have been reset.
+      if (useSessionStore.getState().user) saveDraft()
+      else clearTimeout(timer)
+    }
+  }, [draftKey, subscribe])
 
   function showFieldErrors(fieldCodes: Record<string, string>): boolean {
     const entries = Object.entries(fieldCodes).filter(
@@ -58,7 +72,7 @@ export function useAppForm<Values extends FieldValues, Output>(
 
   function markSaved(): void {
     form.reset(form.getValues())
-    clearTimeout(draftTimer.id)
+    unsavedValues.current = undefined
     if (draftKey) deleteFormDraft(draftKey)
   }
 

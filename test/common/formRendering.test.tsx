@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import { TextField } from '@/components/common/TextField'
 import { useAppForm } from '@/hooks/common/useAppForm'
+import { useFormDraftStore } from '@/lib/stores/formDrafts'
 
 import { renderScreen } from '../support/renderScreen'
 
@@ -27,4 +28,13 @@ test('a keystroke renders its field and no sibling', async () => {
 
   expect(await screen.findByDisplayValue('Hello')).toBeOnTheScreen()
   expect(Row).not.toHaveBeenCalled()
+})
+
+test('closing a form saves its draft without waiting for the delay', async () => {
+  await renderScreen(FormWithRow)
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Hello')
+
+  screen.unmount()
+
+  expect(useFormDraftStore.getState().valuesByKey).toEqual({ draft: { message: 'Hello' } })
 })

@@ -9,6 +9,14 @@ const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'e2e']
 const WEB_ONLY_CLASSES =
   '/(^|\\s)(space-[xy]-|divide-|bg-opacity-|grid-cols-|(grid|fixed|sticky|truncate)(\\s|$)|hover:)/'
 
+// These set CSS variables or start animations. NativeWind remounts a view that gains one.
+const REMOUNTING_CLASSES =
+  '/(^|\\s|:)-?(rotate-|scale-|translate-|skew-|shadow|ring|animate-|transition)/'
+
+function selectClasses(pattern) {
+  return `:matches(JSXAttribute[name.name=/[cC]lassName$/], CallExpression[callee.name='clsx']) Literal[value=${pattern}]`
+}
+
 module.exports = defineConfig([
   { ignores: ['server', 'build', 'android', 'ios', '.expo', 'lib/api/schema.generated.ts'] },
   expoConfig,
@@ -35,8 +43,12 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          selector: `:matches(JSXAttribute[name.name=/[cC]lassName$/], CallExpression[callee.name='clsx']) Literal[value=${WEB_ONLY_CLASSES}]`,
+          selector: selectClasses(WEB_ONLY_CLASSES),
           message: 'NativeWind drops this class on a phone.'
+        },
+        {
+          selector: selectClasses(REMOUNTING_CLASSES),
+          message: 'This class can remount the view on a phone. Use `style`.'
         },
         {
           selector: 'Literal[value=/#[0-9a-fA-F]{6}/]',

@@ -1,10 +1,12 @@
+import { AccessibilityInfo } from 'react-native'
+
 import Toast from 'react-native-toast-message'
 import { create } from 'zustand'
 
+import type { IconName } from '@/constants/icons'
 import { getErrorCode } from '@/lib/api/errors'
 import { playSuccessHaptic } from '@/lib/haptics'
 import { i18n, translateErrorCode } from '@/lib/i18n'
-import type { IconName } from '@/constants/icons'
 
 type Confirmation = {
   title: string
@@ -28,21 +30,23 @@ type DialogState = {
 
 export const useDialogStore = create<DialogState>(() => ({}))
 
+function showToast(type: 'success' | 'error' | 'offline', title: string, detail?: string): void {
+  Toast.show({ type, text1: title, text2: detail })
+  // A phone's screen reader does not read a view when it appears.
+  AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title)
+}
+
 export function showSuccessToast(message: string): void {
   playSuccessHaptic()
-  Toast.show({ type: 'success', text1: message })
+  showToast('success', message)
 }
 
 export function showErrorToast(message: string): void {
-  Toast.show({ type: 'error', text1: message })
+  showToast('error', message)
 }
 
 export function showOfflineToast(): void {
-  Toast.show({
-    type: 'offline',
-    text1: i18n.t('offline.toastTitle'),
-    text2: i18n.t('offline.toastBody')
-  })
+  showToast('offline', i18n.t('offline.toastTitle'), i18n.t('offline.toastBody'))
 }
 
 export function showRequestError(error: unknown): void {

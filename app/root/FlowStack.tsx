@@ -4,6 +4,7 @@ import { PortalProvider } from '@gorhom/portal'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
+import { SheetUnderlay } from '@/components/common/SheetUnderlay'
 import { colors } from '@/constants/theme'
 import type { Flow } from '@/lib/navigation/flow'
 import type { StackParams } from '@/lib/navigation/routes'
@@ -25,18 +26,20 @@ export function FlowStack({ screens, initialRouteNames, children }: FlowStackPro
       documentTitle={{ enabled: false }}
       initialState={{ routes: initialRouteNames.map((name) => ({ name })) }}>
       <PortalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {Object.entries(screens).map(([name, { component, options }]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component as ComponentType}
-              options={options}
-              // A link to another record opens a new screen instead of reusing the current one.
-              getId={({ params }) => (name === 'Tabs' ? undefined : JSON.stringify(params))}
-            />
-          ))}
-        </Stack.Navigator>
+        <SheetUnderlay>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {Object.entries(screens).map(([name, { component, options }]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component as ComponentType}
+                options={options}
+                // A link to another record opens a new screen instead of reusing the current one.
+                getId={({ params }) => (name === 'Tabs' ? undefined : JSON.stringify(params))}
+              />
+            ))}
+          </Stack.Navigator>
+        </SheetUnderlay>
         {children}
       </PortalProvider>
     </NavigationContainer>

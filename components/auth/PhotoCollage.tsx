@@ -15,7 +15,9 @@ const COLUMNS = [
 export function PhotoCollage(): ReactElement {
   return (
     <View aria-hidden className="min-h-24 flex-1 overflow-hidden">
-      <View className="absolute -left-14 -right-14 top-3 -rotate-[8deg] flex-row gap-3">
+      <View
+        className="absolute -left-14 -right-14 top-3 flex-row gap-3"
+        style={{ transform: [{ rotate: '-8deg' }] }}>
         {COLUMNS.map(({ offset, photos }, columnIndex) => (
           <View key={columnIndex} className="flex-1 gap-3" style={{ paddingTop: offset }}>
             {photos.map((source, index) => (

@@ -1,13 +1,33 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { clsx } from 'clsx'
+
 import type { IconName } from '@/constants/icons'
 import { floatingShadow } from '@/constants/theme'
+import { useIsShortWindow } from '@/hooks/common/useIsShortWindow'
 
 import { AppText } from './AppText'
 import { Button } from './Button'
 import { Icon } from './Icon'
 import { Logo } from './Logo'
+
+const LAYOUTS = {
+  regular: {
+    paddingClass: 'py-8',
+    markClass: 'h-36 w-36',
+    badgeClass: 'bottom-1.5 right-0 h-[52px] w-[52px]',
+    logoSize: 80,
+    iconSize: 24
+  },
+  compact: {
+    paddingClass: 'py-4',
+    markClass: 'h-24 w-24',
+    badgeClass: '-right-1 bottom-0 h-10 w-10',
+    logoSize: 54,
+    iconSize: 20
+  }
+}
 
 export type EmptyStateProps = {
   icon: IconName
@@ -17,16 +37,24 @@ export type EmptyStateProps = {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  const layout = LAYOUTS[useIsShortWindow() ? 'compact' : 'regular']
   return (
-    <View className="grow items-center justify-center gap-2 px-2 py-8">
-      <View className="mb-3 h-36 w-36 items-center justify-center rounded-full bg-accentSoft">
-        <View className="-rotate-6">
-          <Logo size={80} />
+    <View className={clsx('grow items-center justify-center gap-2 px-2', layout.paddingClass)}>
+      <View
+        className={clsx(
+          'mb-3 items-center justify-center rounded-full bg-accentSoft',
+          layout.markClass
+        )}>
+        <View style={{ transform: [{ rotate: '-6deg' }] }}>
+          <Logo size={layout.logoSize} />
         </View>
         <View
-          className="absolute bottom-1.5 right-0 h-[52px] w-[52px] items-center justify-center rounded-full bg-white"
+          className={clsx(
+            'absolute items-center justify-center rounded-full bg-white',
+            layout.badgeClass
+          )}
           style={floatingShadow}>
-          <Icon name={icon} size={24} />
+          <Icon name={icon} size={layout.iconSize} />
         </View>
       </View>
       <AppText role="heading" variant="heading" className="text-center">

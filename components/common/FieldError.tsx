@@ -11,7 +11,7 @@ type FieldErrorProps = { code: string | undefined }
 export function FieldError({ code }: FieldErrorProps): ReactElement | null {
   if (!code) return null
   return (
-    <View role="alert" className="flex-row gap-1.5">
+    <View role="alert" aria-live="polite" className="flex-row gap-1.5">
       <View className="pt-px">
         <Icon name="alert-circle" size={16} color="danger" />
       </View>

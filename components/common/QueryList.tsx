@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { colors, SCREEN_GUTTER } from '@/constants/theme'
 import type { ListQuery } from '@/hooks/common/useApiQuery'
 import { useBottomInset } from '@/hooks/common/useBottomInset'
+import { useIsShortWindow } from '@/hooks/common/useIsShortWindow'
 
 import { EmptyState, type EmptyStateProps } from './EmptyState'
 import { QueryView } from './QueryView'
@@ -37,6 +38,7 @@ export function QueryList<Item>({
 }: QueryListProps<Item>): ReactElement {
   const { t } = useTranslation()
   const bottomInset = useBottomInset()
+  const isShortWindow = useIsShortWindow()
   const refreshControl = useRefreshControl(query.refetch)
 
   function loadNextPage(): void {
@@ -54,7 +56,7 @@ export function QueryList<Item>({
           )}
           ListHeaderComponent={header}
           ListEmptyComponent={
-            <View className={header ? undefined : 'pt-12'}>
+            <View className={header || isShortWindow ? undefined : 'pt-12'}>
               <EmptyState {...empty} />
             </View>
           }
@@ -72,6 +74,7 @@ export function QueryList<Item>({
           refreshControl={refreshControl}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={{
             paddingHorizontal: SCREEN_GUTTER,
             paddingTop: 8,

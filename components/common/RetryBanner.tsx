@@ -31,6 +31,7 @@ export function RetryBanner({ query }: RetryBannerProps): ReactElement | null {
   return (
     <View
       role="alert"
+      aria-live="polite"
       className="mx-5 my-1.5 flex-row items-center gap-3 rounded-card bg-primary p-3 pl-4">
       <Icon
         name={isUnreachable ? 'cloud-offline-outline' : 'warning-outline'}

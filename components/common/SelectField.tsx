@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Pressable } from 'react-native'
+import { Keyboard, Pressable } from 'react-native'
 
 import { clsx } from 'clsx'
 
@@ -29,7 +29,10 @@ export function SelectField({
       <Pressable
         role="button"
         aria-label={`${frame.label}: ${valueText || placeholder}`}
-        onPress={() => onPress()}
+        onPress={() => {
+          Keyboard.dismiss()
+          onPress()
+        }}
         className={clsx(
           'min-h-[54px] flex-row items-center gap-2.5 rounded-control border bg-white px-4 active:opacity-70',
           frame.errorCode ? 'border-danger' : 'border-inputBorder'

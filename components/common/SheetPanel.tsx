@@ -1,12 +1,18 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react'
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View
+} from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated, {
   FadeIn,
-  SlideInDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming
@@ -14,11 +20,15 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import { useHardwareBack } from '@/hooks/common/useHardwareBack'
+import { registerOpenSheet } from '@/lib/stores/openSheets'
+
 import { AppText } from './AppText'
 import { IconButton } from './IconButton'
 import { ScreenFooter } from './ScreenFooter'
 
 const DISMISS_DISTANCE = 90
+const SLIDE_DURATION_MS = 240
 
 export type SheetProps = {
   title: string
@@ -40,31 +50,33 @@ export function SheetPanel({
 }: SheetProps): ReactElement {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  const dragOffset = useSharedValue(0)
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }))
+  // An `entering` animation would end at the position measured before the keyboard moved.
+  const offset = useSharedValue(useWindowDimensions().height)
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(translationY, 0)))
+    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
     .onEnd(({ translationY }) => {
       if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose)
-      dragOffset.set(withTiming(0))
+      offset.set(withTiming(0))
     })
 
   useEffect(() => {
     if (!isFullHeight) Keyboard.dismiss()
   }, [isFullHeight])
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
-      return true
-    })
-    return () => subscription.remove()
-  }, [onClose])
+  useEffect(() => offset.set(withTiming(0, { duration: SLIDE_DURATION_MS })), [offset])
+  useEffect(() => registerOpenSheet(), [])
+  useHardwareBack(onClose)
 
   const panelStyle = { flexShrink: 1, flexGrow: Number(isFullHeight) }
   return (
-    <View role="dialog" aria-modal aria-label={title} className="absolute inset-0">
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      className="absolute inset-0">
       <Animated.View entering={FadeIn.duration(180)} style={StyleSheet.absoluteFill}>
         <Pressable
           aria-hidden
@@ -78,37 +90,35 @@ export function SheetPanel({
         pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 12 }}>
-        <Animated.View entering={SlideInDown.duration(240)} style={panelStyle}>
-          <Animated.View style={[panelStyle, dragStyle]}>
-            <View className="shrink grow rounded-t-sheet bg-white">
-              <GestureDetector gesture={dragGesture}>
-                <View collapsable={false} className="px-5 pb-2 pt-2">
-                  <View className="h-[5px] w-10 self-center rounded-full bg-border" />
-                  <View className="flex-row items-center gap-3 pt-1.5">
-                    <AppText role="heading" variant="heading" numberOfLines={3} className="flex-1">
-                      {title}
-                    </AppText>
-                    <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
-                  </View>
-                  {subtitle ? <AppText color="muted">{subtitle}</AppText> : null}
+        <Animated.View style={[panelStyle, offsetStyle]}>
+          <View className="shrink grow rounded-t-sheet bg-white">
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} className="px-5 pb-2 pt-2">
+                <View className="h-[5px] w-10 self-center rounded-full bg-border" />
+                <View className="flex-row items-center gap-3 pt-1.5">
+                  <AppText role="heading" variant="heading" numberOfLines={3} className="flex-1">
+                    {title}
+                  </AppText>
+                  <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
                 </View>
-              </GestureDetector>
-              {isFullHeight ? (
-                <View className="flex-1">{children}</View>
-              ) : (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="gap-4 px-5 pb-4 pt-1">
-                  {children}
-                </ScrollView>
-              )}
-              {footer ? (
-                <ScreenFooter>{footer}</ScreenFooter>
-              ) : (
-                <View style={{ height: isFullHeight ? 0 : insets.bottom }} />
-              )}
-            </View>
-          </Animated.View>
+                {subtitle ? <AppText color="muted">{subtitle}</AppText> : null}
+              </View>
+            </GestureDetector>
+            {isFullHeight ? (
+              <View className="flex-1">{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-4 px-5 pb-4 pt-1">
+                {children}
+              </ScrollView>
+            )}
+            {footer ? (
+              <ScreenFooter>{footer}</ScreenFooter>
+            ) : (
+              <View style={{ height: isFullHeight ? 0 : insets.bottom }} />
+            )}
+          </View>
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

@@ -59,6 +59,7 @@ export function Skeleton({ shape }: SkeletonProps): ReactElement {
   const { element, count } = SHAPES[shape]
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('loading')}
       style={[{ gap: 20, paddingTop: 8 }, pulseStyle]}>

@@ -10,6 +10,7 @@ export function StepProgress({ stepIndex, stepCount }: StepProgressProps): React
   const { t } = useTranslation()
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('stepOf', { step: stepIndex + 1, total: stepCount })}
       className="flex-row gap-1.5">

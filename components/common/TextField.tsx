@@ -66,6 +66,8 @@ export function TextField<Values extends FieldValues, Output>({
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          // Moving to the next field would otherwise close and reopen the keyboard.
+          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           {...inputProps}
           value={value}
           onChangeText={onChange}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
 
@@ -33,11 +34,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets()
+  // The library's own keyboard avoidance works only on iOS.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_CLEARANCE}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_CLEARANCE}
       visibilityTime={3500}
     />
   )

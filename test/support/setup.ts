@@ -1,7 +1,11 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories load lazily. */
-import { configure } from '@testing-library/react-native'
+import { notifyManager } from '@tanstack/react-query'
+import { act, configure } from '@testing-library/react-native'
 
 configure({ asyncUtilTimeout: 10_000 })
+
+// TanStack Query notifies components from a timer, outside any `act` of the test.
+notifyManager.setNotifyFunction((notify) => act(notify))
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')

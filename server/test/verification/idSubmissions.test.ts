@@ -1,7 +1,6 @@
 import type { Test } from 'supertest'
 import { describe, expect, test } from 'vitest'
 
-import { requestIdRecheck } from '../../src/modules/verification/service.ts'
 import { createIdSubmission } from '../support/idSubmissions.ts'
 import { listNotifications } from '../support/notifications.ts'
 import { createPhoto } from '../support/properties.ts'
@@ -141,9 +140,20 @@ describe('a decision', () => {
   })
 })
 
-test('a recheck returns a verified ID to the queue', async () => {
-  const user = await createPendingUser()
-  await postDecision(user.submissionId, { approved: true })
-  await requestIdRecheck(server.context, user.id)
-  expect(await listQueuedIds()).toContain(user.submissionId)
+describe('a name change', () => {
+  test('returns a verified ID to the end of the queue', async () => {
+    const user = await createPendingUser()
+    await postDecision(user.submissionId, { approved: true })
+    await createPendingUser()
+    await user.api.patch('/me', { name: 'Maria Cruz' }).expect(200)
+    const { body } = await moderator.api.get('/moderation/id-submissions', { limit: 50 })
+    expect(body.items.at(-1)).toMatchObject({ userId: user.id, userName: 'Maria Cruz' })
+  })
+
+  test('voids an approval that was based on the previous name', async () => {
+    const user = await createPendingUser()
+    await user.api.patch('/me', { name: 'Maria Cruz' }).expect(200)
+    await postDecision(user.submissionId, { approved: true }).expect(404)
+    expect(await getAccount(user)).toMatchObject({ idStatus: 'pending' })
+  })
 })

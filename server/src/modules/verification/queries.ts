@@ -67,14 +67,6 @@ export async function updatePendingSubmission(
   return rowCount > 0
 }
 
-export async function reopenSubmission(db: Database, userId: string): Promise<void> {
-  await db.execute(
-    `UPDATE id_submissions SET status = 'pending', reviewed_by = NULL, reviewed_at = NULL
-     WHERE user_id = ?`,
-    [userId]
-  )
-}
-
 export async function insertDecision(
   db: Database,
   row: ModerationDecision & { id: string; createdAt: Date }

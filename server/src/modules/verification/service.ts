@@ -49,12 +49,20 @@ export function submitId(
   })
 }
 
-/** Returns a verified ID to the queue, so that a moderator compares it with the user's new name. */
+/**
+ * Queues a verified or pending ID again, so that a moderator compares it with the user's new name.
+ * The submission gets a new id, which voids a decision that was based on the previous name.
+ */
 export function requestIdRecheck(context: Context, userId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const user = requireFound(await lockUser(transaction.db, userId))
-    if (user.idStatus !== 'verified') return
-    await queries.reopenSubmission(transaction.db, userId)
+    if (user.idStatus !== 'verified' && user.idStatus !== 'pending') return
+    const { db, clock } = transaction
+    const submission = await queries.selectUserSubmission(db, userId)
+    if (submission) {
+      const renewal = { id: createId(), status: 'pending', createdAt: clock.now() } as const
+      await queries.replaceSubmission(db, { ...submission, ...renewal })
+    }
     await setIdStatus(transaction, userId, 'pending')
   })
 }

@@ -1,5 +1,6 @@
 const MAX_DISTRICT_LENGTH = 30
-const COUNTRY_OR_REGION = /^(\d*|philippines|ph|metro manila|ncr)$/i
+const COUNTRY_OR_REGION = /^(philippines|ph|metro manila|ncr)$/i
+const POSTAL_CODE = /^\d{4}$/
 
 function toComparisonKey(placeName: string): string {
   return placeName
@@ -13,9 +14,11 @@ function getStreetParts(address: string, cityName: string): string[] {
   const cityKey = toComparisonKey(cityName)
   const parts = address.split(',').map((part) => part.trim())
   const cityIndex = parts.findIndex((part) => toComparisonKey(part) === cityKey)
-  return (cityIndex < 0 ? parts : parts.slice(0, cityIndex)).filter(
-    (part) => !COUNTRY_OR_REGION.test(part)
+  const streetParts = (cityIndex < 0 ? parts : parts.slice(0, cityIndex)).filter(
+    (part) => part !== '' && !COUNTRY_OR_REGION.test(part)
   )
+  // A number anywhere but at the end is a house or unit number.
+  return POSTAL_CODE.test(streetParts.at(-1) ?? '') ? streetParts.slice(0, -1) : streetParts
 }
 
 /** Returns the address ending in the city, whether or not the owner typed the city too. */

@@ -61,3 +61,10 @@ test.each([
 test('an address that already names the city does not repeat it', () => {
   expect(formatAddress('12 Kalayaan Ave, Makati City', 'Makati')).toBe('12 Kalayaan Ave, Makati')
 })
+
+test.each([
+  ['1208, Dapitan St, Sampaloc', '1208, Dapitan St, Sampaloc, Manila'],
+  ['Dapitan St, Sampaloc, 1008', 'Dapitan St, Sampaloc, Manila']
+])('the address "%s" is shown as "%s"', (address, expected) => {
+  expect(formatAddress(address, 'Manila')).toBe(expected)
+})

@@ -6,19 +6,13 @@ import { QueryList } from '@/components/common/QueryList'
 import { Screen } from '@/components/common/Screen'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { ListingCardView } from '@/components/explore/ListingCardView'
-import { useMode } from '@/hooks/account/useCurrentUser'
 import { useApiList } from '@/hooks/common/useApiQuery'
-import { useAppNavigation } from '@/hooks/common/useAppNavigation'
+import { useExploreAction } from '@/hooks/explore/useExploreAction'
 
 export function SavedListingsScreen(): ReactElement {
   const { t } = useTranslation('explore')
-  const navigation = useAppNavigation()
   const listings = useApiList('/me/saved-properties', {})
-  const exploreAction = {
-    label: t('saved.explore'),
-    onPress: () => navigation.popTo('Tabs', { screen: 'Explore' })
-  }
-  const hasExploreTab = useMode() === 'renting'
+  const exploreAction = useExploreAction()
 
   return (
     <Screen>
@@ -33,7 +27,7 @@ export function SavedListingsScreen(): ReactElement {
           icon: 'heart',
           title: t('saved.emptyTitle'),
           message: t('saved.emptyMessage'),
-          action: hasExploreTab ? exploreAction : undefined
+          action: exploreAction
         }}
       />
     </Screen>

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { Chip } from '@/components/common/Chip'
 import { Section } from '@/components/common/Section'
-import { AMENITY_ICONS } from '@/constants/amenities'
 import { AMENITIES, type Amenity } from '@/server/src/rules/properties'
+
+import { AmenityChips } from './AmenityChips'
 
 const COLLAPSED_COUNT = 5
 
@@ -19,23 +18,13 @@ export function AmenityFilter({ value, onChange }: AmenityFilterProps): ReactEle
   )
   const expandAction = { label: t('filters.allAmenities'), onPress: () => setIsExpanded(true) }
 
-  function toggleAmenity(toggled: Amenity): void {
-    onChange(AMENITIES.filter((amenity) => value.includes(amenity) !== (amenity === toggled)))
-  }
-
   return (
     <Section title={t('filters.amenities')} action={isExpanded ? undefined : expandAction}>
-      <View className="flex-row flex-wrap gap-2">
-        {AMENITIES.slice(0, isExpanded ? undefined : COLLAPSED_COUNT).map((amenity) => (
-          <Chip
-            key={amenity}
-            icon={AMENITY_ICONS[amenity]}
-            label={t(`amenities.${amenity}`)}
-            isSelected={value.includes(amenity)}
-            onPress={() => toggleAmenity(amenity)}
-          />
-        ))}
-      </View>
+      <AmenityChips
+        value={value}
+        onChange={onChange}
+        maxChipCount={isExpanded ? undefined : COLLAPSED_COUNT}
+      />
     </Section>
   )
 }

@@ -4,19 +4,15 @@ import { View } from 'react-native'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { OptionTiles } from '@/components/common/OptionTiles'
 import { PesoField } from '@/components/common/PesoField'
 import { Section } from '@/components/common/Section'
-import { SegmentedControl } from '@/components/common/SegmentedControl'
 import { ToggleRow } from '@/components/common/ToggleRow'
-import { PROPERTY_TYPE_ICONS } from '@/constants/amenities'
 import type { Filters, FilterValues } from '@/lib/explore/filters'
-import { PROPERTY_TYPES } from '@/server/src/rules/properties'
 
 import { AmenityFilter } from './AmenityFilter'
+import { GenderPolicyControl } from './GenderPolicyControl'
 import { MoveInFilter } from './MoveInFilter'
-
-const GENDER_OPTIONS = ['any', 'female', 'male'] as const
+import { PropertyTypeTiles } from './PropertyTypeTiles'
 
 type FilterFieldsProps = { control: Control<FilterValues, unknown, Filters> }
 
@@ -48,22 +44,13 @@ export function FilterFields({ control }: FilterFieldsProps): ReactElement {
         </View>
       </Section>
       <Section title={t('filters.type')}>
-        <OptionTiles
-          options={PROPERTY_TYPES.map((value) => ({
-            value,
-            label: t(`types.${value}`),
-            icon: PROPERTY_TYPE_ICONS[value]
-          }))}
-          value={type.value}
+        <PropertyTypeTiles
+          value={type.value || undefined}
           onChange={(value) => type.onChange(value === type.value ? '' : value)}
         />
       </Section>
       <Section title={t('filters.openTo')}>
-        <SegmentedControl
-          options={GENDER_OPTIONS.map((value) => ({ value, label: t(`filters.genders.${value}`) }))}
-          value={gender.value}
-          onChange={gender.onChange}
-        />
+        <GenderPolicyControl value={gender.value} onChange={gender.onChange} />
       </Section>
       <AmenityFilter value={amenities.value} onChange={amenities.onChange} />
       <View>

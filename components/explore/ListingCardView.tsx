@@ -48,13 +48,14 @@ export const ListingCardView = memo(function ListingCardView({
         <AppText variant="detail" color="muted" numberOfLines={2}>
           {facts.join(' · ')}
         </AppText>
-        <AppText variant="label">
+        <View className="flex-row flex-wrap gap-x-3">
           <AppText variant="label" color={isVacantNow(card) ? 'success' : 'warning'}>
             {formatVacancy(card)}
           </AppText>
-          {'  ·  '}
-          {t('toMoveIn', { amount: formatPesos(card.moveInTotalPhp) })}
-        </AppText>
+          <AppText variant="label">
+            {t('toMoveIn', { amount: formatPesos(card.moveInTotalPhp) })}
+          </AppText>
+        </View>
       </Pressable>
       <SaveButton listing={card} className="absolute right-2.5 top-2.5" />
     </View>

@@ -21,7 +21,7 @@ type ListingDetailsProps = { property: Schema<'Property'> }
 
 /** Everything about a listing except its photos and actions. It adds no gutter. */
 export function ListingDetails({ property }: ListingDetailsProps): ReactElement {
-  const { t } = useTranslation(['explore', 'common'])
+  const { t } = useTranslation(['explore', 'common', 'listings'])
   const { owner, lat, lng, pricePhp, depositPhp } = property
   const address = property.city ? formatAddress(property.address, property.city) : property.address
 
@@ -37,12 +37,12 @@ export function ListingDetails({ property }: ListingDetailsProps): ReactElement 
           {property.promoted && <Badge label={t('promoted')} tone="info" />}
         </View>
         <AppText role="heading" variant="heading">
-          {property.title}
+          {property.title || t('listings:untitled')}
         </AppText>
         <View className="flex-row gap-1.5">
           <Icon name="location-outline" size={17} color="muted" />
           <AppText variant="detail" color="muted" selectable className="flex-1">
-            {t(`types.${property.type}`)} · {address}
+            {[t(`types.${property.type}`), address].filter(Boolean).join(' · ')}
           </AppText>
         </View>
       </View>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -12,16 +12,17 @@ import { ScreenFooter } from '@/components/common/ScreenFooter'
 import { useRefreshControl } from '@/components/common/useRefreshControl'
 import { usePermission } from '@/hooks/account/useCurrentUser'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
+import { usePhotoHeight } from '@/hooks/explore/usePhotoHeight'
 import type { Schema } from '@/lib/api/types'
 import { formatAvailability } from '@/lib/explore/availability'
 
 import { ListingDetails } from './ListingDetails'
+import { ListingSafetySection } from './ListingSafetySection'
 import { ListingToolbar } from './ListingToolbar'
 import { MonthlyPrice } from './MonthlyPrice'
 import { PhotoPager } from './PhotoPager'
 import { RenterActions } from './RenterActions'
 
-const PHOTO_HEIGHT_SHARE = 0.38
 /** The toolbar's height plus the part of the photos that the details cover. */
 const TOOLBAR_CLEARANCE = 88
 
@@ -31,7 +32,7 @@ export function ListingPage({ property, query }: ListingPageProps): ReactElement
   const { t } = useTranslation('explore')
   const navigation = useAppNavigation()
   const { top } = useSafeAreaInsets()
-  const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_SHARE
+  const photoHeight = usePhotoHeight()
   const refreshControl = useRefreshControl(query.refetch)
   const isMember = usePermission('read', property.workspaceId)
   const [arePhotosVisible, setArePhotosVisible] = useState(true)
@@ -61,20 +62,7 @@ export function ListingPage({ property, query }: ListingPageProps): ReactElement
           <View className="gap-4 px-5 pb-4 pt-2">
             {property.status !== 'published' && <Notice message={t('detail.notPublic')} />}
             <ListingDetails property={property} />
-            {!isMember && (
-              <>
-                <Notice tone="neutral" icon="shield-checkmark" message={t('detail.safety')} />
-                <Button
-                  variant="text"
-                  size="small"
-                  icon="flag-outline"
-                  label={t('detail.report')}
-                  onPress={() =>
-                    navigation.navigate('Report', { subjectType: 'property', subjectId: id })
-                  }
-                />
-              </>
-            )}
+            {!isMember && <ListingSafetySection property={property} />}
           </View>
         </View>
       </ScrollView>

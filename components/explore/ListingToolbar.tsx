@@ -12,10 +12,8 @@ import { IconButton } from '@/components/common/IconButton'
 import { colors } from '@/constants/theme'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useIsScreenFocused } from '@/hooks/common/useIsScreenFocused'
+import { useShareListing } from '@/hooks/explore/useShareListing'
 import type { Schema } from '@/lib/api/types'
-import { useDevice } from '@/lib/device/DeviceServices'
-import { showRequestError } from '@/lib/feedback'
-import { formatPesos } from '@/server/src/rules/money'
 
 import { SaveButton } from './SaveButton'
 
@@ -25,17 +23,11 @@ type ListingToolbarProps = { property: Schema<'Property'>; isOverPhoto: boolean 
 
 /** Floats over the photos, and turns into a title bar once they have scrolled away. */
 export function ListingToolbar({ property, isOverPhoto }: ListingToolbarProps): ReactElement {
-  const { t } = useTranslation(['explore', 'common'])
+  const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const { share } = useDevice()
   const { top } = useSafeAreaInsets()
   const isFocused = useIsScreenFocused()
-
-  function shareListing(): void {
-    const { title, pricePhp, shareUrl: url } = property
-    const message = t('detail.shareMessage', { title, price: formatPesos(pricePhp), url })
-    share(message).catch(showRequestError)
-  }
+  const shareListing = useShareListing(property)
 
   return (
     <View
@@ -56,7 +48,7 @@ export function ListingToolbar({ property, isOverPhoto }: ListingToolbarProps): 
       <IconButton
         variant="floating"
         icon="chevron-back"
-        label={t('common:actions.back')}
+        label={t('actions.back')}
         onPress={navigation.goBack}
       />
       <AppText variant="bodyBold" numberOfLines={1} className="flex-1">
@@ -67,7 +59,7 @@ export function ListingToolbar({ property, isOverPhoto }: ListingToolbarProps): 
           <IconButton
             variant="floating"
             icon="share-outline"
-            label={t('common:actions.share')}
+            label={t('actions.share')}
             onPress={shareListing}
           />
           <SaveButton listing={property} />

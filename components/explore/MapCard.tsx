@@ -12,6 +12,7 @@ import type { Schema } from '@/lib/api/types'
 import { formatVacancy } from '@/lib/explore/availability'
 
 import { MonthlyPrice } from './MonthlyPrice'
+import { SaveButton } from './SaveButton'
 
 type MapCardProps = { card: Schema<'ListingCard'>; width: number }
 
@@ -19,22 +20,32 @@ export function MapCard({ card, width }: MapCardProps): ReactElement {
   const { t } = useTranslation('explore')
   const navigation = useAppNavigation()
   return (
-    <Pressable
-      role="button"
-      onPress={() => navigation.navigate('ListingDetail', { propertyId: card.id })}
-      style={[floatingShadow, { width }]}
-      className="flex-row items-center gap-3 rounded-card bg-white p-2.5 active:opacity-90">
-      <Photo url={card.photoUrl} className="aspect-square w-[30%] rounded-[14px]" />
-      <View className="flex-1 items-start gap-0.5">
-        {card.verified && <Badge label={t('verified')} tone="success" icon="shield-checkmark" />}
-        <AppText variant="bodyBold" numberOfLines={1} className="self-stretch">
-          {card.title}
-        </AppText>
-        <AppText variant="detail" color="muted" numberOfLines={1} className="self-stretch">
-          {t(`types.${card.type}`)} · {formatVacancy(card)}
-        </AppText>
-        <MonthlyPrice pricePhp={card.pricePhp} />
-      </View>
-    </Pressable>
+    <View style={{ width }}>
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('ListingDetail', { propertyId: card.id })}
+        style={floatingShadow}
+        className="grow flex-row items-center gap-3 rounded-card bg-white p-2.5 active:opacity-90">
+        <Photo url={card.photoUrl} className="aspect-square w-[30%] rounded-[14px]" />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row gap-1">
+            {card.verified && (
+              <Badge label={t('verified')} tone="success" icon="shield-checkmark" />
+            )}
+            <View className="shrink">
+              <Badge label={t(`types.${card.type}`)} />
+            </View>
+          </View>
+          <AppText variant="bodyBold" numberOfLines={1}>
+            {card.title}
+          </AppText>
+          <AppText variant="detail" color="muted" numberOfLines={1}>
+            {formatVacancy(card)}
+          </AppText>
+          <MonthlyPrice pricePhp={card.pricePhp} />
+        </View>
+      </Pressable>
+      <SaveButton listing={card} variant="plain" className="absolute bottom-0.5 right-0.5" />
+    </View>
   )
 }

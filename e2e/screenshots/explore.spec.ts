@@ -116,11 +116,45 @@ test('detail, gallery and public page', async ({ app, page, server, t }) => {
   await app.press(t('actions.close'))
 
   await app.press(t('explore:detail.moreAmenities', { hiddenCount: 3 }))
-  await page.getByText(t('explore:detail.report')).scrollIntoViewIfNeeded()
+  await page.getByText(t('safety:block.action', { name: '' })).scrollIntoViewIfNeeded()
   await app.capture('explore/detail-end')
 
   await page.goto(`${server.url}/listings/${id}`)
   await app.capture('explore/public-page')
+})
+
+test('a loading, offline and fully occupied listing', async ({ app, page, server, t }) => {
+  const landlord = await createLandlord(server)
+  const { id } = await createProperty(server, landlord, { externalOccupantCount: 1, capacity: 1 })
+  const launchOptions = { user: await createUser(server), link: `/listings/${id}` }
+  await page.route(`**/properties/${id}`, () => {})
+  await app.open(launchOptions)
+  await page.getByRole('button', { name: t('actions.back') }).waitFor()
+  await app.capture('explore/detail-loading')
+
+  await page.route(`**/properties/${id}`, (route) => route.abort())
+  await app.open(launchOptions)
+  await app.expectText(t('offline.title'))
+  await app.capture('explore/detail-offline')
+
+  await page.unrouteAll()
+  await app.press(t('actions.retry'))
+  await app.expectText(t('explore:vacancy.full'))
+  await app.capture('explore/detail-full')
+})
+
+test('the map without a location or a connection', async ({ app, context, server, t }) => {
+  await createListings(server, { 'Solo room in Quiapo': {} })
+  await context.grantPermissions([])
+  await app.open({ user: await createUser(server) })
+  await app.press(t('explore:views.map'))
+  await app.press(t('explore:map.locate'))
+  await app.expectText(t('explore:map.locationDenied'))
+  await app.capture('explore/map-location-denied')
+
+  await app.setOffline(true)
+  await app.expectText(t('offline.title'))
+  await app.capture('explore/map-offline')
 })
 
 test('long content, saved and removed listings', async ({ app, page, server, t }) => {

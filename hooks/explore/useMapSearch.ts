@@ -38,7 +38,10 @@ function useSearchedBounds(search: Search, markers: Schema<'ListingMarker'>[] | 
     bounds: search.area ?? getResultBounds(search.city, markers ?? [])
   }
   const [fit, setFit] = useState(currentFit)
-  if (fit.search !== search || fit.isLoaded !== currentFit.isLoaded) setFit(currentFit)
+  // A search of the whole country has no bounds until its markers arrive.
+  const hasBounds = currentFit.isLoaded || search.city !== null || search.area !== null
+  const isOutdated = fit.search !== search || fit.isLoaded !== currentFit.isLoaded
+  if (hasBounds && isOutdated) setFit(currentFit)
   return fit.bounds
 }
 

@@ -16,12 +16,16 @@ export function useNearbySearch(): { searchNearby: () => Promise<void>; isLocati
   const [isLocating, setIsLocating] = useState(false)
 
   async function searchNearby(): Promise<void> {
+    const { city, area } = useSearchStore.getState()
     setIsLocating(true)
     const result = await getPosition()
     setIsLocating(false)
-    if (typeof result !== 'string')
+    // A place that the user chose while waiting for the position takes precedence.
+    const currentSearch = useSearchStore.getState()
+    if (currentSearch.city !== city || currentSearch.area !== area) return
+    if (typeof result !== 'string') {
       return selectArea(getBoundsAround(result, NEARBY_RADIUS_DEGREES))
-    const { city } = useSearchStore.getState()
+    }
     if (!city) return showErrorToast(t(`map.${result}`))
     selectCity(city)
     showErrorToast(t('map.showingCity', { city: city.name }))

@@ -8,23 +8,28 @@ import { playSelectionHaptic } from '@/lib/haptics'
 
 export type SavedState = Pick<Schema<'ListingCard'>, 'id' | 'isSaved'>
 
+type CardPage = { items: SavedState[] }
+
 /** Updates the cached results in place, which spares a refetch of every loaded page. */
 function cacheSavedState({ id, isSaved }: SavedState): void {
   function updateListing(listing: SavedState): SavedState {
     return listing.id === id ? { ...listing, isSaved } : listing
   }
+  function updatePage(page: CardPage): CardPage {
+    return { ...page, items: page.items.map(updateListing) }
+  }
   queryClient.setQueriesData<SavedState>(
     { queryKey: ['/properties/{id}', { params: { id } }] },
     (property) => property && updateListing(property)
   )
+  queryClient.setQueriesData<CardPage>(
+    { queryKey: ['/properties/cards'] },
+    (page) => page && updatePage(page)
+  )
   for (const path of ['/properties', '/me/saved-properties']) {
-    queryClient.setQueriesData<InfiniteData<{ items: SavedState[] }>>(
+    queryClient.setQueriesData<InfiniteData<CardPage>>(
       { queryKey: [path] },
-      (list) =>
-        list && {
-          ...list,
-          pages: list.pages.map((page) => ({ ...page, items: page.items.map(updateListing) }))
-        }
+      (list) => list && { ...list, pages: list.pages.map(updatePage) }
     )
   }
 }

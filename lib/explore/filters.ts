@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { formatShortDate } from '@/lib/dates'
+import { formatShortDate, getToday } from '@/lib/dates'
 import { optionalPesos } from '@/lib/formRules'
 import { i18n } from '@/lib/i18n'
 import { formatPesos } from '@/server/src/rules/money'
@@ -33,6 +33,12 @@ function formatOptionalPesos(amountPhp: number | undefined): string {
   return amountPhp === undefined ? '' : formatPesos(amountPhp)
 }
 
+/** A stored date may have passed, and the server then searches for today. */
+function getMoveInDate({ moveInDate }: Filters): string {
+  if (!moveInDate) return ''
+  return moveInDate < getToday() ? getToday() : moveInDate
+}
+
 export function toFilterValues(filters: Filters): FilterValues {
   return {
     minPricePhp: formatOptionalPesos(filters.minPricePhp),
@@ -41,7 +47,7 @@ export function toFilterValues(filters: Filters): FilterValues {
     genderPolicy: filters.genderPolicy ?? 'any',
     amenities: filters.amenities ?? [],
     verifiedOnly: filters.verifiedOnly ?? false,
-    moveInDate: filters.moveInDate ?? ''
+    moveInDate: getMoveInDate(filters)
   }
 }
 
@@ -63,7 +69,7 @@ function formatPriceRange(filters: Filters): string {
 
 /** "Any date · Up to ₱8,000" */
 export function summarizeFilters(filters: Filters): string {
-  const { moveInDate } = filters
+  const moveInDate = getMoveInDate(filters)
   const date = moveInDate ? formatShortDate(moveInDate) : i18n.t('explore:filters.anyDate')
   return `${date} · ${formatPriceRange(filters)}`
 }

@@ -4,7 +4,7 @@ import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo
 import { ExploreScreen } from '@/app/explore/ExploreScreen'
 import { invalidateQueries } from '@/lib/api/queryClient'
 import { formatCompactPesos } from '@/lib/explore/clusters'
-import { useSearchStore } from '@/lib/explore/searchStore'
+import { applyFilters, selectCity, useSearchStore } from '@/lib/explore/searchStore'
 import { getBoundsAround, getCenter } from '@/utils/geo'
 
 import { getLastQuery, listingCard, manila } from '../support/explore'
@@ -73,6 +73,39 @@ test('a background refetch does not move the map', async () => {
 
   await waitFor(() => expect(getMap().markers).toHaveLength(2))
   expect(getMap().targetBounds).toBe(targetBounds)
+})
+
+test('the map stays in place while a search of the whole country loads', async () => {
+  await renderMap()
+  const { targetBounds } = getMap()
+  mockApi.onGet('/properties/markers').reply(() => new Promise(() => {}))
+
+  await act(async () => applyFilters({ type: 'bed' }))
+
+  expect(getMap().targetBounds).toBe(targetBounds)
+})
+
+test("a marker's card can be saved", async () => {
+  mockApi.onPut('/me/saved-properties/property-1').reply(200, {})
+  await renderMap()
+  act(() => getMap().markers[0].onPress())
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Save listing' }))
+
+  expect(await screen.findByRole('button', { name: 'Remove from saved' })).toBeOnTheScreen()
+})
+
+test('a position that arrives after the user chose a city is ignored', async () => {
+  let resolvePosition
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted: true })
+  getCurrentPositionAsync.mockReturnValue(new Promise((resolve) => (resolvePosition = resolve)))
+  await renderMap()
+  fireEvent.press(screen.getByRole('button', { name: 'Go to my location' }))
+  act(() => selectCity(manila))
+
+  await act(async () => resolvePosition({ coords: { latitude: 10.3, longitude: 123.9 } }))
+
+  expect(useSearchStore.getState().area).toBeNull()
 })
 
 test('pressing a cluster zooms until its listings separate', async () => {

@@ -86,3 +86,9 @@ test('a marker is drawn once, at its coordinate', async () => {
     tracksViewChanges: false
   })
 })
+
+test('a static map leaves drags to the scroll view around it', async () => {
+  await renderReadyMap({ isInteractive: false })
+
+  expect(screen.getByTestId('map').props.scrollEnabled).toBe(false)
+})

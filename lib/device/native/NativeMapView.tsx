@@ -60,6 +60,9 @@ export function NativeMapView({
       style={{ flex: 1 }}
       initialRegion={toRegion(targetBounds)}
       pointerEvents={isInteractive ? 'auto' : 'none'}
+      // Android's map ignores `pointerEvents`, and takes drags from a scroll view while it can scroll.
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
       liteMode={!isInteractive}
       // Bounds describe the view only while it is upright and flat.
       rotateEnabled={false}

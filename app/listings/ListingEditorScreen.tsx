@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
@@ -21,6 +21,9 @@ export function ListingEditorScreen({ route }: ScreenProps<'ListingEditor'>): Re
     { params: { id: propertyId ?? '' } },
     { isEnabled: propertyId !== undefined }
   )
+  // The form copies its initial values once, so it waits for a cached listing to be refreshed.
+  const [hasSettled, setHasSettled] = useState(false)
+  if (!hasSettled && !query.isFetching) setHasSettled(true)
 
   return (
     <Screen>
@@ -35,7 +38,7 @@ export function ListingEditorScreen({ route }: ScreenProps<'ListingEditor'>): Re
         }
       />
       {propertyId ? (
-        <QueryView query={query}>
+        <QueryView query={{ ...query, data: hasSettled ? query.data : undefined }}>
           {(property) => <ListingEditor workspaceId={property.workspaceId} property={property} />}
         </QueryView>
       ) : (

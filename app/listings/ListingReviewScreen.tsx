@@ -43,7 +43,6 @@ export function ListingReviewScreen({
             }>
             <PhotoPager
               urls={property.photos}
-              indicator="counter"
               contentFit="contain"
               className="aspect-[4/3] rounded-photo bg-surface"
               onPressPhoto={(initialIndex) =>

@@ -1,9 +1,7 @@
-import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useEffect, type ReactElement } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/common/Button'
 import { IconButton } from '@/components/common/IconButton'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
@@ -11,6 +9,7 @@ import { ScreenBody } from '@/components/common/ScreenBody'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { ListingOverview } from '@/components/listings/ListingOverview'
 import { ListingTools } from '@/components/listings/ListingTools'
+import { ManageListingFooter } from '@/components/listings/ManageListingFooter'
 import { PromotionCard } from '@/components/listings/PromotionCard'
 import { StoredDraftNotice } from '@/components/listings/StoredDraftNotice'
 import { VerifyIdNotice } from '@/components/listings/VerifyIdNotice'
@@ -28,29 +27,13 @@ export function ManageListingScreen({
   const query = useApiQuery('/properties/{id}', { params: { id: propertyId } })
   const listing = query.data
   const canManage = usePermission('manage', listing?.workspaceId) && listing !== undefined
-  const { getStatusAction, isChangingStatus, openMenu } = useListingActions(navigation.goBack)
-  const statusAction = listing && getStatusAction(listing)
-  const isEditPrimary = listing?.status === 'published' || listing?.status === 'review'
+  const isOutsider = !usePermission('read', listing?.workspaceId) && listing !== undefined
+  const { openMenu } = useListingActions(navigation.goBack)
 
-  const footer = canManage && (
-    <View className="flex-row gap-2">
-      <Button
-        label={t('common:actions.edit')}
-        icon="create-outline"
-        variant={isEditPrimary ? 'primary' : 'secondary'}
-        className="flex-1"
-        onPress={() => navigation.navigate('ListingEditor', { propertyId })}
-      />
-      {statusAction && (
-        <Button
-          {...statusAction}
-          variant={isEditPrimary ? 'secondary' : 'primary'}
-          className="flex-1"
-          isBusy={isChangingStatus}
-        />
-      )}
-    </View>
-  )
+  // A former member can still follow a link here, and a published listing loads for anyone.
+  useEffect(() => {
+    if (isOutsider) navigation.replace('ListingDetail', { propertyId })
+  }, [isOutsider, navigation, propertyId])
 
   return (
     <Screen>
@@ -68,7 +51,9 @@ export function ManageListingScreen({
       />
       <QueryView query={query}>
         {(property) => (
-          <ScreenBody footer={footer} onRefresh={query.refetch}>
+          <ScreenBody
+            footer={canManage && <ManageListingFooter property={property} />}
+            onRefresh={query.refetch}>
             <ListingOverview property={property} />
             <StoredDraftNotice workspaceId={property.workspaceId} propertyId={propertyId} />
             <VerifyIdNotice workspaceId={property.workspaceId} />

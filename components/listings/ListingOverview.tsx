@@ -7,6 +7,8 @@ import { AppText } from '@/components/common/AppText'
 import { Notice } from '@/components/common/Notice'
 import { Photo } from '@/components/common/Photo'
 import type { Schema } from '@/lib/api/types'
+import { listUnmetPropertyRequirements } from '@/lib/listings/requirements'
+import { formatAddress } from '@/server/src/rules/addresses'
 import { formatPesos } from '@/server/src/rules/money'
 
 import { ListingStatusBadges } from './ListingStatusBadges'
@@ -25,7 +27,8 @@ export function ListingOverview({ property }: ListingOverviewProps): ReactElemen
   const { t } = useTranslation(['listings', 'common'])
   const { status, rejectReason, pricePhp, address, city } = property
   const rent = pricePhp > 0 && `${formatPesos(pricePhp)}${t('common:perMonth')}`
-  const location = [address, city].filter(Boolean).join(', ')
+  const location = city ? formatAddress(address, city) : address
+  const unmetRequirements = listUnmetPropertyRequirements(property)
 
   return (
     <>
@@ -43,6 +46,13 @@ export function ListingOverview({ property }: ListingOverviewProps): ReactElemen
       <RejectionNotice reason={rejectReason} />
       {status !== 'published' && !rejectReason && (
         <Notice {...NOTICE_BY_STATUS[status]} message={t(`manage.notices.${status}`)} />
+      )}
+      {unmetRequirements.length > 0 && (
+        <Notice
+          icon="list"
+          title={t('manage.incompleteTitle')}
+          message={unmetRequirements.map((code) => t(`errors.${code}`)).join('\n')}
+        />
       )}
     </>
   )

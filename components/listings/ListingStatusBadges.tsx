@@ -21,14 +21,16 @@ type ListingStatusBadgesProps = {
 }
 
 export function ListingStatusBadges({ property }: ListingStatusBadgesProps): ReactElement {
-  const { t } = useTranslation('listings')
+  const { t } = useTranslation(['listings', 'explore'])
   const status = property.rejectReason ? 'rejected' : property.status
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <Badge label={t(`status.${status}`)} tone={TONE_BY_STATUS[status]} />
-      {property.verified && <Badge label={t('verified')} tone="success" icon="shield-checkmark" />}
+      {property.verified && (
+        <Badge label={t('explore:verified')} tone="success" icon="shield-checkmark" />
+      )}
       {property.promoted && status === 'published' && (
-        <Badge label={t('promoted')} tone="warning" />
+        <Badge label={t('explore:promoted')} tone="warning" />
       )}
     </View>
   )

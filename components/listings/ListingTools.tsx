@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next'
 import { ListRow } from '@/components/common/ListRow'
 import { usePermission } from '@/hooks/account/useCurrentUser'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
+import { useShareListing } from '@/hooks/explore/useShareListing'
 import type { Schema } from '@/lib/api/types'
-import { useDevice } from '@/lib/device/DeviceServices'
 import { selectWorkspace } from '@/lib/stores/session'
 
 type ListingToolsProps = { property: Schema<'Property'> }
@@ -15,7 +15,7 @@ type ListingToolsProps = { property: Schema<'Property'> }
 export function ListingTools({ property }: ListingToolsProps): ReactElement {
   const { t } = useTranslation(['listings', 'common'])
   const navigation = useAppNavigation()
-  const { share } = useDevice()
+  const shareListing = useShareListing(property)
   const { id: propertyId, workspaceId } = property
   const canManage = usePermission('manage', workspaceId)
 
@@ -53,11 +53,7 @@ export function ListingTools({ property }: ListingToolsProps): ReactElement {
         onPress={() => navigation.navigate('ListingDetail', { propertyId })}
       />
       {property.status === 'published' && (
-        <ListRow
-          icon="share-outline"
-          title={t('common:actions.share')}
-          onPress={() => share(`${property.title}\n${property.shareUrl}`)}
-        />
+        <ListRow icon="share-outline" title={t('common:actions.share')} onPress={shareListing} />
       )}
     </View>
   )

@@ -1,5 +1,5 @@
 import { createProperty } from '../../server/test/support/properties.ts'
-import { createLandlord } from '../../server/test/support/users.ts'
+import { createLandlord, createModerator } from '../../server/test/support/users.ts'
 import { pickPhotos } from '../support/photos.ts'
 import { expect, test } from '../support/test.ts'
 
@@ -43,6 +43,9 @@ test('a rejected listing', async ({ app, t }) => {
   await app.press('Two-bedroom in Xavierville')
   await app.expectText(t('listings:manage.rejectedTitle'))
   await app.capture('listings/manage-rejected')
+  await app.press(t('actions.edit'))
+  await app.expectText(t('listings:editor.steps.basics.title'))
+  await app.capture('listings/edit-rejected')
 })
 
 test('a new listing', async ({ app, page, server, t }) => {
@@ -82,6 +85,9 @@ test('a new listing', async ({ app, page, server, t }) => {
   await expect.poll(() => uploadCount, { timeout: 60_000 }).toBe(4)
   await app.expectText(t('listings:photos.waiting'))
   await app.capture('listings/editor-photos')
+  await app.press(t('listings:photos.options', { number: 2 }))
+  await app.capture('listings/editor-photo-menu')
+  await app.press(t('actions.close'))
 
   await app.press(t('listings:editor.steps.price.next'))
   await app.fill(t('listings:editor.rent'), '9,500')
@@ -139,3 +145,22 @@ test('listing moderation', async ({ app, t }) => {
   await app.press(t('listings:queue.reasons.location'))
   await app.capture('listings/review-reject')
 })
+
+test('an empty listing queue', async ({ app, server, t }) => {
+  await app.open({ user: await createModerator(server), link: '/moderation/listings' })
+  await app.expectText(t('listings:queue.emptyMessage'))
+  await app.capture('listings/queue-empty')
+})
+
+for (const [name, overrides] of [
+  ['paused', { status: 'paused' }],
+  ['incomplete', { status: 'draft', photos: [] as string[], pricePhp: 0 }]
+] as const) {
+  test(`a listing that is ${name}`, async ({ app, server, t }) => {
+    const user = await createLandlord(server)
+    const { id } = await createProperty(server, user, overrides)
+    await app.open({ user, mode: 'managing', link: `/manage/listings/${id}` })
+    await app.expectText(t(`listings:manage.notices.${overrides.status}`))
+    await app.capture(`listings/manage-${name}`)
+  })
+}

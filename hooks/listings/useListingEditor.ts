@@ -15,6 +15,7 @@ import {
   getInitialValues,
   listBlockingErrors,
   listingSchema,
+  PENDING_PHOTOS_ERROR,
   willReturnToReview,
   type ListingValues,
   type ParsedListing
@@ -85,7 +86,10 @@ export function useListingEditor(
 
   async function saveListing(listing: ParsedListing, intent: Intent): Promise<void> {
     const isDraft = !property || property.status === 'draft'
-    const errors = listBlockingErrors(listing, intent === 'publish' || !isDraft)
+    // A photo joins the form only once it has been resized.
+    const errors = draftPhotos.picker.isPreparing
+      ? [PENDING_PHOTOS_ERROR]
+      : listBlockingErrors(listing, intent === 'publish' || !isDraft)
     for (const { field, code } of errors) form.setError(field, { message: code })
     if (errors.length > 0) return showFirstInvalidStep(errors.map(({ field }) => field))
 
@@ -127,7 +131,14 @@ export function useListingEditor(
   }
 
   return {
-    ...{ form, draftPhotos, step, showStep: setStep, advanceTo },
-    ...{ submit, pendingIntent, isRestored, discardDraft }
+    form,
+    draftPhotos,
+    step,
+    showStep: setStep,
+    advanceTo,
+    submit,
+    pendingIntent,
+    isRestored,
+    discardDraft
   }
 }

@@ -73,7 +73,9 @@ export const listingSchema = z
 export type ListingValues = z.input<typeof listingSchema>
 export type ParsedListing = z.output<typeof listingSchema>
 export type ListingControl = Control<ListingValues, unknown, ParsedListing>
-export type ListingError = { field: keyof ListingValues; code: string }
+type ListingError = { field: keyof ListingValues; code: string }
+
+export const PENDING_PHOTOS_ERROR: ListingError = { field: 'photos', code: 'photos_not_uploaded' }
 
 const FIELD_BY_REQUIREMENT: Record<PublishRequirement, keyof ListingValues> = {
   photo_required: 'photos',
@@ -130,7 +132,7 @@ export function listBlockingErrors(
   mustBeComplete: boolean
 ): ListingError[] {
   const { photos, pin, city } = listing
-  if (photos.some(({ url }) => !url)) return [{ field: 'photos', code: 'photos_not_uploaded' }]
+  if (photos.some(({ url }) => !url)) return [PENDING_PHOTOS_ERROR]
   if (!mustBeComplete) return []
   return listUnmetRequirements({
     ...listing,

@@ -2,7 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { launchImageLibraryAsync } from 'expo-image-picker'
 
 import { ListingEditorScreen } from '@/app/listings/ListingEditorScreen'
+import { queryClient } from '@/lib/api/queryClient'
 import type { Schema } from '@/lib/api/types'
+import type { Bounds } from '@/lib/device/mapView'
+import { prepareImage } from '@/lib/images/prepare'
 import { getDraftKey } from '@/lib/listings/drafts'
 import { getInitialValues, type ListingValues } from '@/lib/listings/form'
 import { saveFormDraft, useFormDraftStore } from '@/lib/stores/formDrafts'
@@ -17,7 +20,7 @@ import { createProperty } from './fixtures'
 import { press } from './interactions'
 
 jest.mock('expo-image-picker')
-jest.mock('@/lib/images/prepare', () => ({ prepareImage: async (uri: string) => uri }))
+jest.mock('@/lib/images/prepare', () => ({ prepareImage: jest.fn(async (uri: string) => uri) }))
 
 const PROPERTY_URL = '/properties/property-1'
 const CREATE_URL = '/workspaces/workspace-1/properties'
@@ -44,6 +47,11 @@ async function renderPublishedListing(
 
 async function advanceSteps(stepCount: number) {
   for (let index = 0; index < stepCount; index++) await press(/^Next/)
+}
+
+function showPinMapBounds(bounds: Bounds) {
+  const maps = screen.getAllByTestId('map-view', { includeHiddenElements: true })
+  fireEvent(maps.at(-1)!, 'boundsChange', bounds)
 }
 
 describe('a new listing', () => {
@@ -176,6 +184,15 @@ describe('a published listing', () => {
     expect(getRequestBodies('patch', PROPERTY_URL)).toEqual([{ pricePhp: 8000 }])
   })
 
+  test("opens with the server's values rather than an outdated copy", async () => {
+    const queryKey = ['/properties/{id}', { params: { id: 'property-1' } }]
+    queryClient.setQueryData(queryKey, createProperty({ title: 'Old title' }), { updatedAt: 1 })
+
+    await renderPublishedListing('Basics', { title: 'New title' })
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('New title')
+  })
+
   test('takes a new cover without a review', async () => {
     await renderPublishedListing('Photos')
     await press('Options for photo 2')
@@ -201,18 +218,35 @@ describe('a published listing', () => {
   test('takes its pin from the centre of the map', async () => {
     await renderPublishedListing('Location')
     await press('Move the pin')
-    const bounds = { north: 15, south: 14, east: 122, west: 120 }
-    fireEvent(
-      screen.getAllByTestId('map-view', { includeHiddenElements: true }).at(-1)!,
-      'boundsChange',
-      bounds
-    )
+    showPinMapBounds({ north: 15, south: 14, east: 122, west: 120 })
     await press('Use this spot')
 
     await press('Save changes')
     await press('Save and send to review')
 
     expect(getRequestBodies('patch', PROPERTY_URL)).toEqual([{ lat: 14.5, lng: 121 }])
+  })
+
+  test('keeps a pin that is confirmed without being moved', async () => {
+    await renderPublishedListing('Location', { lat: 14.5, lng: 121 })
+    await press('Move the pin')
+    showPinMapBounds({ north: 14.502001, south: 14.498, east: 121.002001, west: 120.998 })
+    await press('Use this spot')
+
+    await press('Save changes')
+
+    expect(getRequestBodies('patch', PROPERTY_URL)).toEqual([{}])
+  })
+
+  test('is not saved while a picked photo is being prepared', async () => {
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue(createPickerResult('a.jpg'))
+    jest.mocked(prepareImage).mockReturnValueOnce(new Promise(() => {}))
+    await renderPublishedListing('Photos')
+    await press('Gallery')
+
+    await press('Save changes')
+
+    expect(screen.getByText(/Some photos haven't uploaded yet/)).toBeOnTheScreen()
   })
 
   test('warns about a deposit above the Rent Control Act limit', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { ListingsScreen } from '@/app/listings/ListingsScreen'
 import { ManageListingScreen } from '@/app/listings/ManageListingScreen'
@@ -6,7 +6,7 @@ import type { Schema } from '@/lib/api/types'
 
 import { createPage, mockApi } from '../support/mockApi'
 import { renderScreen } from '../support/renderScreen'
-import { createStaff, landlord } from '../support/users'
+import { createStaff, landlord, renter } from '../support/users'
 import { createProperty } from './fixtures'
 import { press } from './interactions'
 
@@ -112,6 +112,20 @@ describe('one listing', () => {
     await press('Resume')
 
     expect(await screen.findByText('Your listing is live again')).toBeOnTheScreen()
+  })
+
+  test('lists what a draft needs before publishing', async () => {
+    await renderListing({ status: 'draft', photos: [], pricePhp: 0 })
+
+    expect(await screen.findByText(/Add at least one photo.*Set a monthly rent/s)).toBeOnTheScreen()
+  })
+
+  test('opens as the public detail for a user outside its workspace', async () => {
+    const { onNavigate } = await renderListing({}, renter)
+
+    await waitFor(() =>
+      expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'ListingDetail' }))
+    )
   })
 
   test('offers an agent neither editing nor tenant invitations', async () => {

@@ -4,32 +4,21 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { FieldFrame } from '@/components/common/FieldFrame'
-import { OptionTiles } from '@/components/common/OptionTiles'
-import { SegmentedControl } from '@/components/common/SegmentedControl'
 import { TextField } from '@/components/common/TextField'
-import { PROPERTY_TYPE_ICONS } from '@/constants/amenities'
+import { GenderPolicyControl } from '@/components/explore/GenderPolicyControl'
+import { PropertyTypeTiles } from '@/components/explore/PropertyTypeTiles'
 import type { ListingControl } from '@/lib/listings/form'
-import { MAX_TITLE_LENGTH, PROPERTY_TYPES } from '@/server/src/rules/properties'
-
-const GENDER_OPTIONS = ['any', 'female', 'male'] as const
+import { MAX_TITLE_LENGTH } from '@/server/src/rules/properties'
 
 type BasicsStepProps = { control: ListingControl }
 
 export function BasicsStep({ control }: BasicsStepProps): ReactElement {
-  const { t } = useTranslation(['listings', 'explore'])
+  const { t } = useTranslation('listings')
   const { field: type } = useController({ control, name: 'type' })
   const { field: genderPolicy } = useController({ control, name: 'genderPolicy' })
   return (
     <>
-      <OptionTiles
-        options={PROPERTY_TYPES.map((value) => ({
-          value,
-          label: t(`explore:types.${value}`),
-          icon: PROPERTY_TYPE_ICONS[value]
-        }))}
-        value={type.value}
-        onChange={type.onChange}
-      />
+      <PropertyTypeTiles value={type.value} onChange={type.onChange} />
       <TextField
         control={control}
         name="title"
@@ -46,11 +35,7 @@ export function BasicsStep({ control }: BasicsStepProps): ReactElement {
         multiline
       />
       <FieldFrame label={t('editor.openTo')}>
-        <SegmentedControl
-          options={GENDER_OPTIONS.map((value) => ({ value, label: t(`editor.genders.${value}`) }))}
-          value={genderPolicy.value}
-          onChange={genderPolicy.onChange}
-        />
+        <GenderPolicyControl value={genderPolicy.value} onChange={genderPolicy.onChange} />
       </FieldFrame>
     </>
   )

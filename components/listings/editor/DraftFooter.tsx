@@ -4,6 +4,7 @@ import { BackHandler, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
+import { useIsScreenFocused } from '@/hooks/common/useIsScreenFocused'
 import type { ListingEditorState } from '@/hooks/listings/useListingEditor'
 import { EDITOR_STEPS } from '@/lib/listings/steps'
 
@@ -15,15 +16,16 @@ export function DraftFooter({ editor }: DraftFooterProps): ReactElement {
   const stepIndex = EDITOR_STEPS.indexOf(step)
   const previousStep = EDITOR_STEPS[stepIndex - 1]
   const nextStep = EDITOR_STEPS[stepIndex + 1]
+  const isFocused = useIsScreenFocused()
 
   useEffect(() => {
-    if (!previousStep) return
+    if (!previousStep || !isFocused) return
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       showStep(previousStep)
       return true
     })
     return () => subscription.remove()
-  }, [previousStep, showStep])
+  }, [isFocused, previousStep, showStep])
 
   return (
     <>

@@ -25,7 +25,7 @@ import { PriceStep } from './PriceStep'
 
 type ListingEditorProps = { workspaceId: string; property: Schema<'Property'> | null }
 
-/** A draft is edited step by step. A submitted listing opens any step and saves from each. */
+/** A new listing goes step by step, and an existing one opens any step. */
 export function ListingEditor({ workspaceId, property }: ListingEditorProps): ReactElement {
   const { t } = useTranslation(['listings', 'common'])
   const editor = useListingEditor(workspaceId, property)
@@ -47,7 +47,7 @@ export function ListingEditor({ workspaceId, property }: ListingEditorProps): Re
 
   return (
     <>
-      {status === 'draft' ? (
+      {property === null ? (
         <View className="px-5 py-2">
           <StepProgress stepIndex={EDITOR_STEPS.indexOf(step)} stepCount={EDITOR_STEPS.length} />
         </View>

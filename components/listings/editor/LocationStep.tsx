@@ -12,7 +12,7 @@ import { TextField } from '@/components/common/TextField'
 import { CityField } from '@/components/explore/CityField'
 import { useDevice } from '@/lib/device/DeviceServices'
 import type { ListingControl } from '@/lib/listings/form'
-import { getPinMapBounds } from '@/lib/listings/pinMap'
+import { getPinMapBounds, hasPinMoved } from '@/lib/listings/pinMap'
 import { MAX_ADDRESS_LENGTH } from '@/server/src/rules/properties'
 
 import { CenteredPin } from './CenteredPin'
@@ -74,7 +74,7 @@ export function LocationStep({ control }: LocationStepProps): ReactElement {
       {isPinSheetOpen && (
         <PinSheet
           initialBounds={bounds}
-          onConfirm={pin.onChange}
+          onConfirm={(center) => hasPinMoved(pin.value, center) && pin.onChange(center)}
           onClose={() => setIsPinSheetOpen(false)}
         />
       )}

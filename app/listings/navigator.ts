@@ -3,11 +3,9 @@ import { TASK_SCREEN_OPTIONS, type Flow } from '@/lib/navigation/flow'
 import { ListingEditorScreen } from './ListingEditorScreen'
 import { ListingQueueScreen } from './ListingQueueScreen'
 import { ListingReviewScreen } from './ListingReviewScreen'
-import { ListingsScreen } from './ListingsScreen'
 import { ManageListingScreen } from './ManageListingScreen'
 
 export const listingsFlow: Flow = {
-  tabs: { Listings: ListingsScreen },
   screens: {
     ListingEditor: { component: ListingEditorScreen, options: TASK_SCREEN_OPTIONS },
     ManageListing: { component: ManageListingScreen, path: 'manage/listings/:propertyId' },

@@ -15,7 +15,7 @@ type Marker = Schema<'ListingMarker'>
 
 /** One listing, or several that would overlap on screen. */
 export type MarkerGroup = Coordinate & { markers: [Marker, ...Marker[]] }
-export type ClusterIndex = Supercluster<Marker>
+type ClusterIndex = Supercluster<Marker>
 
 const TILE_SIZE = 256
 const CLUSTER_RADIUS_PIXELS = 64

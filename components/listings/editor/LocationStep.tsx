@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 
 import { clsx } from 'clsx'
 import { useController } from 'react-hook-form'
@@ -27,6 +27,11 @@ export function LocationStep({ control }: LocationStepProps): ReactElement {
   const { field: pin, fieldState: pinState } = useController({ control, name: 'pin' })
   const [isPinSheetOpen, setIsPinSheetOpen] = useState(false)
   const bounds = useMemo(() => getPinMapBounds(pin.value, city.value), [pin.value, city.value])
+
+  function openPinSheet(): void {
+    Keyboard.dismiss()
+    setIsPinSheetOpen(true)
+  }
 
   return (
     <>
@@ -66,7 +71,7 @@ export function LocationStep({ control }: LocationStepProps): ReactElement {
               label={t(pin.value ? 'pin.move' : 'pin.set')}
               icon="location"
               size="small"
-              onPress={() => setIsPinSheetOpen(true)}
+              onPress={openPinSheet}
             />
           </View>
         </View>

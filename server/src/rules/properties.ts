@@ -81,7 +81,7 @@ export function isApproved(status: PropertyStatus): boolean {
 }
 
 /** The fields that a moderator vouches for. */
-export type ReviewedFields = Pin & { address: string; cityCode: string | null; photoIds: string[] }
+type ReviewedFields = Pin & { address: string; cityCode: string | null; photoIds: string[] }
 
 /** Whether an edit sends an approved property back to review. */
 export function requiresReview(before: ReviewedFields, after: ReviewedFields): boolean {

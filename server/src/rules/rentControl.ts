@@ -9,9 +9,9 @@ const INCREASE_CAP_PERCENT_BY_YEAR: Record<number, number> = { 2025: 2.3, 2026: 
 
 export type RentControlCity = { province: string; isHighlyUrbanized: boolean }
 
-export type RentControlWarning = { code: 'deposit_above_cap'; maxDepositPhp: number }
+type RentControlWarning = { code: 'deposit_above_cap'; maxDepositPhp: number }
 
-export type RentIncrease = {
+type RentIncrease = {
   /** Rounded to one decimal place; negative for a decrease. */
   percent: number
   /** Null when the Act does not cover the rent, or no cap is known for the year. */

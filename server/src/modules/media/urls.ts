@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts'
 
 /** `full` is at most 1600 px on its longer side; `card` is the version for lists and avatars. */
-export type MediaSize = 'full' | 'card'
+type MediaSize = 'full' | 'card'
 
 const MEDIA_URL_PATTERN = /\/([0-9a-f-]{36})(?:\.jpg|\.card\.webp)?$/
 

@@ -1,6 +1,6 @@
 import type { NotificationTemplate } from '../notifications/delivery.ts'
 
-export type DecisionTemplate = NotificationTemplate<{ title: string; reason: string | null }>
+type DecisionTemplate = NotificationTemplate<{ title: string; reason: string | null }>
 
 export const approvedNotification: DecisionTemplate = {
   category: 'account',

@@ -27,7 +27,8 @@ async function expectSearch(expected) {
 test('a card shows its vacancy and the total to move in', async () => {
   await renderList()
 
-  expect(screen.getByText(/3 of 12 beds left.*₱11,400 to move in/)).toBeOnTheScreen()
+  expect(screen.getByText('3 of 12 beds left')).toBeOnTheScreen()
+  expect(screen.getByText('₱11,400 to move in')).toBeOnTheScreen()
 })
 
 test('a listing that is vacant later shows the date instead of a count', async () => {

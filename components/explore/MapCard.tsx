@@ -42,7 +42,9 @@ export function MapCard({ card, width }: MapCardProps): ReactElement {
           <AppText variant="detail" color="muted" numberOfLines={1}>
             {formatVacancy(card)}
           </AppText>
-          <MonthlyPrice pricePhp={card.pricePhp} />
+          <View className="pr-7">
+            <MonthlyPrice pricePhp={card.pricePhp} />
+          </View>
         </View>
       </Pressable>
       <SaveButton listing={card} variant="plain" className="absolute bottom-0.5 right-0.5" />

@@ -12,7 +12,10 @@ import type { ScreenProps } from '@/lib/navigation/routes'
 
 const SEGMENTS = ['open', 'closed'] as const
 
-export function ApplicationsScreen({ route }: ScreenProps<'Applications'>): ReactElement {
+export function ApplicationsScreen({
+  navigation,
+  route
+}: ScreenProps<'Applications'>): ReactElement {
   const { t } = useTranslation('pipeline')
   const [isOpen, setIsOpen] = useState(route.params.isOpen)
   const query = useApplications(isOpen)
@@ -34,7 +37,11 @@ export function ApplicationsScreen({ route }: ScreenProps<'Applications'>): Reac
         empty={{
           icon: 'document-text-outline',
           title: t('applications.emptyTitle'),
-          message: t('applications.emptyMessage')
+          message: t('applications.emptyMessage'),
+          action: {
+            label: t('applications.emptyAction'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Explore' })
+          }
         }}
       />
     </Screen>

@@ -18,25 +18,24 @@ import { InquiryNotes } from '@/components/pipeline/InquiryNotes'
 import { InquiryNotice } from '@/components/pipeline/InquiryNotice'
 import { useCurrentUser } from '@/hooks/account/useCurrentUser'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
-import { useDisplayName } from '@/hooks/pipeline/useDisplayName'
 import { useInquiryMoves } from '@/hooks/pipeline/useInquiryMoves'
 import type { Schema } from '@/lib/api/types'
 import { showActionMenu } from '@/lib/feedback'
 import type { ScreenProps } from '@/lib/navigation/routes'
+import { formatPersonName } from '@/lib/text'
 import { isOpenStage } from '@/server/src/rules/pipeline'
 import { hasPermission } from '@/server/src/rules/workspaces'
 
 export function InquiryScreen({ navigation, route }: ScreenProps<'Inquiry'>): ReactElement {
   const { t } = useTranslation(['pipeline', 'common'])
   const query = useApiQuery('/inquiries/{id}', { params: { id: route.params.inquiryId } })
-  const getDisplayName = useDisplayName()
   const { moveCard, listMoveActions, isPending } = useInquiryMoves()
   const { workspaces } = useCurrentUser()
   const role = workspaces.find(({ id }) => id === query.data?.workspaceId)?.role ?? 'viewer'
   const canWrite = hasPermission(role, 'handleInquiries')
 
   function showMenu(inquiry: Schema<'Inquiry'>): void {
-    showActionMenu(getDisplayName(inquiry.renter.name), [
+    showActionMenu(formatPersonName(inquiry.renter.name), [
       ...(canWrite ? listMoveActions(inquiry, role) : []),
       {
         label: t('inquiry.report'),
@@ -52,7 +51,7 @@ export function InquiryScreen({ navigation, route }: ScreenProps<'Inquiry'>): Re
       <ScreenHeader
         title={t('inquiry.title')}
         trailing={
-          query.isSuccess && (
+          query.data && (
             <IconButton
               icon="ellipsis-horizontal"
               label={t('common:actions.more')}

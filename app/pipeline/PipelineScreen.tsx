@@ -65,7 +65,7 @@ export function PipelineScreen(): ReactElement {
       <QueryView query={{ ...countsQuery, refetch: refetchBoard }} skeleton="cards">
         {(counts) =>
           Object.values(counts).some((count) => count > 0) ? (
-            <Board board={board} counts={counts} />
+            <Board board={board} fallbackCounts={counts} />
           ) : (
             <ScreenBody onRefresh={refetchBoard}>
               <EmptyState icon="albums-outline" {...emptyState} />

@@ -4,8 +4,8 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/common/AppText'
 import { Avatar } from '@/components/common/Avatar'
-import { useDisplayName } from '@/hooks/pipeline/useDisplayName'
 import type { Schema } from '@/lib/api/types'
+import { formatPersonName } from '@/lib/text'
 
 import { IdStatusBadge } from './IdStatusBadge'
 import { StageBadge } from './StageBadge'
@@ -15,7 +15,7 @@ type ApplicantSummaryProps = { inquiry: Schema<'Inquiry'> }
 
 export function ApplicantSummary({ inquiry }: ApplicantSummaryProps): ReactElement {
   const { renter, stage, isWithdrawn, idStatus } = inquiry
-  const name = useDisplayName()(renter.name)
+  const name = formatPersonName(renter.name)
   return (
     <View className="gap-4">
       <View className="flex-row items-center gap-3.5">

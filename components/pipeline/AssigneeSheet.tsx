@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 
 import { Sheet } from '@/components/common/Sheet'
 import { useApiWrite } from '@/hooks/common/useWrite'
-import { useDisplayName } from '@/hooks/pipeline/useDisplayName'
 import { useWorkload } from '@/hooks/pipeline/useWorkload'
 import type { Schema } from '@/lib/api/types'
 import { showSuccessToast } from '@/lib/feedback'
+import { formatPersonName } from '@/lib/text'
 
 import { AssigneeOptions, NO_ASSIGNEE } from './AssigneeOptions'
 import { SheetQueryView } from './SheetQueryView'
@@ -20,7 +20,7 @@ type AssigneeSheetProps = {
 
 export function AssigneeSheet({ workspaceId, card, onClose }: AssigneeSheetProps): ReactElement {
   const { t } = useTranslation('pipeline')
-  const name = useDisplayName()(card.renter.name)
+  const name = formatPersonName(card.renter.name)
   const { query } = useWorkload(workspaceId)
   const assign = useApiWrite('put', '/inquiries/{id}/assignee', {
     onSuccess({ assignee }) {

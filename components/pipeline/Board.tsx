@@ -4,13 +4,14 @@ import { ScrollView } from 'react-native'
 
 import { SCREEN_GUTTER } from '@/constants/theme'
 import { usePermission, useWorkspace } from '@/hooks/account/useCurrentUser'
+import { useApiQuery } from '@/hooks/common/useApiQuery'
 import { useBottomInset } from '@/hooks/common/useBottomInset'
 import { useBoardScroll } from '@/hooks/pipeline/useBoardScroll'
 import { useCardDrag } from '@/hooks/pipeline/useCardDrag'
 import { useInquiryMoves } from '@/hooks/pipeline/useInquiryMoves'
 import { useWorkload } from '@/hooks/pipeline/useWorkload'
 import type { Schema } from '@/lib/api/types'
-import { moveCachedCard, type BoardRequest } from '@/lib/pipeline/boardCache'
+import { COUNTS_PATH, moveCachedCard, type BoardRequest } from '@/lib/pipeline/boardCache'
 import { isOpenStage, listMoveTargets, STAGES, type Stage } from '@/server/src/rules/pipeline'
 import { COLUMN_GAP } from '@/utils/boardLayout'
 
@@ -22,9 +23,15 @@ import { StageChips } from './StageChips'
 
 type Card = Schema<'InquiryCard'>
 
-type BoardProps = { board: BoardRequest; counts: Schema<'StageCounts'> }
+type BoardProps = {
+  board: BoardRequest
+  /** Shown until the counts for `board` have loaded. */
+  fallbackCounts: Schema<'StageCounts'>
+}
 
-export function Board({ board, counts }: BoardProps): ReactElement {
+export function Board({ board, fallbackCounts }: BoardProps): ReactElement {
+  // Read here, so that the render that moves a card also has its new counts.
+  const counts = useApiQuery(COUNTS_PATH, board).data ?? fallbackCounts
   const { id: workspaceId, role } = useWorkspace()
   const canMove = usePermission('handleInquiries')
   const canManage = usePermission('manage')

@@ -8,10 +8,10 @@ import { AppText } from '@/components/common/AppText'
 import { IconButton } from '@/components/common/IconButton'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { CardDrag } from '@/hooks/pipeline/useCardDrag'
-import { useDisplayName } from '@/hooks/pipeline/useDisplayName'
 import type { Schema } from '@/lib/api/types'
 import { showActionMenu, type MenuAction } from '@/lib/feedback'
 import { playSelectionHaptic } from '@/lib/haptics'
+import { formatPersonName } from '@/lib/text'
 
 import { DRAG_DELAY_MS, DraggableCard } from './DraggableCard'
 import { InquiryCardContent } from './InquiryCardContent'
@@ -27,7 +27,7 @@ type BoardCardProps = {
 export function BoardCard({ card, drag, moveActions, onAssign }: BoardCardProps): ReactElement {
   const { t } = useTranslation('pipeline')
   const navigation = useAppNavigation()
-  const name = useDisplayName()(card.renter.name)
+  const name = formatPersonName(card.renter.name)
   const isMovable = moveActions.length > 0
   return (
     <DraggableCard card={card} drag={drag} isEnabled={isMovable}>

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/common/AppText'
 import { Avatar } from '@/components/common/Avatar'
 import { Badge } from '@/components/common/Badge'
-import { useDisplayName } from '@/hooks/pipeline/useDisplayName'
 import { useProgressText } from '@/hooks/pipeline/useProgressText'
 import type { Schema } from '@/lib/api/types'
+import { formatPersonName } from '@/lib/text'
 
 import { IdStatusBadge } from './IdStatusBadge'
 
@@ -18,7 +18,6 @@ type InquiryCardContentProps = { card: Schema<'InquiryCard'> }
 /** Leaves its two right-hand corners free for the buttons that BoardCard lays over it. */
 export function InquiryCardContent({ card }: InquiryCardContentProps): ReactElement {
   const { t } = useTranslation('pipeline')
-  const getDisplayName = useDisplayName()
   const progressText = useProgressText(card)
   const { renter, assignee, months, occupants } = card
   return (
@@ -27,7 +26,7 @@ export function InquiryCardContent({ card }: InquiryCardContentProps): ReactElem
         <Avatar name={renter.name} url={renter.avatarUrl} size={40} />
         <View className="flex-1">
           <AppText variant="bodyBold" numberOfLines={1}>
-            {getDisplayName(renter.name)}
+            {formatPersonName(renter.name)}
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={1}>
             {card.propertyTitle}

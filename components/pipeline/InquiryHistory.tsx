@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 
 import { Card } from '@/components/common/Card'
 import { Section } from '@/components/common/Section'
-import { useDisplayName } from '@/hooks/pipeline/useDisplayName'
 import type { Schema } from '@/lib/api/types'
 import { formatDateTime } from '@/lib/dates'
+import { formatPersonName } from '@/lib/text'
 import { isStageBefore } from '@/server/src/rules/pipeline'
 
 import { TimelineRow } from './TimelineRow'
@@ -22,7 +22,6 @@ function getMarker({ fromStage, toStage }: Move): 'done' | 'stopped' | 'reversed
 
 export function InquiryHistory({ inquiry }: InquiryHistoryProps): ReactElement {
   const { t } = useTranslation('pipeline')
-  const getDisplayName = useDisplayName()
   const newestFirst = [...inquiry.history].reverse()
   return (
     <Section title={t('inquiry.history')}>
@@ -34,7 +33,7 @@ export function InquiryHistory({ inquiry }: InquiryHistoryProps): ReactElement {
             title={
               index === 0 && inquiry.isWithdrawn ? t('withdrawn') : t(`stages.${move.toStage}`)
             }
-            detail={`${getDisplayName(move.authorName)}\n${formatDateTime(move.createdAt)}`}
+            detail={`${formatPersonName(move.authorName)}\n${formatDateTime(move.createdAt)}`}
             isLast={index === newestFirst.length - 1}
           />
         ))}

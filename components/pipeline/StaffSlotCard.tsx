@@ -11,9 +11,9 @@ import { Card } from '@/components/common/Card'
 import { IconButton } from '@/components/common/IconButton'
 import { ListRow } from '@/components/common/ListRow'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
-import { useDisplayName } from '@/hooks/pipeline/useDisplayName'
 import type { Schema } from '@/lib/api/types'
 import { formatDateTime, formatTime } from '@/lib/dates'
+import { formatPersonName } from '@/lib/text'
 
 type StaffSlotCardProps = {
   slot: Schema<'StaffViewingSlot'>
@@ -29,7 +29,6 @@ export function StaffSlotCard({
 }: StaffSlotCardProps): ReactElement {
   const { t } = useTranslation('pipeline')
   const navigation = useAppNavigation()
-  const getDisplayName = useDisplayName()
   const { startsAt, booked, capacity, attendees } = slot
   const hiddenCount = booked - attendees.length
 
@@ -67,7 +66,7 @@ export function StaffSlotCard({
             <ListRow
               key={inquiryId}
               leading={<Avatar name={renter.name} url={renter.avatarUrl} size={36} />}
-              title={getDisplayName(renter.name)}
+              title={formatPersonName(renter.name)}
               onPress={() => navigation.navigate('Inquiry', { inquiryId })}
             />
           ))}

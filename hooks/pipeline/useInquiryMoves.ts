@@ -6,10 +6,9 @@ import { callApi } from '@/lib/api/client'
 import { queryClient } from '@/lib/api/queryClient'
 import type { Schema } from '@/lib/api/types'
 import { confirmAction, showSuccessToast, type MenuAction } from '@/lib/feedback'
+import { formatPersonName } from '@/lib/text'
 import { isStageBefore, listMoveTargets, type Stage } from '@/server/src/rules/pipeline'
 import type { WorkspaceRole } from '@/server/src/rules/workspaces'
-
-import { useDisplayName } from './useDisplayName'
 
 type Card = Schema<'InquiryCard'>
 type Move = { card: Card; toStage: Stage }
@@ -30,7 +29,6 @@ export function getForwardMoveLabel(t: TFunction<'pipeline'>, toStage: Stage): s
 
 export function useInquiryMoves({ onStart, onRefused }: MoveListeners = {}): InquiryMoves {
   const { t } = useTranslation('pipeline')
-  const getDisplayName = useDisplayName()
   const { run, isPending } = useWrite(
     ({ card, toStage }: Move) =>
       callApi('post', '/inquiries/{id}/stage', {
@@ -55,7 +53,7 @@ export function useInquiryMoves({ onStart, onRefused }: MoveListeners = {}): Inq
     const isConfirmed =
       toStage !== 'declined' ||
       (await confirmAction({
-        title: t('move.declineTitle', { name: getDisplayName(card.renter.name) }),
+        title: t('move.declineTitle', { name: formatPersonName(card.renter.name) }),
         message: t('move.declineMessage'),
         confirmLabel: t('move.decline'),
         isDestructive: true

@@ -49,14 +49,6 @@ export function selectOpenInquiry(
   )
 }
 
-/** Every write to a property's inquiries, slots and bookings holds this lock. */
-export function lockProperty(
-  db: Database,
-  propertyId: string
-): Promise<{ workspaceId: string } | undefined> {
-  return db.selectOne('SELECT workspace_id FROM properties WHERE id = ? FOR UPDATE', [propertyId])
-}
-
 export async function insertInquiry(
   db: Database,
   inquiry: Pick<

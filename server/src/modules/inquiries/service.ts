@@ -5,6 +5,7 @@ import { publishEvent } from '../../events.ts'
 import { commonErrors, requireFound } from '../../http/errors.ts'
 import { isOpenStage, isStageBefore, type Stage } from '../../rules/pipeline.ts'
 import { hasPermission, type WorkspaceRole } from '../../rules/workspaces.ts'
+import { lockPropertyRecord } from '../properties/access.ts'
 import { requirePermission } from '../workspaces/service.ts'
 import { notifyStaff, signalInquiryChanged } from './audience.ts'
 import { inquiryOpenedNotification } from './notifications.ts'
@@ -22,7 +23,7 @@ export async function getInquiryRecord(
 /** Locks the inquiry's property, which serializes all writes to its inquiries, slots and leases. */
 export async function lockInquiry(transaction: Context, id: string): Promise<void> {
   const { propertyId } = await getInquiryRecord(transaction, id)
-  await queries.lockProperty(transaction.db, propertyId)
+  await lockPropertyRecord(transaction, propertyId)
 }
 
 /**
@@ -89,7 +90,7 @@ export function openInquiry(
 ): Promise<string> {
   return runInTransaction(context, async (transaction) => {
     const { db, clock } = transaction
-    const { workspaceId } = requireFound(await queries.lockProperty(db, propertyId))
+    const { workspaceId } = await lockPropertyRecord(transaction, propertyId)
     const existing = await queries.selectOpenInquiry(db, propertyId, renterId)
     if (existing) {
       if (isStageBefore(existing.stage, stage)) {

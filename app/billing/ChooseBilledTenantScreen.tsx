@@ -14,8 +14,8 @@ import { useWorkspace } from '@/hooks/account/useCurrentUser'
 import { useApiList } from '@/hooks/common/useApiQuery'
 import { useDebouncedValue } from '@/hooks/common/useDebouncedValue'
 import type { Schema } from '@/lib/api/types'
-import { formatPersonName, joinDetails } from '@/lib/billing/format'
 import type { ScreenProps } from '@/lib/navigation/routes'
+import { formatPersonName, joinDetails } from '@/lib/text'
 
 export function ChooseBilledTenantScreen({
   navigation,

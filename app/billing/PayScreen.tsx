@@ -17,8 +17,8 @@ import type { ScreenProps } from '@/lib/navigation/routes'
 // The socket announces a confirmation at once; polling covers a dropped socket.
 const POLL_INTERVAL_MS = 5000
 
-function isPayable({ status, isOnlinePaymentAvailable }: Schema<'Bill'>): boolean {
-  return status !== 'void' && isOnlinePaymentAvailable
+function isPayable({ status, isTenant, isOnlinePaymentAvailable }: Schema<'Bill'>): boolean {
+  return status !== 'void' && isTenant && isOnlinePaymentAvailable
 }
 
 function renderBody(bill: Schema<'Bill'>): ReactElement {

@@ -14,8 +14,8 @@ import { Screen } from '@/components/common/Screen'
 import { ScreenBody } from '@/components/common/ScreenBody'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { PropertySelectField } from '@/components/listings/PropertySelectField'
+import { useWorkspace } from '@/hooks/account/useCurrentUser'
 import { useAppForm } from '@/hooks/common/useAppForm'
-import { useDiscardGuard } from '@/hooks/common/useDiscardGuard'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import type { Schema } from '@/lib/api/types'
 import {
@@ -55,11 +55,14 @@ function getInitialValues(): UtilityFormValues {
 
 export function UtilitySplitScreen({ navigation }: ScreenProps<'UtilitySplit'>): ReactElement {
   const { t } = useTranslation('billing')
-  const form = useAppForm(utilityFormSchema, getInitialValues())
+  const form = useAppForm(
+    utilityFormSchema,
+    getInitialValues(),
+    `utility-split:${useWorkspace().id}`
+  )
   const { control } = form
   const property = useController({ control, name: 'propertyId' })
   const utility = useController({ control, name: 'utility' })
-  const allowLeaving = useDiscardGuard(form.formState.isDirty)
   const [review, setReview] = useState<Review>()
 
   const preview = useApiWrite('post', '/properties/{id}/utility-splits/preview', {
@@ -70,7 +73,7 @@ export function UtilitySplitScreen({ navigation }: ScreenProps<'UtilitySplit'>):
   const send = useApiWrite('post', '/properties/{id}/utility-splits', {
     successMessage: t('utility.sent'),
     onSuccess: () => {
-      allowLeaving()
+      form.markSaved()
       navigation.goBack()
     }
   })

@@ -1,7 +1,6 @@
 import { TASK_SCREEN_OPTIONS, type Flow } from '@/lib/navigation/flow'
 
 import { BillingScheduleScreen } from './BillingScheduleScreen'
-import { BillingScreen } from './BillingScreen'
 import { BillScreen } from './BillScreen'
 import { ChooseBilledTenantScreen } from './ChooseBilledTenantScreen'
 import { EditBillScreen } from './EditBillScreen'
@@ -13,7 +12,6 @@ import { TransactionsScreen } from './TransactionsScreen'
 import { UtilitySplitScreen } from './UtilitySplitScreen'
 
 export const billingFlow: Flow = {
-  tabs: { Billing: BillingScreen },
   screens: {
     Bill: { component: BillScreen, path: 'bills/:billId' },
     // A wallet returns to the payment's `returnUrl`, which is this path.

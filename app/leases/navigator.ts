@@ -3,15 +3,12 @@ import { TASK_SCREEN_OPTIONS, type Flow } from '@/lib/navigation/flow'
 import { InviteTenantScreen } from './InviteTenantScreen'
 import { IssueLeaseScreen } from './IssueLeaseScreen'
 import { LeaseScreen } from './LeaseScreen'
-import { MyRentalsScreen } from './MyRentalsScreen'
 import { PdfViewerScreen } from './PdfViewerScreen'
 import { RenewLeaseScreen } from './RenewLeaseScreen'
 import { SignLeaseScreen } from './SignLeaseScreen'
 import { TenantInvitationScreen } from './TenantInvitationScreen'
-import { TenantsScreen } from './TenantsScreen'
 
 export const leasesFlow: Flow = {
-  tabs: { MyRentals: MyRentalsScreen, Tenants: TenantsScreen },
   screens: {
     Lease: { component: LeaseScreen, path: 'leases/:leaseId' },
     SignLease: { component: SignLeaseScreen },

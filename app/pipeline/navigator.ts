@@ -5,12 +5,10 @@ import { ApplicationsScreen } from './ApplicationsScreen'
 import { ApplyScreen } from './ApplyScreen'
 import { InquiryScreen } from './InquiryScreen'
 import { NewViewingSlotScreen } from './NewViewingSlotScreen'
-import { PipelineScreen } from './PipelineScreen'
 import { UpcomingViewingsScreen } from './UpcomingViewingsScreen'
 import { ViewingSlotsScreen } from './ViewingSlotsScreen'
 
 export const pipelineFlow: Flow = {
-  tabs: { Pipeline: PipelineScreen },
   screens: {
     Apply: { component: ApplyScreen, options: TASK_SCREEN_OPTIONS },
     Application: { component: ApplicationScreen, path: 'applications/:inquiryId' },

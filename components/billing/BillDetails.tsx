@@ -9,14 +9,9 @@ import { Card } from '@/components/common/Card'
 import { DetailRow } from '@/components/common/DetailRow'
 import { Section } from '@/components/common/Section'
 import type { Schema } from '@/lib/api/types'
-import {
-  formatBillDate,
-  formatPersonName,
-  formatReminderDay,
-  getBillBadge,
-  joinDetails
-} from '@/lib/billing/format'
+import { formatBillDate, formatReminderDay, getBillBadge } from '@/lib/billing/format'
 import { formatDate, formatShortDate, formatTime } from '@/lib/dates'
+import { formatPersonName, joinDetails } from '@/lib/text'
 import { isUnsettled } from '@/server/src/rules/billing'
 import { formatPesos } from '@/server/src/rules/money'
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
+import { Button } from '@/components/common/Button'
 import { Notice } from '@/components/common/Notice'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import type { Schema } from '@/lib/api/types'
@@ -31,18 +33,23 @@ export function BillNotices({ bill }: BillNoticesProps): ReactElement {
   return (
     <>
       {owedRefunds.map((payment) => (
-        <Notice
-          key={payment.id}
-          tone="danger"
-          icon="arrow-undo"
-          title={t('refund.title', { amount: formatPesos(payment.amountPhp) })}
-          message={t('refund.message')}
-          action={
-            bill.canManage
-              ? { label: t('refund.record'), onPress: () => confirmRefund(payment) }
-              : undefined
-          }
-        />
+        <View key={payment.id} className="gap-2">
+          <Notice
+            tone="danger"
+            icon="arrow-undo"
+            title={t('refund.title', { amount: formatPesos(payment.amountPhp) })}
+            message={t('refund.message')}
+          />
+          {bill.canManage && (
+            <Button
+              size="small"
+              variant="secondary"
+              label={t('refund.record')}
+              isBusy={recordRefund.isPending}
+              onPress={() => confirmRefund(payment)}
+            />
+          )}
+        </View>
       ))}
       {bill.voidReason && (
         <Notice

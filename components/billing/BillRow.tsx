@@ -4,13 +4,8 @@ import { Avatar } from '@/components/common/Avatar'
 import { ListRow } from '@/components/common/ListRow'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
-import {
-  formatBillDate,
-  formatBillTitle,
-  formatPersonName,
-  getBillBadge,
-  joinDetails
-} from '@/lib/billing/format'
+import { formatBillDate, formatBillTitle, getBillBadge } from '@/lib/billing/format'
+import { formatPersonName, joinDetails } from '@/lib/text'
 
 import { AmountColumn } from './AmountColumn'
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import { Avatar } from '@/components/common/Avatar'
 import { ListRow } from '@/components/common/ListRow'
-import { formatPersonName } from '@/lib/billing/format'
+import { formatPersonName } from '@/lib/text'
 
 type BilledTenantRowProps = { tenantName: string; propertyTitle: string }
 

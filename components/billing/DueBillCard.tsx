@@ -10,7 +10,8 @@ import { Card } from '@/components/common/Card'
 import { Icon } from '@/components/common/Icon'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
-import { formatBillDate, formatBillTitle, getBillBadge, joinDetails } from '@/lib/billing/format'
+import { formatBillDate, formatBillTitle, getBillBadge } from '@/lib/billing/format'
+import { joinDetails } from '@/lib/text'
 import { formatPesos } from '@/server/src/rules/money'
 
 type DueBillCardProps = { bill: Schema<'BillSummary'> }

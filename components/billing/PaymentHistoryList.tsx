@@ -6,8 +6,9 @@ import { QueryList } from '@/components/common/QueryList'
 import { useApiList } from '@/hooks/common/useApiQuery'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
-import { formatBillTitle, formatPersonName, joinDetails } from '@/lib/billing/format'
+import { formatBillTitle } from '@/lib/billing/format'
 import { formatShortDate } from '@/lib/dates'
+import { formatPersonName, joinDetails } from '@/lib/text'
 
 import { PaymentRow } from './PaymentRow'
 

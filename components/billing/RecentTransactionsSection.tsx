@@ -8,8 +8,9 @@ import { ListRow } from '@/components/common/ListRow'
 import { Section } from '@/components/common/Section'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
-import { formatBillTitle, joinDetails } from '@/lib/billing/format'
+import { formatBillTitle } from '@/lib/billing/format'
 import { formatShortDate } from '@/lib/dates'
+import { joinDetails } from '@/lib/text'
 
 import { AmountColumn } from './AmountColumn'
 

@@ -83,7 +83,7 @@ export function ScheduleForm({ leaseId, billing }: ScheduleFormProps): ReactElem
           subtitle={t('schedule.moveInDetail', {
             deposit: formatPesos(depositPhp),
             date: formatShortDate(offer.moveIn.dueDate),
-            replacedDate: formatShortDate(offer.moveIn.replacedDueDate)
+            replacedDate: formatShortDate(offer.firstDueDate)
           })}
           value={includeMoveInBill}
           onChange={setIncludeMoveInBill}

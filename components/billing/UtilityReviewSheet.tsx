@@ -8,7 +8,7 @@ import { Button } from '@/components/common/Button'
 import { ListRow } from '@/components/common/ListRow'
 import { Sheet } from '@/components/common/Sheet'
 import type { Schema } from '@/lib/api/types'
-import { formatPersonName, joinDetails } from '@/lib/billing/format'
+import { formatPersonName, joinDetails } from '@/lib/text'
 
 import { AmountColumn } from './AmountColumn'
 import { UtilityCalculation } from './UtilityCalculation'

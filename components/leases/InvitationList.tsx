@@ -15,6 +15,7 @@ import { useApiList } from '@/hooks/common/useApiQuery'
 import { useInvitationActions } from '@/hooks/leases/useInvitationActions'
 import type { Schema } from '@/lib/api/types'
 import { formatShortDate } from '@/lib/dates'
+import { joinDetails } from '@/lib/text'
 import { formatPesos } from '@/server/src/rules/money'
 import { formatPhoneNumber } from '@/utils/phoneNumbers'
 
@@ -39,7 +40,7 @@ export function InvitationList({ inviteAction }: InvitationListProps): ReactElem
             {formatPhoneNumber(identifier)}
           </AppText>
           <AppText variant="detail" color="muted">
-            {[property.title, details.filter(Boolean).join(' · ')].filter(Boolean).join('\n')}
+            {[property.title, joinDetails(details)].filter(Boolean).join('\n')}
           </AppText>
           <View className="flex-row pt-1">
             {invitation.status === 'pending' ? (

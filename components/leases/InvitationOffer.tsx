@@ -13,6 +13,7 @@ import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import type { Schema } from '@/lib/api/types'
 import { useSessionStore } from '@/lib/stores/session'
+import { joinDetails } from '@/lib/text'
 
 import { LeaseTermsCard } from './LeaseTermsCard'
 
@@ -55,9 +56,7 @@ export function InvitationOffer({ token, offer }: InvitationOfferProps): ReactEl
       )}
       <PageHeading
         title={property.title || t('listings:untitled')}
-        subtitle={[unitLabel, t('offer.invitedBy', { name: workspaceName })]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinDetails([unitLabel, t('offer.invitedBy', { name: workspaceName })])}
       />
       <LeaseTermsCard terms={offer} />
       <AppText variant="detail" color="muted">

@@ -13,13 +13,14 @@ import { useOpenConversation } from '@/hooks/chat/useOpenConversation'
 import type { Schema } from '@/lib/api/types'
 import { useDevice } from '@/lib/device/DeviceServices'
 import { showErrorToast } from '@/lib/feedback'
+import { formatPersonName } from '@/lib/text'
 import { formatPhoneNumber } from '@/utils/phoneNumbers'
 
 type LeaseContactCardProps = { lease: Schema<'Lease'> }
 
 /** The other party. Their email and number appear once the lease is signed. */
 export function LeaseContactCard({ lease }: LeaseContactCardProps): ReactElement {
-  const { t } = useTranslation(['leases', 'common'])
+  const { t } = useTranslation('leases')
   const { openUrl } = useDevice()
   const conversation = useOpenConversation()
   const { contact, tenant } = lease
@@ -44,7 +45,7 @@ export function LeaseContactCard({ lease }: LeaseContactCardProps): ReactElement
           <AppText variant="caption" color="muted">
             {isTenant ? t('contact.landlord') : tenantRole}
           </AppText>
-          <AppText variant="bodyBold">{name || t('common:deletedUser')}</AppText>
+          <AppText variant="bodyBold">{formatPersonName(name)}</AppText>
           {details.map((detail) => (
             <AppText key={detail} selectable variant="detail" color="muted">
               {detail}

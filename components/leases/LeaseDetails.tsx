@@ -33,6 +33,11 @@ export function LeaseDetails({ lease }: LeaseDetailsProps): ReactElement {
   const phase = getLeasePhase(lease, getToday())
   const wasCancelledBeforeStart = endDate < startDate && originalEndDate !== null
 
+  // Staff come here to bill, so they see this first; a tenant's bills are on My Rentals.
+  const billingSection = lease.tenantSignedAt && (
+    <LeaseBillingSection leaseId={leaseId} workspaceId={lease.workspaceId} party={party} />
+  )
+
   function renderFooter(): ReactElement | undefined {
     if (party === 'tenant' && phase === 'unsigned') {
       return (
@@ -70,6 +75,7 @@ export function LeaseDetails({ lease }: LeaseDetailsProps): ReactElement {
         terms={wasCancelledBeforeStart ? { ...lease, endDate: originalEndDate } : lease}
         badge={<LeaseBadge lease={lease} />}
       />
+      {party === 'workspace' && billingSection}
       <LeaseContactCard lease={lease} />
       <LeaseDocumentCard lease={lease} />
       {previousLeaseId && (
@@ -79,9 +85,7 @@ export function LeaseDetails({ lease }: LeaseDetailsProps): ReactElement {
           onPress={() => navigation.navigate('Lease', { leaseId: previousLeaseId })}
         />
       )}
-      {lease.tenantSignedAt && (
-        <LeaseBillingSection leaseId={leaseId} workspaceId={lease.workspaceId} party={party} />
-      )}
+      {party === 'tenant' && billingSection}
     </ScreenBody>
   )
 }

@@ -12,6 +12,7 @@ import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
 import { getToday } from '@/lib/dates'
 import { formatLeasePeriod } from '@/lib/leasePeriod'
+import { joinDetails } from '@/lib/text'
 import { getElapsedFraction, getLeasePhase } from '@/utils/leases'
 
 import { LeaseBadge } from './LeaseBadge'
@@ -36,7 +37,7 @@ export function RentalCard({ lease }: RentalCardProps): ReactElement {
       <View className="-my-2">
         <PropertySummaryRow
           property={lease.property}
-          subtitle={[lease.unitLabel, formatLeasePeriod(lease)].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([lease.unitLabel, formatLeasePeriod(lease)])}
         />
       </View>
       {(phase === 'active' || phase === 'ending') && (

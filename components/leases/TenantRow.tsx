@@ -9,6 +9,7 @@ import { ListRow } from '@/components/common/ListRow'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
 import { formatShortDate } from '@/lib/dates'
+import { formatPersonName, joinDetails } from '@/lib/text'
 import { formatPesos } from '@/server/src/rules/money'
 
 import { LeaseBadge } from './LeaseBadge'
@@ -16,7 +17,7 @@ import { LeaseBadge } from './LeaseBadge'
 type TenantRowProps = { lease: Schema<'LeaseSummary'> }
 
 export function TenantRow({ lease }: TenantRowProps): ReactElement {
-  const { t } = useTranslation(['leases', 'common'])
+  const { t } = useTranslation('leases')
   const navigation = useAppNavigation()
   const { tenant, unitLabel, status, endReason } = lease
   const hasTakenEffect =
@@ -26,8 +27,8 @@ export function TenantRow({ lease }: TenantRowProps): ReactElement {
     : t('tenants.from', { date: formatShortDate(lease.startDate) })
   return (
     <ListRow
-      title={tenant.name || t('common:deletedUser')}
-      subtitle={[unitLabel, date].filter(Boolean).join(' · ')}
+      title={formatPersonName(tenant.name)}
+      subtitle={joinDetails([unitLabel, date])}
       leading={<Avatar name={tenant.name} url={tenant.avatarUrl} />}
       trailing={
         <View className="max-w-[45%] items-end gap-0.5">

@@ -6,6 +6,7 @@ import {
   sendWebhook,
   startPayment
 } from '../../server/test/support/billing.ts'
+import { waitForPdf } from '../support/pdf.ts'
 import { test } from '../support/test.ts'
 
 const today = toManilaDate(new Date())
@@ -37,7 +38,7 @@ test("the renter's bills and history", async ({ app, page, t }) => {
 })
 
 test('pay', async ({ app, page, server, t }) => {
-  const tenancy = await createTenancy(server)
+  const tenancy = await createTenancy(server, { startDate: today, endDate: addDays(today, 364) })
   const items = [
     { label: 'Rent', amountPhp: 3800 },
     { label: 'Electricity', amountPhp: 462 },
@@ -158,6 +159,12 @@ test('statements and schedules', async ({ app, server, t }) => {
   await app.press(t('actions.more'))
   await app.capture('billing/bill-menu')
 
+  await app.press(t('billing:bill.edit'))
+  await app.expectText(t('billing:reminders.hint'))
+  await app.capture('billing/bill-edit')
+
+  await app.press(t('actions.close'))
+  await app.press(t('actions.more'))
   await app.press(t('billing:bill.viewLease'))
   await app.press(t('billing:schedule.monthlyAmount', { amount: '₱5,000' }))
   await app.expectText(t('billing:schedule.futureOnly'))
@@ -171,4 +178,29 @@ test('statements and schedules', async ({ app, server, t }) => {
   await app.setOffline(true)
   await app.expectText(t('offline.title'))
   await app.capture('billing/dashboard-offline')
+})
+
+test('pending, paid and void bills', async ({ app, page, server, t }) => {
+  const tenancy = await createTenancy(server, { startDate: today, endDate: addDays(today, 364) })
+  const dueDate = addDays(today, 5)
+  const bill = await createBill(tenancy, 5000, { dueDate })
+  await startPayment(tenancy, bill.id)
+  await app.open({ user: tenancy.tenant, link: `/bills/${bill.id}` })
+  await app.expectText(t('billing:bill.pendingNotice'))
+  await app.capture('billing/bill-pending')
+
+  await payBill(server, tenancy, bill.id)
+  await app.press(t('billing:bill.acknowledgement'))
+  await waitForPdf(page)
+  await app.capture('billing/acknowledgement')
+
+  const mistakenBill = await createBill(tenancy, 5200, { dueDate })
+  await app.open({ user: tenancy.landlord, mode: 'managing', link: `/bills/${mistakenBill.id}` })
+  await app.expectText(t('billing:bill.details'))
+  await app.press(t('actions.more'))
+  await app.press(t('billing:close.cancelled.action'))
+  await app.capture('billing/void')
+  await page.getByRole('dialog').getByRole('button').last().click()
+  await app.expectText(t('billing:bill.reissue'))
+  await app.capture('billing/bill-void')
 })

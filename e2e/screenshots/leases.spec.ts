@@ -7,16 +7,11 @@ import {
   sendInvitation
 } from '../../server/test/support/leases.ts'
 import { createUser } from '../../server/test/support/users.ts'
+import { waitForPdf } from '../support/pdf.ts'
 import { test } from '../support/test.ts'
 
 const today = toManilaDate(new Date())
 const terms = { startDate: addDays(today, 21), endDate: addDays(today, 385), unitLabel: 'Bed 4B' }
-
-async function waitForPdf(page) {
-  await page.getByTitle('PDF').waitFor()
-  // Chromium's PDF plugin exposes no event for its first paint.
-  await page.waitForTimeout(2500)
-}
 
 test('rentals and tenants with sample content', async ({ app, page, t }) => {
   test.slow()

@@ -8,14 +8,6 @@ type BillSummary = Schema<'BillSummary'>
 
 export type StatusBadge = { label: string; tone: Tone }
 
-export function joinDetails(details: (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ')
-}
-
-export function formatPersonName(name: string): string {
-  return name || i18n.t('deletedUser')
-}
-
 /** Formats YYYY-MM as "January 2027". */
 export function formatMonth(month: string): string {
   return formatPattern(`${month}-01`, 'MMMM yyyy')

@@ -28,6 +28,7 @@ CREATE TABLE leases (
     CONCAT(LPAD(CHAR_LENGTH(IFNULL(unit_label, '')), 2, '0'), IFNULL(unit_label, ''))
   ) STORED,
   KEY tenant_list (workspace_id, is_current, property_id, unit_sort_key, id),
+  KEY tenant_counts (workspace_id, is_current, status, end_date),
   KEY renewals (previous_lease_id),
   KEY (tenant_id, is_current, id),
   KEY (property_id, end_date),

@@ -63,7 +63,7 @@ export const leaseBilling: Schema<'LeaseBilling'> = {
   schedule: null,
   offer: {
     firstDueDate: '2099-02-05',
-    moveIn: { dueDate: '2099-02-01', replacedDueDate: '2099-02-05', isSuggested: true }
+    moveIn: { dueDate: '2099-02-01', isSuggested: true }
   },
   tenantName: 'Bea Santos',
   propertyTitle: 'Bedspace near UST',

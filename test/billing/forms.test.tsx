@@ -7,6 +7,7 @@ import { NewStatementScreen } from '@/app/billing/NewStatementScreen'
 import { PayoutSettingsScreen } from '@/app/billing/PayoutSettingsScreen'
 import { UtilitySplitScreen } from '@/app/billing/UtilitySplitScreen'
 import { utilityFormSchema } from '@/lib/billing/utilityForm'
+import { useFormDraftStore } from '@/lib/stores/formDrafts'
 
 import { createPage, getRequestBodies, mockApi } from '../support/mockApi'
 import { renderScreen } from '../support/renderScreen'
@@ -125,6 +126,19 @@ describe('a utility split', () => {
     await pressButton('Review split')
 
     await waitFor(() => expect(screen.getAllByText('This is required')).toHaveLength(4))
+  })
+
+  test('typed readings are restored when the form opens again', async () => {
+    await renderScreen(UtilitySplitScreen, { user: landlord })
+    await typeText('Current reading', '441')
+    await waitFor(() =>
+      expect(useFormDraftStore.getState().valuesByKey).toHaveProperty('utility-split:workspace-1')
+    )
+    screen.unmount()
+
+    await renderScreen(UtilitySplitScreen, { user: landlord })
+
+    expect(await screen.findByLabelText('Current reading')).toHaveDisplayValue('441')
   })
 
   test.each([

@@ -92,3 +92,10 @@ test('without online payment, Pay says that it is not set up', async () => {
 
   expect(await screen.findByText(/Online payment isn't set up/)).toBeOnTheScreen()
 })
+
+test("a landlord who opens a tenant's Pay link sees the bill and starts no payment", async () => {
+  await renderPay({ isTenant: false })
+
+  expect(await screen.findByText('Details')).toBeOnTheScreen()
+  expect(getRequestBodies('post', PAYMENTS_URL)).toEqual([])
+})

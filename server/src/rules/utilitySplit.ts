@@ -1,4 +1,5 @@
-import { countDaysBetween, type CalendarDate } from './calendar.ts'
+import { countDaysBetween } from './calendar.ts'
+import type { DateRange } from './vacancy.ts'
 
 export const UTILITIES = ['electricity', 'water', 'internet', 'gas'] as const
 export const MAX_METER_READING = 99_999_999
@@ -8,8 +9,6 @@ export const MAX_UTILITY_PERIOD_DAYS = 366
 
 export type Utility = (typeof UTILITIES)[number]
 export type Meter = { previousReading: number; currentReading: number; ratePhp: number }
-/** Both dates are inclusive. */
-export type DateRange = { startDate: CalendarDate; endDate: CalendarDate }
 
 const METER_SCALE = 10 ** METER_DECIMAL_COUNT
 

@@ -1,15 +1,18 @@
 import { describe, expect, test } from 'vitest'
 
 import { setUserStatus } from '../../src/modules/accounts/service.ts'
-import { toInstant } from '../../src/rules/calendar.ts'
+import { HOUR_MS, toInstant } from '../../src/rules/calendar.ts'
 import {
   createRentItems,
   createTenancy,
   listBills,
   payBill,
   saveSchedule,
+  sendWebhook,
+  startPayment,
   type Tenancy
 } from '../support/billing.ts'
+import { signLease } from '../support/leases.ts'
 import { listNotifications } from '../support/notifications.ts'
 import { startTestServer } from '../support/testServer.ts'
 
@@ -108,6 +111,28 @@ describe('creating a schedule', () => {
     expect(await listDueDates(tenancy)).toEqual(['2027-01-11', '2027-02-05'])
   })
 
+  test('a one-month lease is offered its only due date just after that date', async () => {
+    const terms = { startDate: '2027-01-05', endDate: '2027-02-04' }
+    const { landlord, lease } = await createTenancy(server, terms)
+
+    const { body } = await landlord.api.get(`/leases/${lease.id}/billing-schedule`)
+
+    expect(body.offer.firstDueDate).toBe('2027-01-05')
+  })
+
+  test('a renewal signed just after its first due date is offered that date', async () => {
+    const terms = { startDate: '2026-01-01', endDate: '2026-12-31' }
+    const { landlord, tenant, lease } = await createTenancy(server, terms)
+    const { body: renewal } = await landlord.api
+      .post(`/leases/${lease.id}/renewal`, { endDate: '2027-12-31', rentPhp: 5000 })
+      .expect(200)
+    await signLease(tenant, renewal.id).expect(200)
+
+    const { body } = await landlord.api.get(`/leases/${renewal.id}/billing-schedule`)
+
+    expect(body.offer).toEqual({ firstDueDate: '2027-01-05', moveIn: null })
+  })
+
   test('concurrent saves issue one move-in bill', async () => {
     const tenancy = await createTenancy(server, { startDate: '2027-02-01' })
 
@@ -185,6 +210,55 @@ describe('ending a lease early', () => {
 
     expect(await listBills(tenancy)).toMatchObject([{ status: 'paid' }])
   })
+
+  test('the move-in bill of a tenant who moved in stays owed', async () => {
+    const tenancy = await createTenancy(server, { startDate: '2027-01-10' })
+    await saveSchedule(tenancy, { includeMoveInBill: true }).expect(200)
+
+    await endLease(tenancy, '2027-01-31')
+
+    expect(await listBills(tenancy)).toMatchObject([{ kind: 'move_in', status: 'unpaid' }])
+  })
+
+  describe('while a bill due after the new end date is pending', () => {
+    async function endLeaseDuringPayment() {
+      const tenancy = await createScheduledTenancy()
+      await runJobOn('2027-02-26')
+      const [bill] = await listBills(tenancy)
+      const payment = await startPayment(tenancy, String(bill?.id))
+      await endLease(tenancy, '2027-02-28')
+      return { tenancy, payment }
+    }
+
+    test.each([
+      ['succeeded', 'paid'],
+      ['failed', 'void']
+    ] as const)('a payment that %s leaves it %s', async (paymentStatus, status) => {
+      const { tenancy, payment } = await endLeaseDuringPayment()
+
+      await sendWebhook(server, payment, paymentStatus)
+
+      expect(await listBills(tenancy)).toMatchObject([{ status }])
+    })
+
+    test('a payment that expires leaves it void', async () => {
+      const { tenancy } = await endLeaseDuringPayment()
+
+      server.clock.advance(HOUR_MS)
+      await server.runJob('expire-pending-payments')
+
+      expect(await listBills(tenancy)).toMatchObject([{ status: 'void' }])
+    })
+  })
+})
+
+test('cancelling a lease before it starts voids its move-in bill', async () => {
+  const tenancy = await createTenancy(server, { startDate: '2027-02-01' })
+  await saveSchedule(tenancy, { includeMoveInBill: true }).expect(200)
+
+  await tenancy.landlord.api.post(`/leases/${tenancy.lease.id}/cancellation`).expect(200)
+
+  expect(await listBills(tenancy)).toMatchObject([{ kind: 'move_in', status: 'void' }])
 })
 
 describe('account status', () => {

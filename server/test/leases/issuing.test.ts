@@ -85,6 +85,16 @@ test('signing moves the inquiry to lease_signed', async () => {
   expect((await getInquiryRecord(server.context, inquiry.id)).stage).toBe('lease_signed')
 })
 
+test('cancelling a signed lease returns its inquiry to approved', async () => {
+  const { landlord, tenant, inquiry, issueLease } = await createApplicant()
+  const { body: lease } = await issueLease()
+  await signLease(tenant, lease.id).expect(200)
+
+  await landlord.api.post(`/leases/${lease.id}/cancellation`).expect(200)
+
+  expect((await getInquiryRecord(server.context, inquiry.id)).stage).toBe('approved')
+})
+
 test('a declined applicant cannot sign', async () => {
   const { landlord, tenant, inquiry, issueLease } = await createApplicant()
   const { body: lease } = await issueLease()

@@ -34,6 +34,8 @@ export type BillRow = BillSummaryRow & {
   reminderDaysJson: string
   voidNote: string | null
   utilityShareJson: string | null
+  /** Rent due after the lease's last day, or the move-in bill of a cancelled lease. */
+  isOutsideLease: boolean
   createdAt: Date
 }
 
@@ -59,7 +61,9 @@ export const SUMMARY_JOINS = `JOIN leases l ON l.id = b.lease_id
 export function selectBill(db: Database, billId: string): Promise<BillRow | undefined> {
   return db.selectOne(
     `SELECT ${SUMMARY_COLUMNS}, b.workspace_id, w.name AS workspace_name, b.tenant_id,
-       b.reminder_days_json, b.void_note, b.utility_share_json, b.created_at
+       b.reminder_days_json, b.void_note, b.utility_share_json, b.created_at,
+       ((b.kind = 'scheduled' AND b.scheduled_due_date > l.end_date)
+         OR (b.kind = 'move_in' AND l.end_date < l.start_date)) AS is_outside_lease
      FROM bills b ${SUMMARY_JOINS} JOIN workspaces w ON w.id = b.workspace_id WHERE b.id = ?`,
     [billId]
   )
@@ -160,16 +164,8 @@ export async function updateBillVoided(
   )
 }
 
-export function selectScheduledBillsAfter(
-  db: Database,
-  leaseId: string,
-  date: CalendarDate
-): Promise<{ id: string }[]> {
-  return db.selectAll(
-    `SELECT id FROM bills
-     WHERE lease_id = ? AND scheduled_due_date > ? AND kind = 'scheduled' AND state = 'open'`,
-    [leaseId, date]
-  )
+export function selectOpenBillIds(db: Database, leaseId: string): Promise<{ id: string }[]> {
+  return db.selectAll("SELECT id FROM bills WHERE lease_id = ? AND state = 'open'", [leaseId])
 }
 
 export async function selectLastScheduledDueDate(

@@ -1,12 +1,13 @@
 import type { Context } from '../../context.ts'
 import type { Module } from '../../module.ts'
 import { billRoutes } from './billRoutes.ts'
+import { trimBilling } from './leaseEnd.ts'
 import { listBillHistory } from './lists.ts'
 import { deleteOwnedPayoutAccounts, selectOwnedPayoutAccounts } from './payoutQueries.ts'
 import { sendBillReminders } from './reminders.ts'
 import { createScheduledBills } from './scheduledBills.ts'
 import { deleteUserSchedules } from './scheduleQueries.ts'
-import { offerSchedule, trimSchedule } from './schedules.ts'
+import { offerSchedule } from './schedules.ts'
 import { workspaceBillingRoutes } from './workspaceRoutes.ts'
 
 async function exportUserData(context: Context, userId: string): Promise<Record<string, unknown>> {
@@ -24,7 +25,7 @@ export const billingModule: Module = {
   ],
   listeners: {
     leaseSigned: (context, { leaseId }) => offerSchedule(context, leaseId),
-    leaseShortened: (context, { leaseId }) => trimSchedule(context, leaseId),
+    leaseShortened: (context, { leaseId }) => trimBilling(context, leaseId),
     // Bills and payments are retained. They store no name, so erasure detaches them.
     userErased: async ({ db }, { userId }) => {
       await deleteUserSchedules(db, userId)

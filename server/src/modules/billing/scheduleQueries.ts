@@ -1,6 +1,7 @@
 import type { Database } from '../../database/database.ts'
 import type { LineItem } from '../../rules/billing.ts'
 import type { CalendarDate } from '../../rules/calendar.ts'
+import { lockLease } from '../leases/queries.ts'
 
 export type ScheduleRow = {
   leaseId: string
@@ -35,7 +36,7 @@ export function selectTenantSchedules(db: Database, tenantId: string): Promise<S
 
 /** Locks the lease and then its schedule, which may not exist yet. */
 export async function lockLeaseSchedule(db: Database, leaseId: string): Promise<void> {
-  await db.selectOne('SELECT id FROM leases WHERE id = ? FOR UPDATE', [leaseId])
+  await lockLease(db, leaseId)
   await db.selectOne('SELECT lease_id FROM billing_schedules WHERE lease_id = ? FOR UPDATE', [
     leaseId
   ])

@@ -1,19 +1,12 @@
 import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
-import { requireFound } from '../../http/errors.ts'
-import {
-  getBillStatus,
-  getDueDateOnOrAfter,
-  isVoidable,
-  sumLineItems,
-  type LineItem
-} from '../../rules/billing.ts'
+import { getDueDateOnOrAfter, sumLineItems, type LineItem } from '../../rules/billing.ts'
 import { addDays, addMonths, toManilaDate, type CalendarDate } from '../../rules/calendar.ts'
 import { getLeaseRecord, requireLeaseParty, type LeaseRecord } from '../leases/access.ts'
 import { sendNotifications, signalDataChanged } from '../notifications/delivery.ts'
 import { listAdminIds } from '../workspaces/service.ts'
-import { lockBill, selectLastScheduledDueDate, selectScheduledBillsAfter } from './billQueries.ts'
-import { issueBills, markBillVoided, requireBillableLease } from './bills.ts'
+import { selectLastScheduledDueDate } from './billQueries.ts'
+import { issueBills, requireBillableLease } from './bills.ts'
 import { billingErrors } from './errors.ts'
 import { scheduleOfferTemplate } from './notifications.ts'
 import { advanceSchedules } from './scheduledBills.ts'
@@ -21,24 +14,28 @@ import * as queries from './scheduleQueries.ts'
 import type { LeaseBilling, ScheduleBody } from './schemas.ts'
 
 // A lease that began longer ago than this belongs to a tenant who has already moved in.
-const MOVE_IN_SUGGESTION_DAYS = 14
+const NEW_LEASE_DAYS = 14
 
-type ScheduleStart = NonNullable<LeaseBilling['offer']> & { earliestDate: CalendarDate }
+type ScheduleStart = NonNullable<LeaseBilling['offer']> & {
+  earliestDate: CalendarDate
+  /** The first due date from today on, which a request without `firstDueDate` gets. */
+  nextDueDate: CalendarDate
+}
 
 async function getScheduleStart(context: Context, lease: LeaseRecord): Promise<ScheduleStart> {
   const today = toManilaDate(context.clock.now())
   const lastBilledDate = await selectLastScheduledDueDate(context.db, lease.id)
   const earliestDate = lastBilledDate ? addDays(lastBilledDate, 1) : lease.startDate
   const startDate = earliestDate > today ? earliestDate : today
-  const firstDueDate = getDueDateOnOrAfter(startDate, lease.dueDay)
-  // A renewal's deposit was collected under the lease that it renews.
-  if (lastBilledDate || lease.previousLeaseId) return { earliestDate, firstDueDate, moveIn: null }
+  const nextDueDate = getDueDateOnOrAfter(startDate, lease.dueDay)
 
-  const isSuggested = lease.startDate >= addDays(today, -MOVE_IN_SUGGESTION_DAYS)
-  // A new tenant's first due date may have just passed; skipping it would drop a month's rent.
-  const replacedDueDate = getDueDateOnOrAfter(isSuggested ? lease.startDate : today, lease.dueDay)
-  const moveIn = { dueDate: startDate, replacedDueDate, isSuggested }
-  return { earliestDate, firstDueDate, moveIn }
+  const isNewLease = lease.startDate >= addDays(today, -NEW_LEASE_DAYS)
+  // A new lease's first due date may have just passed; skipping it would drop a month's rent.
+  const firstDueDate = isNewLease ? getDueDateOnOrAfter(earliestDate, lease.dueDay) : nextDueDate
+  // A renewal's deposit was collected under the lease that it renews.
+  const moveIn =
+    lastBilledDate || lease.previousLeaseId ? null : { dueDate: startDate, isSuggested: isNewLease }
+  return { earliestDate, nextDueDate, firstDueDate, moveIn }
 }
 
 function toSchedule(row: queries.ScheduleRow): LeaseBilling['schedule'] {
@@ -67,7 +64,7 @@ async function createSchedule(
   const start = await getScheduleStart(transaction, lease)
   if (body.includeMoveInBill && !start.moveIn) throw billingErrors.move_in_already_billed()
   const moveIn = body.includeMoveInBill ? start.moveIn : null
-  const firstDueDate = body.firstDueDate ?? moveIn?.replacedDueDate ?? start.firstDueDate
+  const firstDueDate = body.firstDueDate ?? (moveIn ? start.firstDueDate : start.nextDueDate)
   const isValidDate =
     firstDueDate >= start.earliestDate &&
     firstDueDate <= lease.endDate &&
@@ -130,18 +127,4 @@ export async function offerSchedule(transaction: Context, leaseId: string): Prom
   const request = { params: lease, path: `/leases/${leaseId}`, actorId: lease.tenantId }
   const requests = adminIds.map((userId) => ({ ...request, userId }))
   await sendNotifications(transaction, scheduleOfferTemplate, requests)
-}
-
-/** Voids scheduled bills due after the lease's new end date, unless they are paid or pending. */
-export async function trimSchedule(transaction: Context, leaseId: string): Promise<void> {
-  const { db, clock } = transaction
-  await queries.lockLeaseSchedule(db, leaseId)
-  await advanceSchedules(transaction, [leaseId])
-  const { endDate } = await getLeaseRecord(transaction, leaseId)
-  for (const { id } of await selectScheduledBillsAfter(db, leaseId, endDate)) {
-    const bill = requireFound(await lockBill(db, id))
-    if (isVoidable(getBillStatus(bill, clock.now()))) {
-      await markBillVoided(transaction, bill, { reason: 'lease_ended' })
-    }
-  }
 }

@@ -150,11 +150,10 @@ export const leaseBillingSchema = z
     /** What a new schedule would start from; null when no due date is left. */
     offer: z
       .object({
+        /** Suggested, and the date that a move-in bill replaces. May be past on a new lease. */
         firstDueDate: dateOutput,
         /** Null on a renewal, and once rent has been billed on the lease. */
-        moveIn: z
-          .object({ dueDate: dateOutput, replacedDueDate: dateOutput, isSuggested: z.boolean() })
-          .nullable()
+        moveIn: z.object({ dueDate: dateOutput, isSuggested: z.boolean() }).nullable()
       })
       .nullable(),
     tenantName: z.string(),

@@ -7,9 +7,9 @@ import {
   countOverlapDays,
   getMeterTotal,
   splitByWeight,
-  type DateRange,
   type Utility
 } from '../../rules/utilitySplit.ts'
+import type { DateRange } from '../../rules/vacancy.ts'
 import { requireWorkspaceProperty } from '../properties/access.ts'
 import type { BillDraft } from './billQueries.ts'
 import { issueBills } from './bills.ts'

@@ -1,5 +1,5 @@
 import type { Database } from '../../database/database.ts'
-import type { DateRange } from '../../rules/utilitySplit.ts'
+import type { DateRange } from '../../rules/vacancy.ts'
 
 export type OccupancyRow = DateRange & {
   leaseId: string

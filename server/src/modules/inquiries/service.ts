@@ -126,3 +126,15 @@ export function markLeaseSigned(
     await signalInquiryChanged(transaction, inquiry)
   })
 }
+
+/** Returns a `lease_signed` inquiry to `approved`. The caller holds the property lock. */
+export async function markLeaseCancelled(
+  transaction: Context,
+  inquiryId: string,
+  authorId: string
+): Promise<void> {
+  const inquiry = await getInquiryRecord(transaction, inquiryId)
+  if (inquiry.stage !== 'lease_signed') return
+  await recordStageMove(transaction, inquiry, 'approved', authorId)
+  await signalInquiryChanged(transaction, inquiry)
+}

@@ -106,7 +106,7 @@ export function selectTenantCounts(
        COUNT(IF(${IS_ENDING}, 1, NULL)) AS ending_count,
        (SELECT COUNT(*) FROM tenant_invitations WHERE workspace_id = ? AND status = 'pending')
          AS invitation_count
-     FROM leases l WHERE l.workspace_id = ? AND l.is_current = TRUE`,
+     FROM leases l FORCE INDEX (tenant_counts) WHERE l.workspace_id = ? AND l.is_current = TRUE`,
     [endingByDate, workspaceId, workspaceId]
   )
 }

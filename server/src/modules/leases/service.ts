@@ -2,6 +2,7 @@ import type { Context } from '../../context.ts'
 import { publishEvent } from '../../events.ts'
 import { addDays, toManilaDate, type CalendarDate } from '../../rules/calendar.ts'
 import type { LeaseEndReason } from '../../rules/leases.ts'
+import { markLeaseCancelled } from '../inquiries/service.ts'
 import { requireLeaseParty, requireManagedLease, type LeaseRecord } from './access.ts'
 import { publishLeaseChange, runWithLockedLease } from './changes.ts'
 import { deleteLeaseDocument } from './documentQueries.ts'
@@ -58,6 +59,7 @@ export async function cancelLease(
     if (lease.status === 'active' && lease.startDate <= toManilaDate(transaction.clock.now())) {
       throw leaseErrors.lease_already_started()
     }
+    if (lease.inquiryId) await markLeaseCancelled(transaction, lease.inquiryId, userId)
     return cancelAsLandlord(transaction, lease)
   })
 }

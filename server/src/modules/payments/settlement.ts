@@ -2,6 +2,7 @@ import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { requireFound } from '../../http/errors.ts'
 import { lockBill, updateBillPaid, type BillRow } from '../billing/billQueries.ts'
+import { voidBillIfOutsideLease } from '../billing/leaseEnd.ts'
 import { sendNotifications, signalDataChanged } from '../notifications/delivery.ts'
 import { listAdminIds, requirePermission } from '../workspaces/service.ts'
 import { paymentErrors } from './errors.ts'
@@ -47,6 +48,7 @@ async function recordSuccess(
 async function recordFailure(transaction: Context, bill: BillRow): Promise<void> {
   await queries.failOpenPayment(transaction.db, bill.id, 'declined')
   await notifyUsers(transaction, templates.paymentFailedTemplate, [bill.tenantId], bill)
+  await voidBillIfOutsideLease(transaction, bill.id)
   signalDataChanged(transaction, await listAdminIds(transaction, bill.workspaceId))
 }
 
@@ -74,6 +76,7 @@ async function expireLapsedPayment(transaction: Context, billId: string): Promis
   const bill = requireFound(await lockBill(transaction.db, billId))
   if (!bill.pendingUntil || bill.pendingUntil > transaction.clock.now()) return
   await queries.failOpenPayment(transaction.db, billId, 'expired')
+  await voidBillIfOutsideLease(transaction, billId)
   const adminIds = await listAdminIds(transaction, bill.workspaceId)
   signalDataChanged(transaction, [bill.tenantId, ...adminIds])
 }

@@ -33,7 +33,7 @@ export function LeaseDetails({ lease }: LeaseDetailsProps): ReactElement {
   const phase = getLeasePhase(lease, getToday())
   const wasCancelledBeforeStart = endDate < startDate && originalEndDate !== null
 
-  // Staff come here to bill, so they see this first; a tenant's bills are on My Rentals.
+  // Staff come here to bill, so they see this above the contract.
   const billingSection = lease.tenantSignedAt && (
     <LeaseBillingSection leaseId={leaseId} workspaceId={lease.workspaceId} party={party} />
   )
@@ -75,8 +75,8 @@ export function LeaseDetails({ lease }: LeaseDetailsProps): ReactElement {
         terms={wasCancelledBeforeStart ? { ...lease, endDate: originalEndDate } : lease}
         badge={<LeaseBadge lease={lease} />}
       />
-      {party === 'workspace' && billingSection}
       <LeaseContactCard lease={lease} />
+      {party === 'workspace' && billingSection}
       <LeaseDocumentCard lease={lease} />
       {previousLeaseId && (
         <ListRow

@@ -9,7 +9,7 @@ export function useOpenAcknowledgement({ id, dueDate }: Schema<'Bill'>): () => v
   const navigation = useAppNavigation()
   return () =>
     navigation.navigate('PdfViewer', {
-      title: t('bill.acknowledgement'),
+      title: t('bill.acknowledgementTitle'),
       url: getApiUrl('/bills/{id}/acknowledgement', { params: { id } }),
       fileName: `payment-acknowledgement-${dueDate}.pdf`
     })

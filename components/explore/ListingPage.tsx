@@ -50,6 +50,7 @@ export function ListingPage({ property, query }: ListingPageProps): ReactElement
         <View className="bg-surface" style={{ height: photoHeight }}>
           <PhotoPager
             urls={photos}
+            placeholderUrls={property.thumbnails}
             className="flex-1"
             indicator="counter"
             onPressPhoto={(initialIndex) =>

@@ -11,6 +11,8 @@ import { PageIndicator } from './PageIndicator'
 type PhotoPagerProps = {
   /** A null entry is a photo whose URL has not loaded yet. */
   urls: readonly (string | null)[]
+  /** Smaller copies of `urls`, shown while those load. */
+  placeholderUrls?: readonly string[]
   /** Sets the size and the corners. */
   className: string
   indicator?: 'dots' | 'counter' | 'none'
@@ -26,6 +28,7 @@ type PhotoPagerProps = {
 
 export function PhotoPager({
   urls,
+  placeholderUrls,
   className,
   indicator = 'dots',
   contentFit = 'cover',
@@ -79,6 +82,7 @@ export function PhotoPager({
             style={{ width, height: '100%' }}>
             <Photo
               url={Math.abs(pageIndex - index) <= 1 ? url : null}
+              placeholderUrl={placeholderUrls?.[pageIndex]}
               contentFit={contentFit}
               className="flex-1"
             />

@@ -13,6 +13,7 @@ import { useApiList } from '@/hooks/common/useApiQuery'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import type { Schema } from '@/lib/api/types'
 import { confirmAction } from '@/lib/feedback'
+import { formatPersonName } from '@/lib/text'
 
 export function BlockedUsersScreen(): ReactElement {
   const { t } = useTranslation('safety')
@@ -21,7 +22,7 @@ export function BlockedUsersScreen(): ReactElement {
 
   async function confirmUnblock({ id, name }: Schema<'UserSummary'>): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('blocked.unblockTitle', { name: name || t('deletedUser', { ns: 'common' }) }),
+      title: t('blocked.unblockTitle', { name: formatPersonName(name) }),
       message: t('blocked.unblockMessage'),
       confirmLabel: t('blocked.unblock')
     })
@@ -48,7 +49,7 @@ export function BlockedUsersScreen(): ReactElement {
         }}
         renderItem={(user) => (
           <ListRow
-            title={user.name || t('deletedUser', { ns: 'common' })}
+            title={formatPersonName(user.name)}
             leading={<Avatar name={user.name} url={user.avatarUrl} />}
             trailing={
               <Button

@@ -12,6 +12,7 @@ import { useInboxPreview } from '@/hooks/chat/useInboxPreview'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
 import { formatRelativeDay, formatTime, getToday } from '@/lib/dates'
+import { formatPersonName } from '@/lib/text'
 import { toManilaDate } from '@/server/src/rules/calendar'
 import { haveEqualProps } from '@/utils/haveEqualProps'
 
@@ -27,7 +28,7 @@ export const InboxRow = memo(function InboxRow({ item }: InboxRowProps): ReactEl
   const navigation = useAppNavigation()
   const preview = useInboxPreview(item)
   const { propertyTitle, unreadCount, isFlagged } = item
-  const title = item.title || t('common:deletedUser')
+  const title = formatPersonName(item.title)
   const time = formatActivityTime(item.updatedAt)
   const isUnread = unreadCount > 0
   const spokenParts = [

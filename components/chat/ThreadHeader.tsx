@@ -11,6 +11,7 @@ import { useThreadMenu } from '@/hooks/chat/useThreadMenu'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useIsOnline } from '@/hooks/common/useIsOnline'
 import type { Schema } from '@/lib/api/types'
+import { formatPersonName } from '@/lib/text'
 
 type ThreadHeaderProps = { conversation: Schema<'Conversation'> }
 
@@ -31,7 +32,7 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps): ReactElement 
       <Avatar name={name} url={avatarUrl} size={40} />
       <View className="flex-1">
         <AppText role="heading" variant="bodyBold" numberOfLines={1}>
-          {name || t('common:deletedUser')}
+          {formatPersonName(name)}
         </AppText>
         {isConnecting && (
           <AppText variant="caption" color="muted" numberOfLines={1}>

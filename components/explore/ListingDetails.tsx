@@ -11,6 +11,7 @@ import { ListRow } from '@/components/common/ListRow'
 import { Section } from '@/components/common/Section'
 import type { Schema } from '@/lib/api/types'
 import { formatVacancy } from '@/lib/explore/availability'
+import { formatPersonName } from '@/lib/text'
 import { formatAddress } from '@/server/src/rules/addresses'
 
 import { AmenityTiles } from './AmenityTiles'
@@ -50,7 +51,7 @@ export function ListingDetails({ property }: ListingDetailsProps): ReactElement 
       <MoveInCostCard pricePhp={pricePhp} depositPhp={depositPhp} />
       <ListRow
         leading={<Avatar name={owner.name} url={owner.avatarUrl} />}
-        title={owner.name || t('common:deletedUser')}
+        title={formatPersonName(owner.name)}
         subtitle={t('detail.ownerSince', { year: owner.joinedYear })}
         trailing={
           owner.isIdVerified && (

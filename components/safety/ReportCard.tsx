@@ -11,6 +11,7 @@ import { Card } from '@/components/common/Card'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
 import { formatTimeAgo } from '@/lib/dates'
+import { formatPersonName } from '@/lib/text'
 import { REPORT_ACTIONS, type ReportAction } from '@/server/src/rules/safety'
 
 const ACTION_VARIANTS = { dismiss: 'secondary', remove: 'dangerSoft', suspend: 'danger' } as const
@@ -28,7 +29,7 @@ export function ReportCard({ report, onAction }: ReportCardProps): ReactElement 
         <Avatar name={reportedUser.name} url={reportedUser.avatarUrl} />
         <View className="flex-1">
           <AppText variant="bodyBold" numberOfLines={2}>
-            {reportedUser.name || t('deletedUser', { ns: 'common' })}
+            {formatPersonName(reportedUser.name)}
           </AppText>
           <AppText variant="detail" color="muted">
             {t(`subjects.${subjectType}`)} · {formatTimeAgo(report.createdAt)}

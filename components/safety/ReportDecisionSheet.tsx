@@ -11,6 +11,7 @@ import { useAppForm } from '@/hooks/common/useAppForm'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import type { Schema } from '@/lib/api/types'
 import { createOptionalText, createRequiredText } from '@/lib/formRules'
+import { formatPersonName } from '@/lib/text'
 import { MAX_REPORT_TEXT_LENGTH, type ReportAction } from '@/server/src/rules/safety'
 
 const dismissalSchema = z.object({ reason: createOptionalText(MAX_REPORT_TEXT_LENGTH) })
@@ -29,7 +30,7 @@ export function ReportDecisionSheet({
 }: ReportDecisionSheetProps): ReactElement {
   const { t } = useTranslation('safety')
   const isDismissal = action === 'dismiss'
-  const name = report.reportedUser.name || t('deletedUser', { ns: 'common' })
+  const name = formatPersonName(report.reportedUser.name)
   const form = useAppForm(isDismissal ? dismissalSchema : removalSchema, { reason: '' })
   const decide = useApiWrite('post', '/moderation/reports/{id}/decision', {
     form,

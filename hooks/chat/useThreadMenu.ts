@@ -5,6 +5,7 @@ import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useBlockUser } from '@/hooks/safety/useBlockUser'
 import type { Schema } from '@/lib/api/types'
 import { showActionMenu } from '@/lib/feedback'
+import { formatPersonName } from '@/lib/text'
 
 /** Returns a function that opens the thread's menu. */
 export function useThreadMenu(conversation: Schema<'Conversation'>): () => void {
@@ -15,7 +16,7 @@ export function useThreadMenu(conversation: Schema<'Conversation'>): () => void 
   // The quick replies screen shows the selected workspace's.
   const isSelectedWorkspace = useOptionalWorkspace()?.id === conversation.workspaceId
   const { userId } = counterpart
-  const name = counterpart.name || t('common:deletedUser')
+  const name = formatPersonName(counterpart.name)
 
   return () =>
     showActionMenu(name, [

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react'
 
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 
-import type { ScreenProps, StackParams, TabName } from './routes'
+import type { ScreenProps, StackParams } from './routes'
 
 type ScreenDefinition<Name extends keyof StackParams> = {
   component: ComponentType<ScreenProps<Name>>
@@ -13,10 +13,9 @@ type ScreenDefinition<Name extends keyof StackParams> = {
   options?: NativeStackNavigationOptions
 }
 
-/** The screens that one directory of `app/` adds to the root stack and the tab bar. */
+/** The screens that one directory of `app/` adds to the root stack. */
 export type Flow = {
   screens: { [Name in keyof StackParams]?: ScreenDefinition<Name> }
-  tabs?: Partial<Record<TabName, ComponentType>>
 }
 
 /**

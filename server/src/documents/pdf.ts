@@ -72,7 +72,7 @@ export function ensureSpace(document: PdfDocument, height: number): void {
   if (document.y + height > document.page.maxY()) document.addPage()
 }
 
-export function drawRule(document: PdfDocument): void {
+function drawRule(document: PdfDocument): void {
   const { left, width } = getContentBox(document)
   document.moveTo(left, document.y).lineTo(left + width, document.y)
   document.lineWidth(0.75).stroke(PDF_COLORS.border)

@@ -24,7 +24,6 @@ export const MAX_BIO_LENGTH = 300
 export const MAX_MATCH_SCORE = 100
 export const MIN_MATCH_SCORE = 40
 
-export type Gender = (typeof GENDERS)[number]
 export type GuestFrequency = (typeof GUEST_FREQUENCIES)[number]
 export type RequestFilter = (typeof REQUEST_FILTERS)[number]
 export type DeductionFactor = (typeof DEDUCTION_FACTORS)[number]

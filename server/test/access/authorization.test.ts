@@ -2,9 +2,10 @@ import { expect, test } from 'vitest'
 
 import { connectSocket } from '../support/chat.ts'
 import { startTestServer } from '../support/testServer.ts'
-import { HTTP_MATRIX, SOCKET_MATRIX } from './matrix.ts'
+import { HTTP_MATRIX } from './matrix.ts'
 import { ACTORS } from './policies.ts'
 import { findOperation, OPERATIONS, resolveInput, resolveRequest, sendRequest } from './requests.ts'
+import { SOCKET_MATRIX } from './socketMatrix.ts'
 import { createWorld } from './world.ts'
 
 const STATUS_BY_CODE = { unauthenticated: 401, forbidden: 403, not_found: 404 }

@@ -4,9 +4,10 @@ import { expect, test } from 'vitest'
 import openApiDocument from '../../openapi.json' with { type: 'json' }
 import { connectSocket } from '../support/chat.ts'
 import { startTestServer } from '../support/testServer.ts'
-import { HTTP_MATRIX, SOCKET_MATRIX } from './matrix.ts'
+import { HTTP_MATRIX } from './matrix.ts'
 import { ACTORS } from './policies.ts'
 import { findOperation, resolveInput, resolveRequest, sendRequest } from './requests.ts'
+import { SOCKET_MATRIX } from './socketMatrix.ts'
 import { createWorld } from './world.ts'
 
 const SEED = Number(process.env.FUZZ_SEED ?? 20270111)

@@ -1,6 +1,7 @@
 import type { Database, SqlValue } from '../../database/database.ts'
 import type { IdStatus } from '../../rules/accounts.ts'
 import { isOpenStage, STAGES, type Stage } from '../../rules/pipeline.ts'
+import { VISIBLE_AVATAR_ID, VISIBLE_NAME } from '../accounts/profileColumns.ts'
 import type { InquiryRecord } from './queries.ts'
 import type { BoardFilter } from './schemas.ts'
 
@@ -30,8 +31,8 @@ export const PROGRESS_COLUMNS = `i.id, i.stage, i.is_withdrawn, i.move_in_date, 
 
 /** A profile is hidden from the moment its deletion is requested. Expects `users u`. */
 export const RENTER_COLUMNS = `u.id AS renter_id, u.id_status,
-  IF(u.status = 'deleting', '', u.name) AS renter_name,
-  IF(u.status = 'deleting', NULL, u.avatar_id) AS renter_avatar_id`
+  ${VISIBLE_NAME} AS renter_name,
+  ${VISIBLE_AVATAR_ID} AS renter_avatar_id`
 
 const CARD_COLUMNS = `${PROGRESS_COLUMNS}, ${RENTER_COLUMNS}, p.title AS property_title,
   i.assignee_id, a.name AS assignee_name, a.avatar_id AS assignee_avatar_id,

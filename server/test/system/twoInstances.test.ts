@@ -8,14 +8,12 @@ import { listNotifications } from '../support/notifications.ts'
 import { SAMPLE_PHOTO_PATH } from '../support/properties.ts'
 import { startTestServer } from '../support/testServer.ts'
 import { createMember, createUser } from '../support/users.ts'
+import { waitUntilSucceeds } from './processes.ts'
 import { startInstance, startRedis, startSeaweedFs } from './services.ts'
 
 const [redis, storage] = await Promise.all([startRedis(), startSeaweedFs()])
 // This server only creates the records; it runs no job and shares no socket with the instances.
-const fixtures = await startTestServer({
-  environment: storage.environment,
-  dependencies: { clock: { now: () => new Date() } }
-})
+const fixtures = await startTestServer({ dependencies: { clock: { now: () => new Date() } } })
 const { DATABASE_URL, SMTP_URL } = fixtures.context.config
 const settings = { DATABASE_URL, SMTP_URL, ...redis.environment, ...storage.environment }
 const [first, second] = await Promise.all([startInstance(settings), startInstance(settings)])
@@ -73,7 +71,9 @@ test('an agent removed on one instance gets no message on the other', async () =
 })
 
 test('an upload is readable from both instances', async () => {
-  const { body } = await uploadPhoto(first, await createUser(fixtures)).expect(200)
+  const user = await createUser(fixtures)
+  // SeaweedFS allocates volumes on its first writes, which can outlast the storage timeout.
+  const { body } = await waitUntilSucceeds(() => uploadPhoto(first, user).expect(200))
 
   const responses = await Promise.all(
     [first, second].map(({ api }) => api.get(new URL(body.url).pathname))

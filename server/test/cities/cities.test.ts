@@ -26,6 +26,20 @@ test('every city lies in the Philippines', async () => {
 })
 
 test.each([
+  ['Baliwag', 'Bulacan', 14.95, 120.9],
+  ['Tagum', 'Davao del Norte', 7.45, 125.81],
+  ['Talisay', 'Batangas', 14.1, 121.02],
+  ['Madridejos', 'Cebu', 11.3, 123.73],
+  ['Mapun', 'Tawi-Tawi', 6.98, 118.51]
+])('%s, %s lies within 0.05° of %f, %f', async (name, province, lat, lng) => {
+  const { items } = await searchCities(`${name} ${province}`)
+
+  expect(items[0]).toMatchObject({ lat: expect.closeTo(lat, 1), lng: expect.closeTo(lng, 1) })
+})
+
+test.each([
+  ['tboli', "T'boli", 'South Cotabato'],
+  ['tagoloan ii', 'Tagoloan II', 'Lanao del Sur'],
   ['paranaque', 'Parañaque', 'Metro Manila'],
   ['PARAÑAQUE', 'Parañaque', 'Metro Manila'],
   ['QC', 'Quezon City', 'Metro Manila'],

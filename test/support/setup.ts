@@ -1,11 +1,21 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories load lazily. */
 import { notifyManager } from '@tanstack/react-query'
-import { act, configure } from '@testing-library/react-native'
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure'
 
 configure({ asyncUtilTimeout: 10_000 })
 
+// Testing Library's own cleanup first yields to timers, which update the tree outside `act`.
+// Importing from `pure` above lets this hook be registered before it.
+afterEach(cleanupAsync)
+
 // TanStack Query notifies components from a timer, outside any `act` of the test.
 notifyManager.setNotifyFunction((notify) => act(notify))
+
+// FlashList sets its state from an animation frame after its first layout. The worklets mock
+// replaces `requestAnimationFrame` when it loads, so it loads first.
+require('react-native-worklets')
+const requestFrame = global.requestAnimationFrame
+global.requestAnimationFrame = (callback) => requestFrame((time) => act(() => void callback(time)))
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')

@@ -5,11 +5,9 @@ import type { Response } from 'express'
 
 import type { Context } from '../context.ts'
 
-const templates = new Eta({
-  views: fileURLToPath(new URL('../../views', import.meta.url)),
-  autoEscape: true,
-  cache: true
-})
+export const VIEWS_DIRECTORY = fileURLToPath(new URL('../../views', import.meta.url))
+
+const templates = new Eta({ views: VIEWS_DIRECTORY, autoEscape: true, cache: true })
 
 /** Renders `views/<viewName>.eta`. Its `<%= %>` tags escape their values. */
 export function sendPage(

@@ -1,7 +1,6 @@
-import { fileURLToPath } from 'node:url'
-
 import { Eta } from 'eta'
 
+import { VIEWS_DIRECTORY } from '../../http/pages.ts'
 import { toManilaDate } from '../../rules/calendar.ts'
 import type { PublicListing } from './publicListing.ts'
 
@@ -25,7 +24,7 @@ function escapeXmlText(value: unknown): string {
 }
 
 const templates = new Eta({
-  views: fileURLToPath(new URL('../../../views', import.meta.url)),
+  views: VIEWS_DIRECTORY,
   autoEscape: true,
   escapeFunction: escapeXmlText,
   cache: true

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest'
 
+import { scheduleDeletion } from '../../src/modules/privacy/service.ts'
 import { DAY_MS } from '../../src/rules/calendar.ts'
-import { createProperty } from '../support/properties.ts'
+import { getUrlPath } from '../support/media.ts'
+import { createPhoto, createProperty } from '../support/properties.ts'
 import { startTestServer } from '../support/testServer.ts'
 import { createLandlord, createMember, createUser, TEST_PASSWORD } from '../support/users.ts'
 
@@ -61,6 +63,38 @@ test('deletion can be cancelled on day 13', async () => {
   await runErasureAfter(13)
 
   expect((await cancelDeletion(user)).body.user.name).toBe(user.name)
+})
+
+test("cancelling restores the workspace's default name", async () => {
+  const landlord = await createLandlord(server)
+  await requestDeletion(landlord)
+
+  const { body } = await cancelDeletion(landlord)
+
+  expect(body.user.workspaces).toMatchObject([{ name: landlord.name }])
+})
+
+test('cancelling restores the photo after the cleanup of unattached uploads', async () => {
+  const user = await createUser(server)
+  await user.api.patch('/me', { avatarUrl: await createPhoto(server, user, 'avatar') })
+  await requestDeletion(user)
+  server.clock.advance(13 * DAY_MS)
+  await server.runJob('delete-expired-uploads')
+
+  const { body } = await cancelDeletion(user)
+
+  expect((await server.api.get(getUrlPath(body.user.avatarUrl))).status).toBe(200)
+})
+
+test("the operator's repeat of a request does not postpone the erasure", async () => {
+  const user = await createUser(server)
+  await requestDeletion(user)
+  server.clock.advance(13 * DAY_MS)
+
+  await scheduleDeletion(server.context, user.id)
+  await runErasureAfter(1)
+
+  expect((await cancelDeletion(user)).body.code).toBe('invalid_credentials')
 })
 
 test('after erasure the identifier can sign up again', async () => {

@@ -94,6 +94,33 @@ test('a transfer makes the member an owner and admin', async () => {
   expect(await getMemberships(member)).toMatchObject([{ role: 'admin', isOwner: true }])
 })
 
+test("a transferred workspace that was never renamed takes the new owner's name", async () => {
+  const { owner, member, path } = await createTeam('agent')
+
+  await owner.api.put(`${path}/owner`, { userId: member.id })
+
+  expect(await getMemberships(member)).toMatchObject([{ name: member.name }])
+})
+
+test('a transferred workspace keeps a name that was chosen for it', async () => {
+  const { owner, member, path } = await createTeam('agent')
+  await owner.api.patch(path, { name: 'Reyes Residences' })
+
+  await owner.api.put(`${path}/owner`, { userId: member.id })
+
+  expect(await getMemberships(member)).toMatchObject([{ name: 'Reyes Residences' }])
+})
+
+test('a landlord who gave away their only workspace can start another', async () => {
+  const { owner, member, path } = await createTeam('agent')
+  await owner.api.put(`${path}/owner`, { userId: member.id })
+  await owner.api.delete(`${path}/membership`)
+
+  const { body } = await owner.api.post('/me/roles', { role: 'landlord' })
+
+  expect(body.workspaces).toMatchObject([{ name: owner.name, isOwner: true }])
+})
+
 test('only the owner can transfer', async () => {
   const { member, path } = await createTeam('admin')
 

@@ -66,6 +66,26 @@ export async function updateUserStatus(
   ])
 }
 
+/** Idempotent. Moves the name and photo out of the columns that other queries read. */
+export async function hideProfile(db: Database, userId: string): Promise<void> {
+  // Assignments are evaluated from left to right.
+  await db.execute(
+    `UPDATE users SET hidden_name = name, hidden_avatar_id = avatar_id, name = '', avatar_id = NULL
+     WHERE id = ? AND hidden_name IS NULL`,
+    [userId]
+  )
+}
+
+/** Reverses `hideProfile`, and changes nothing on a profile that is not hidden. */
+export async function restoreProfile(db: Database, userId: string): Promise<void> {
+  await db.execute(
+    `UPDATE users SET name = hidden_name, avatar_id = hidden_avatar_id, hidden_name = NULL,
+       hidden_avatar_id = NULL
+     WHERE id = ? AND hidden_name IS NOT NULL`,
+    [userId]
+  )
+}
+
 export async function updateIdStatus(
   db: Database,
   userId: string,

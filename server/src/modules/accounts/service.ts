@@ -4,7 +4,11 @@ import { publishEvent } from '../../events.ts'
 import { parseInput, requireFound } from '../../http/errors.ts'
 import type { IdStatus, UserRole } from '../../rules/accounts.ts'
 import { getMediaUrl } from '../media/urls.ts'
-import { createWorkspace, listMemberships } from '../workspaces/service.ts'
+import {
+  createWorkspace,
+  listMemberships,
+  syncDefaultWorkspaceNames
+} from '../workspaces/service.ts'
 import { identifierInput } from './identifier.ts'
 import * as queries from './queries.ts'
 import type { User, UserSummary } from './schemas.ts'
@@ -36,26 +40,35 @@ export function toUserSummary(
   return { id, name, avatarUrl, isIdVerified: idStatus === 'verified' }
 }
 
-/** Idempotent. Gaining the landlord role creates a solo workspace. */
+/** Idempotent. A new landlord, or one who no longer has a workspace, gets a solo workspace. */
 export function grantRole(context: Context, userId: string, role: UserRole): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const user = requireFound(await queries.lockUser(transaction.db, userId))
-    if (getRoles(user).includes(role)) return
     await queries.updateUserRole(transaction.db, userId, role)
-    if (role === 'landlord') await createWorkspace(transaction, userId, user.name, userId)
+    if (role !== 'landlord') return
+    if (!user.isLandlord || (await listMemberships(transaction, userId)).length === 0) {
+      await createWorkspace(transaction, userId, user.name, userId)
+    }
   })
 }
 
-/** Any status other than `active` signs the user out everywhere. */
+/**
+ * Any status other than `active` signs the user out everywhere. `deleting` also hides the name and
+ * photo, after the listeners have named the user in their notices to the other party of a lease.
+ */
 export function setUserStatus(
   context: Context,
   userId: string,
   status: 'active' | 'suspended' | 'deleting'
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    await queries.updateUserStatus(transaction.db, userId, status, transaction.clock.now())
-    if (status !== 'active') await revokeUserSessions(transaction, userId)
+    const { db, clock } = transaction
+    await queries.updateUserStatus(db, userId, status, clock.now())
+    if (status === 'active') await queries.restoreProfile(db, userId)
+    else await revokeUserSessions(transaction, userId)
     await publishEvent(transaction, 'userStatusChanged', { userId, status })
+    if (status === 'deleting') await queries.hideProfile(db, userId)
+    await syncDefaultWorkspaceNames(transaction, userId)
   })
 }
 

@@ -1,7 +1,6 @@
 import type { Database } from '../../database/database.ts'
 import { getOppositeSide, type ConversationSide, type FlagReason } from '../../rules/chat.ts'
 import type { WorkspaceRole } from '../../rules/workspaces.ts'
-import { VISIBLE_AVATAR_ID, VISIBLE_NAME } from '../accounts/profileColumns.ts'
 import type { Conversation } from './schemas.ts'
 
 export type ConversationParties = {
@@ -156,7 +155,7 @@ export function selectConversationDetails(
   counterpartId: string
 ): Promise<ConversationDetailsRow | undefined> {
   return db.selectOne(
-    `SELECT ${VISIBLE_NAME} AS name, ${VISIBLE_AVATAR_ID} AS avatar_id,
+    `SELECT u.name, u.avatar_id,
        u.id_status = 'verified' AS is_id_verified,
        w.name AS workspace_name, p.title AS property_title, p.price_php, p.cover_photo_id,
        i.id AS inquiry_id, i.stage, m.body AS flagged_question

@@ -1,6 +1,5 @@
 import type { Database, SqlValue } from '../../database/database.ts'
 import type { ConversationSide, SenderType } from '../../rules/chat.ts'
-import { VISIBLE_AVATAR_ID, VISIBLE_NAME } from '../accounts/profileColumns.ts'
 import type { InboxCounts } from './schemas.ts'
 
 /** `agentId` limits the scope to the conversations assigned to that agent. */
@@ -44,7 +43,7 @@ function buildPageQuery(side: ConversationSide, condition: string): string {
 function selectInboxRows(db: Database, pageQuery: string, values: SqlValue[]): Promise<InboxRow[]> {
   return db.selectAll(
     `SELECT c.id, c.activity_id, c.side, c.unread_count, c.is_flagged, c.last_sequence AS sequence,
-       ${VISIBLE_NAME} AS user_name, ${VISIBLE_AVATAR_ID} AS avatar_id, w.name AS workspace_name,
+       u.name AS user_name, u.avatar_id, w.name AS workspace_name,
        p.title AS property_title, p.cover_photo_id, m.sender_type, m.sender_id, m.is_removed,
        LEFT(m.body, ${PREVIEW_LENGTH}) AS body, COALESCE(m.created_at, c.created_at) AS updated_at
      FROM (${pageQuery}) c

@@ -1,11 +1,10 @@
 import type { Database } from '../../database/database.ts'
 import type { ConversationSide } from '../../rules/chat.ts'
-import { VISIBLE_NAME } from '../accounts/profileColumns.ts'
 import type { Message } from './schemas.ts'
 
 const SELECT_MESSAGES = `
   SELECT m.id, m.conversation_id, m.sequence, m.side, m.sender_type, m.sender_id,
-    ${VISIBLE_NAME} AS sender_name, m.client_message_id, m.body, m.source_label, m.caution,
+    u.name AS sender_name, m.client_message_id, m.body, m.source_label, m.caution,
     m.is_removed, m.created_at
   FROM messages m LEFT JOIN users u ON u.id = m.sender_id`
 

@@ -1,7 +1,6 @@
 import type { Database, SqlValue } from '../../database/database.ts'
 import type { IdStatus } from '../../rules/accounts.ts'
 import { isOpenStage, STAGES, type Stage } from '../../rules/pipeline.ts'
-import { VISIBLE_AVATAR_ID, VISIBLE_NAME } from '../accounts/profileColumns.ts'
 import type { InquiryRecord } from './queries.ts'
 import type { BoardFilter } from './schemas.ts'
 
@@ -29,10 +28,9 @@ export const PROGRESS_COLUMNS = `i.id, i.stage, i.is_withdrawn, i.move_in_date, 
   (SELECT MAX(s.starts_at) FROM viewing_bookings b JOIN viewing_slots s ON s.id = b.slot_id
    WHERE b.inquiry_id = i.id) AS viewing_at`
 
-/** A profile is hidden from the moment its deletion is requested. Expects `users u`. */
-export const RENTER_COLUMNS = `u.id AS renter_id, u.id_status,
-  ${VISIBLE_NAME} AS renter_name,
-  ${VISIBLE_AVATAR_ID} AS renter_avatar_id`
+/** Expects `users u`. */
+export const RENTER_COLUMNS = `u.id AS renter_id, u.id_status, u.name AS renter_name,
+  u.avatar_id AS renter_avatar_id`
 
 const CARD_COLUMNS = `${PROGRESS_COLUMNS}, ${RENTER_COLUMNS}, p.title AS property_title,
   i.assignee_id, a.name AS assignee_name, a.avatar_id AS assignee_avatar_id,

@@ -1,6 +1,5 @@
 import type { Database } from '../../database/database.ts'
 import type { Stage } from '../../rules/pipeline.ts'
-import { VISIBLE_NAME } from '../accounts/profileColumns.ts'
 import { PROGRESS_COLUMNS, type ProgressRow } from './boardQueries.ts'
 import type { InquiryRecord, StageMove } from './queries.ts'
 import type { ApplicationBody } from './schemas.ts'
@@ -22,7 +21,7 @@ export type ApplicationRow = ProgressRow & {
 export function selectHistory(db: Database, inquiryId: string): Promise<HistoryRow[]> {
   return db.selectAll(
     `SELECT m.id, m.from_stage, m.to_stage, m.created_at,
-       ${VISIBLE_NAME} AS author_name
+       u.name AS author_name
      FROM inquiry_moves m JOIN users u ON u.id = m.author_id
      WHERE m.inquiry_id = ? ORDER BY m.id DESC LIMIT ?`,
     [inquiryId, MAX_HISTORY_LENGTH]

@@ -6,6 +6,7 @@ export type MediaRow = { id: string; purpose: MediaPurpose; createdAt: Date }
 const IS_NOT_ON_PROPERTY = 'NOT EXISTS (SELECT 1 FROM property_photos WHERE media_id = m.id)'
 const IS_UNATTACHED = `${IS_NOT_ON_PROPERTY}
   AND NOT EXISTS (SELECT 1 FROM users WHERE avatar_id = m.id)
+  AND NOT EXISTS (SELECT 1 FROM users WHERE hidden_avatar_id = m.id)
   AND NOT EXISTS (SELECT 1 FROM id_submissions WHERE front_id = m.id)
   AND NOT EXISTS (SELECT 1 FROM id_submissions WHERE selfie_id = m.id)`
 

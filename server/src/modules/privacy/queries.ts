@@ -25,11 +25,17 @@ export async function markUserErased(
 /** The row remains, because leases, bills and payments refer to it. */
 export async function blankUser(db: Database, userId: string): Promise<void> {
   await db.execute(
-    `UPDATE users SET name = '', email = NULL, phone = NULL, password_hash = '', avatar_id = NULL,
-       is_moderator = FALSE, id_status = 'none', id_reject_reason = NULL, status_changed_at = NULL
+    `UPDATE users SET name = '', avatar_id = NULL, hidden_name = NULL, hidden_avatar_id = NULL,
+       email = NULL, phone = NULL, password_hash = '', is_moderator = FALSE, id_status = 'none',
+       id_reject_reason = NULL, status_changed_at = NULL
      WHERE id = ?`,
     [userId]
   )
+}
+
+/** Deletes other users' notifications that name or quote the user. */
+export async function deleteNotificationsAbout(db: Database, userId: string): Promise<void> {
+  await db.execute('DELETE FROM notifications WHERE actor_id = ? AND user_id <> actor_id', [userId])
 }
 
 /** Counts a lease as the tenant's and as the workspace owner's. */

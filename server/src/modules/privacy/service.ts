@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { publishEvent } from '../../events.ts'
+import { requireFound } from '../../http/errors.ts'
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts'
 import { ERASURE_DELAY_DAYS } from '../../rules/accounts.ts'
 import { DAY_MS, HOUR_MS } from '../../rules/calendar.ts'
@@ -31,10 +32,13 @@ export async function getDeletionImpact(
   }
 }
 
+/** Idempotent: a repeated request does not postpone the erasure. */
 export function scheduleDeletion(context: Context, userId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    await lockUser(transaction.db, userId)
+    const user = requireFound(await lockUser(transaction.db, userId))
+    if (user.status === 'deleting') return
     if (await hasOwnedTeam(transaction, userId)) throw workspaceErrors.owner_must_transfer()
+    await queries.deleteNotificationsAbout(transaction.db, userId)
     await setUserStatus(transaction, userId, 'deleting')
   })
 }
@@ -42,10 +46,8 @@ export function scheduleDeletion(context: Context, userId: string): Promise<void
 /** One user's failure is logged and retried by the next run; it does not hold up the others. */
 export async function eraseDueUsers(context: Context): Promise<void> {
   const requestedBefore = new Date(context.clock.now().getTime() - ERASURE_DELAY_DAYS * DAY_MS)
-  for (const { id: userId } of await queries.selectUsersDueForErasure(
-    context.db,
-    requestedBefore
-  )) {
+  const dueUsers = await queries.selectUsersDueForErasure(context.db, requestedBefore)
+  for (const { id: userId } of dueUsers) {
     await runInTransaction(context, async (transaction) => {
       if (!(await queries.markUserErased(transaction.db, userId, requestedBefore))) return
       await publishEvent(transaction, 'userErased', { userId })

@@ -1,5 +1,4 @@
 import type { Database } from '../../database/database.ts'
-import { VISIBLE_AVATAR_ID, VISIBLE_NAME } from '../accounts/profileColumns.ts'
 import type { UserRow } from '../accounts/queries.ts'
 
 type BlockedUserRow = Pick<UserRow, 'id' | 'name' | 'avatarId' | 'idStatus' | 'isLandlord'>
@@ -33,8 +32,7 @@ export function selectBlockedUsers(
   limit: number
 ): Promise<BlockedUserRow[]> {
   return db.selectAll(
-    `SELECT u.id, ${VISIBLE_NAME} AS name, ${VISIBLE_AVATAR_ID} AS avatar_id,
-       u.id_status, u.is_landlord
+    `SELECT u.id, u.name, u.avatar_id, u.id_status, u.is_landlord
      FROM blocks b JOIN users u ON u.id = b.blocked_id
      WHERE b.blocker_id = ? AND b.blocked_id < ? ORDER BY b.blocked_id DESC LIMIT ?`,
     [blockerId, beforeId, limit]

@@ -10,7 +10,7 @@ import { deleteResetCode } from '../accounts/resetQueries.ts'
 import { revokeUserSessions } from '../accounts/sessions.ts'
 import { requireOwnMediaId } from '../media/service.ts'
 import { requestIdRecheck } from '../verification/service.ts'
-import { renameDefaultWorkspaces } from '../workspaces/team.ts'
+import { syncDefaultWorkspaceNames } from '../workspaces/service.ts'
 import * as queries from './queries.ts'
 import type { IdentifierBody, PasswordBody, ProfileBody } from './schemas.ts'
 
@@ -26,7 +26,7 @@ export function changeProfile(context: Context, userId: string, body: ProfileBod
     }
     await queries.updateProfile(transaction.db, { id: userId, name, language, avatarId })
     if (name !== user.name) {
-      await renameDefaultWorkspaces(transaction, userId, name)
+      await syncDefaultWorkspaceNames(transaction, userId)
       await requestIdRecheck(transaction, userId)
     }
   })

@@ -25,6 +25,14 @@ export async function insertWorkspace(
   )
 }
 
+export async function updateDefaultWorkspaceNames(db: Database, ownerId: string): Promise<void> {
+  await db.execute(
+    `UPDATE workspaces SET name = (SELECT name FROM users WHERE id = ?), named_after_id = owner_id
+     WHERE owner_id = ? AND named_after_id IS NOT NULL`,
+    [ownerId, ownerId]
+  )
+}
+
 export async function insertMember(
   db: Database,
   member: { workspaceId: string; userId: string; role: WorkspaceRole; createdAt: Date }

@@ -25,6 +25,11 @@ export function createWorkspace(
   })
 }
 
+/** Copies the user's current name to those of their workspaces that were never renamed. */
+export function syncDefaultWorkspaceNames({ db }: Context, ownerId: string): Promise<void> {
+  return queries.updateDefaultWorkspaceNames(db, ownerId)
+}
+
 export async function listMemberships(
   { db, subscriptions }: Context,
   userId: string

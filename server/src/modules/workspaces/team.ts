@@ -16,12 +16,12 @@ import {
   findMemberRole,
   listAdminIds,
   listMemberships,
-  requirePermission
+  requirePermission,
+  syncDefaultWorkspaceNames
 } from './service.ts'
 import * as queries from './teamQueries.ts'
 
 const MAX_OWNED_WORKSPACE_COUNT = 20
-const ERASED_OWNER_NAME = 'Former landlord'
 
 /** Serializes changes to one team, and checks the caller's role after taking the lock. */
 export function changeTeam<Result>(
@@ -143,6 +143,7 @@ export function transferOwnership(
     if (newOwner?.status !== 'active') throw commonErrors.not_found()
     await setMemberRole(transaction, workspace, newOwnerId, 'admin')
     await queries.updateWorkspaceOwner(transaction.db, workspaceId, newOwnerId)
+    await syncDefaultWorkspaceNames(transaction, newOwnerId)
     await publishEvent(transaction, 'workspaceOwnerChanged', { workspaceId })
     await notifyMember(transaction, workspace, newOwnerId, 'owner')
   })
@@ -165,21 +166,11 @@ export function hasOwnedTeam({ db }: Context, userId: string): Promise<boolean> 
   return queries.hasOwnedTeam(db, userId)
 }
 
-/** Renames the workspaces that still carry the user's name. */
-export function renameDefaultWorkspaces(
-  { db }: Context,
-  userId: string,
-  name: string
-): Promise<void> {
-  return queries.updateDefaultWorkspaceNames(db, userId, name)
-}
-
-/** An owned workspace remains without the owner's name, because its leases and bills do. */
+/** An owned workspace remains without a name, because its leases and bills do. */
 export async function eraseMemberships(context: Context, userId: string): Promise<void> {
   for (const { id: workspaceId } of await listMemberships(context, userId)) {
     await queries.deleteMember(context.db, workspaceId, userId)
     await publishEvent(context, 'memberChanged', { workspaceId, userId, role: null })
   }
-  await queries.updateDefaultWorkspaceNames(context.db, userId, ERASED_OWNER_NAME)
-  await queries.updateOwnedWorkspaceNames(context.db, userId, ERASED_OWNER_NAME)
+  await queries.clearOwnedWorkspaceNames(context.db, userId)
 }

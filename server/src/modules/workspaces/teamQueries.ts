@@ -56,20 +56,8 @@ export async function updateWorkspaceName(db: Database, id: string, name: string
   await db.execute('UPDATE workspaces SET name = ?, named_after_id = NULL WHERE id = ?', [name, id])
 }
 
-export async function updateDefaultWorkspaceNames(
-  db: Database,
-  userId: string,
-  name: string
-): Promise<void> {
-  await db.execute('UPDATE workspaces SET name = ? WHERE named_after_id = ?', [name, userId])
-}
-
-export async function updateOwnedWorkspaceNames(
-  db: Database,
-  userId: string,
-  name: string
-): Promise<void> {
-  await db.execute('UPDATE workspaces SET name = ? WHERE owner_id = ?', [name, userId])
+export async function clearOwnedWorkspaceNames(db: Database, ownerId: string): Promise<void> {
+  await db.execute("UPDATE workspaces SET name = '' WHERE owner_id = ?", [ownerId])
 }
 
 export async function updateWorkspaceOwner(

@@ -1,0 +1,18 @@
+-- While a deletion is pending, the name and photo are kept here, where no query reads them.
+ALTER TABLE users
+  ADD COLUMN hidden_name VARCHAR(100),
+  ADD COLUMN hidden_avatar_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin,
+  ADD KEY (hidden_avatar_id);
+
+UPDATE users SET hidden_name = name, hidden_avatar_id = avatar_id WHERE status = 'deleting';
+UPDATE users SET name = '', avatar_id = NULL WHERE status = 'deleting';
+
+DELETE n FROM notifications n JOIN users u ON u.id = n.actor_id
+WHERE u.status = 'deleting' AND n.user_id <> u.id AND n.created_at < u.status_changed_at;
+
+-- A workspace that was never renamed carries its current owner's name, also after a transfer.
+UPDATE workspaces w JOIN users u ON u.id = w.owner_id
+SET w.name = u.name, w.named_after_id = u.id
+WHERE w.named_after_id IS NOT NULL;
+
+UPDATE workspaces w JOIN users u ON u.id = w.owner_id SET w.name = '' WHERE u.status = 'erased';

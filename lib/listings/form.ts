@@ -8,6 +8,8 @@ import { formatPesos } from '@/server/src/rules/money'
 import {
   AMENITIES,
   GENDER_POLICIES,
+  hasAddedPhoto,
+  hasLocationChanged,
   isApproved,
   listUnmetRequirements,
   MAX_ADDRESS_LENGTH,
@@ -16,7 +18,6 @@ import {
   MAX_RULES_LENGTH,
   MAX_TITLE_LENGTH,
   PROPERTY_TYPES,
-  requiresReview,
   type PublishRequirement
 } from '@/server/src/rules/properties'
 
@@ -149,9 +150,6 @@ export function willReturnToReview(
   const edited = { ...property, ...changes }
   return (
     isApproved(property.status) &&
-    requiresReview(
-      { ...property, photoIds: property.photos },
-      { ...edited, photoIds: edited.photos }
-    )
+    (hasLocationChanged(property, edited) || hasAddedPhoto(property.photos, edited.photos))
   )
 }

@@ -80,16 +80,19 @@ export function isApproved(status: PropertyStatus): boolean {
   return status === 'published' || status === 'paused'
 }
 
-/** The fields that a moderator vouches for. */
-type ReviewedFields = Pin & { address: string; cityCode: string | null; photoIds: string[] }
+type Location = Pin & { address: string; cityCode: string | null }
 
-/** Whether an edit sends an approved property back to review. */
-export function requiresReview(before: ReviewedFields, after: ReviewedFields): boolean {
+/** A changed location sends an approved property back to review. */
+export function hasLocationChanged(before: Location, after: Location): boolean {
   return (
     before.address !== after.address ||
     before.cityCode !== after.cityCode ||
     before.lat !== after.lat ||
-    before.lng !== after.lng ||
-    after.photoIds.some((photoId) => !before.photoIds.includes(photoId))
+    before.lng !== after.lng
   )
+}
+
+/** An added photo sends an approved property back to review. Photos are ids or URLs. */
+export function hasAddedPhoto(photosBefore: string[], photosAfter: string[]): boolean {
+  return photosAfter.some((photo) => !photosBefore.includes(photo))
 }

@@ -2,8 +2,14 @@ import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { commonErrors, requireFound } from '../../http/errors.ts'
 import type { WorkspacePermission } from '../../rules/workspaces.ts'
-import { requirePermission } from '../workspaces/service.ts'
-import { lockProperty, selectPropertyRecord, type PropertyRecord } from './queries.ts'
+import { requirePermission, requireRolePermission } from '../workspaces/service.ts'
+import {
+  lockProperty,
+  lockPropertyWithRole,
+  selectPropertyRecord,
+  type PropertyRecord,
+  type PropertyRow
+} from './queries.ts'
 
 export type { PropertyRecord }
 
@@ -41,11 +47,11 @@ export function runOnManagedProperty<Result>(
   context: Context,
   userId: string,
   id: string,
-  work: (transaction: Context, property: PropertyRecord) => Promise<Result>
+  work: (transaction: Context, property: PropertyRow) => Promise<Result>
 ): Promise<Result> {
   return runInTransaction(context, async (transaction) => {
-    const property = await lockPropertyRecord(transaction, id)
-    await requirePermission(transaction, userId, property.workspaceId, 'manage')
+    const property = requireFound(await lockPropertyWithRole(transaction.db, id, userId))
+    requireRolePermission(property.callerRole, 'manage')
     return work(transaction, property)
   })
 }

@@ -4,12 +4,17 @@ import { createId } from '../../database/ids.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { publishEvent } from '../../events.ts'
 import { toManilaDate } from '../../rules/calendar.ts'
-import { encodeAmenities, isApproved, requiresReview } from '../../rules/properties.ts'
+import {
+  encodeAmenities,
+  hasAddedPhoto,
+  hasLocationChanged,
+  isApproved
+} from '../../rules/properties.ts'
 import { getPeakOccupancy } from '../../rules/vacancy.ts'
 import { requireCity } from '../cities/service.ts'
 import { requireWorkspacePhotoIds } from '../media/service.ts'
 import { requirePermission } from '../workspaces/service.ts'
-import { getPropertyRecord, runOnManagedProperty, type PropertyRecord } from './access.ts'
+import { getPropertyRecord, runOnManagedProperty } from './access.ts'
 import { propertyErrors } from './errors.ts'
 import { requirePublishable } from './publishing.ts'
 import * as queries from './queries.ts'
@@ -44,29 +49,36 @@ async function requireSpaceForOccupants(
   }
 }
 
+/** Returns true when `urls` holds a photo that the property did not have. */
+async function savePhotos(
+  context: Context,
+  { id, workspaceId, coverPhotoId }: queries.PropertyRow,
+  urls: string[]
+): Promise<boolean> {
+  const photoIds = await requireWorkspacePhotoIds(context, workspaceId, urls, 'photos')
+  const oldPhotoIds = coverPhotoId ? await queries.selectPhotoIds(context.db, id) : []
+  await queries.replacePhotos(context.db, id, photoIds)
+  return hasAddedPhoto(oldPhotoIds, photoIds)
+}
+
 async function applyChanges(
   context: Context,
-  property: PropertyRecord,
+  property: queries.PropertyRow,
   changes: PropertyChanges
 ): Promise<void> {
   const { db, clock } = context
-  const { id, workspaceId, status } = property
+  const { id, status } = property
   const content = mergeChanges(property, changes)
-  const oldPhotoIds = await queries.selectPhotoIds(db, id)
-  const photoIds = changes.photos
-    ? await requireWorkspacePhotoIds(context, workspaceId, changes.photos, 'photos')
-    : oldPhotoIds
-
   if (changes.cityCode) await requireCity(context, changes.cityCode, 'cityCode')
   if (changes.capacity !== undefined || changes.externalOccupantCount !== undefined) {
     await requireSpaceForOccupants(context, id, content)
   }
-  if (status !== 'draft') requirePublishable(content, photoIds.length > 0)
+  const hasPhoto = changes.photos ? changes.photos.length > 0 : property.coverPhotoId !== null
+  if (status !== 'draft') requirePublishable(content, hasPhoto)
 
   await queries.updateContent(db, id, content, clock.now())
-  if (changes.photos) await queries.replacePhotos(db, id, photoIds)
-  const before = { ...property, photoIds: oldPhotoIds }
-  if (isApproved(status) && requiresReview(before, { ...content, photoIds })) {
+  const hasNewPhoto = changes.photos ? await savePhotos(context, property, changes.photos) : false
+  if (isApproved(status) && (hasNewPhoto || hasLocationChanged(property, content))) {
     await setPropertyStatus(context, id, 'review')
   } else {
     await publishEvent(context, 'propertyChanged', { propertyId: id })

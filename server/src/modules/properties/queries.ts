@@ -2,6 +2,7 @@ import type { Database } from '../../database/database.ts'
 import type { CalendarDate } from '../../rules/calendar.ts'
 import type { GenderPolicy, PropertyStatus, PropertyType } from '../../rules/properties.ts'
 import type { DateRange } from '../../rules/vacancy.ts'
+import type { WorkspaceRole } from '../../rules/workspaces.ts'
 
 /** The columns that a workspace edits. */
 export type PropertyContent = {
@@ -67,6 +68,20 @@ export function selectPropertyRecord(
 
 export async function lockProperty(db: Database, id: string): Promise<void> {
   await db.selectOne('SELECT id FROM properties WHERE id = ? FOR UPDATE', [id])
+}
+
+/** The subquery is a plain read, so only the `properties` row is locked. */
+export function lockPropertyWithRole(
+  db: Database,
+  id: string,
+  userId: string
+): Promise<(PropertyRow & { callerRole: WorkspaceRole | null }) | undefined> {
+  return db.selectOne(
+    `SELECT p.*,
+       (SELECT role FROM members WHERE workspace_id = p.workspace_id AND user_id = ?) AS caller_role
+     FROM properties p WHERE p.id = ? FOR UPDATE`,
+    [userId, id]
+  )
 }
 
 export async function insertEmptyProperty(

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts'
 import { createId } from '../../database/ids.ts'
 import { runInTransaction } from '../../database/transaction.ts'
-import { commonErrors, requireFound } from '../../http/errors.ts'
+import { commonErrors } from '../../http/errors.ts'
 import {
   hasPermission,
   type WorkspacePermission,
@@ -49,6 +49,16 @@ export async function findMemberRole(
   return (await queries.selectMember(db, workspaceId, userId))?.role
 }
 
+/** Returns `role`. Throws 404 when it is absent and 403 when it lacks `permission`. */
+export function requireRolePermission(
+  role: WorkspaceRole | null | undefined,
+  permission: WorkspacePermission
+): WorkspaceRole {
+  if (!role) throw commonErrors.not_found()
+  if (!hasPermission(role, permission)) throw commonErrors.forbidden()
+  return role
+}
+
 /** Returns the user's role. Throws 404 for a non-member and 403 for a role without `permission`. */
 export async function requirePermission(
   context: Context,
@@ -56,9 +66,7 @@ export async function requirePermission(
   workspaceId: string,
   permission: WorkspacePermission
 ): Promise<WorkspaceRole> {
-  const role = requireFound(await findMemberRole(context, userId, workspaceId))
-  if (!hasPermission(role, permission)) throw commonErrors.forbidden()
-  return role
+  return requireRolePermission(await findMemberRole(context, userId, workspaceId), permission)
 }
 
 export async function listAdminIds({ db }: Context, workspaceId: string): Promise<string[]> {

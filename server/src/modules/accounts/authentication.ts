@@ -50,6 +50,14 @@ export async function signUp(context: Context, body: SignUpBody): Promise<Sessio
   }
 }
 
+/** Commits on its own: a suspension may take effect now, and refuse the sign-in that follows. */
+function cancelDeletion(context: Context, userId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const user = await queries.lockUser(transaction.db, userId)
+    if (user?.status === 'deleting') await setUserStatus(transaction, userId, 'active')
+  })
+}
+
 export async function signIn(context: Context, body: SignInBody): Promise<Session> {
   const limitKey = formatIdentifier(body.identifier)
   await consumeRateLimit(context, SIGN_IN_LIMIT, limitKey)
@@ -60,6 +68,7 @@ export async function signIn(context: Context, body: SignInBody): Promise<Sessio
     throw accountErrors.invalid_credentials('password')
   }
   await resetRateLimit(context, SIGN_IN_LIMIT, limitKey)
+  if (body.cancelDeletion) await cancelDeletion(context, user.id)
 
   return runInTransaction(context, async (transaction) => {
     // A reset, suspension or erasure may have committed while the password was being verified.
@@ -68,10 +77,7 @@ export async function signIn(context: Context, body: SignInBody): Promise<Sessio
       throw accountErrors.invalid_credentials('password')
     }
     if (current.status === 'suspended') throw accountErrors.account_suspended()
-    if (current.status === 'deleting') {
-      if (!body.cancelDeletion) throw accountErrors.deletion_pending()
-      await setUserStatus(transaction, user.id, 'active')
-    }
+    if (current.status === 'deleting') throw accountErrors.deletion_pending()
     return startSession(transaction, user.id)
   })
 }

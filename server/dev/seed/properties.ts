@@ -3,13 +3,12 @@ import { readFile } from 'node:fs/promises'
 import type { Context } from '../../src/context.ts'
 import { requireFound } from '../../src/http/errors.ts'
 import type { User } from '../../src/modules/accounts/schemas.ts'
-import { setIdStatus } from '../../src/modules/accounts/service.ts'
 import { storeImage } from '../../src/modules/media/service.ts'
 import { createDraft } from '../../src/modules/properties/editing.ts'
 import { decideProperty } from '../../src/modules/properties/moderation.ts'
 import { pauseProperty, publishProperty } from '../../src/modules/properties/publishing.ts'
 import { ensureUser } from '../testLogins.ts'
-import { seedIdSubmissions } from './idSubmissions.ts'
+import { verifySampleIds } from './idSubmissions.ts'
 import { SAMPLE_PROPERTIES, type SampleOwner, type SampleProperty } from './sampleProperties.ts'
 import type { SeedContext } from './seedContext.ts'
 
@@ -57,11 +56,9 @@ export async function seedProperties(seed: SeedContext): Promise<void> {
     provincialOwner: await ensureUser(context, 'landlord2', 'Benjie Abellana', 'landlord'),
     newOwner: await ensureUser(context, 'landlord3', 'Dante Soriano', 'landlord')
   }
-  await setIdStatus(context, owners.metroOwner.id, 'verified')
-  await setIdStatus(context, owners.provincialOwner.id, 'verified')
+  await verifySampleIds(seed, [owners.metroOwner, owners.provincialOwner])
 
   for (const [ownerName, samples] of Object.entries(SAMPLE_PROPERTIES)) {
     await seedOwnerProperties(seed, owners[ownerName as SampleOwner], samples)
   }
-  await seedIdSubmissions(seed)
 }

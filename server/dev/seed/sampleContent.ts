@@ -1,11 +1,11 @@
 import type { Context } from '../../src/context.ts'
 import { selectUserByIdentifier } from '../../src/modules/accounts/queries.ts'
 import type { User } from '../../src/modules/accounts/schemas.ts'
-import { setIdStatus } from '../../src/modules/accounts/service.ts'
 import { ensureTestLogins, ensureUser } from '../testLogins.ts'
 import { seedAssistant } from './assistant.ts'
 import { seedBilling } from './billing.ts'
 import { seedChat } from './chat.ts'
+import { seedIdSubmissions } from './idSubmissions.ts'
 import { seedInquiries } from './inquiries.ts'
 import { seedLeases } from './leases.ts'
 import { seedProperties } from './properties.ts'
@@ -25,7 +25,6 @@ const RENTER_NAMES = [
   'Trisha Navarro',
   'Marco Salazar'
 ]
-const VERIFIED_RENTER_COUNT = 8
 
 /** Returns false, and changes nothing, when the sample renters already exist. */
 export async function seedSampleContent(context: Context): Promise<boolean> {
@@ -37,12 +36,9 @@ export async function seedSampleContent(context: Context): Promise<boolean> {
   for (const [index, name] of RENTER_NAMES.entries()) {
     renters.push(await ensureUser(context, `renter${index + 1}`, name))
   }
-  const { renter, landlord, admin } = logins
-  for (const user of [renter, landlord, admin, ...renters.slice(0, VERIFIED_RENTER_COUNT)]) {
-    await setIdStatus(context, user.id, 'verified')
-  }
 
   const steps = [
+    seedIdSubmissions,
     seedProperties,
     seedAssistant,
     seedInquiries,

@@ -22,7 +22,17 @@ const INPUT_PROPS = {
   phone: { icon: 'call-outline', keyboardType: 'phone-pad', autoComplete: 'tel' }
 } as const
 
-const schema = z.object({ identifier: identifierText, currentPassword: existingPassword })
+// The server replaces whichever kind it is sent, so each form accepts only its own.
+const SCHEMAS = {
+  email: z.object({
+    identifier: identifierText.includes('@', 'invalid_email'),
+    currentPassword: existingPassword
+  }),
+  phone: z.object({
+    identifier: identifierText.regex(/^[^@]*$/, 'invalid_phone'),
+    currentPassword: existingPassword
+  })
+}
 
 export function ChangeIdentifierScreen({
   navigation,
@@ -31,7 +41,7 @@ export function ChangeIdentifierScreen({
   const { t } = useTranslation(['account', 'common'])
   const { kind } = route.params
   const identifier = formatPhoneNumber(useCurrentUser()[kind] ?? '')
-  const form = useAppForm(schema, { identifier, currentPassword: '' })
+  const form = useAppForm(SCHEMAS[kind], { identifier, currentPassword: '' })
   const saveIdentifier = useApiWrite('put', '/me/identifier', {
     form,
     successMessage: t('settings.saved'),
@@ -57,6 +67,7 @@ export function ChangeIdentifierScreen({
           name="identifier"
           label={t(`identifier.${kind}.title`)}
           autoCapitalize="none"
+          autoCorrect={false}
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('currentPassword')}
         />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
+import { NewPasswordField } from '@/components/account/NewPasswordField'
 import { AppText } from '@/components/common/AppText'
 import { Button } from '@/components/common/Button'
 import { PasswordField } from '@/components/common/PasswordField'
@@ -45,14 +46,11 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <PasswordField
+        <NewPasswordField
           control={form.control}
           name="password"
           label={t('auth:newPassword')}
-          hint={t('auth:passwordHint')}
-          autoComplete="new-password"
-          returnKeyType="go"
-          onSubmitEditing={() => submit()}
+          onSubmit={submit}
         />
       </ScreenBody>
     </Screen>

@@ -18,6 +18,7 @@ import { useAppForm } from '@/hooks/common/useAppForm'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import { confirmAction } from '@/lib/feedback'
 import { existingPassword } from '@/lib/formRules'
+import type { ScreenProps } from '@/lib/navigation/routes'
 import { ERASURE_DELAY_DAYS } from '@/server/src/rules/accounts'
 
 const CONSEQUENCES = [
@@ -28,7 +29,7 @@ const CONSEQUENCES = [
 
 const schema = z.object({ currentPassword: existingPassword })
 
-export function DeleteAccountScreen(): ReactElement {
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation('account')
   const { endSession } = useSessionActions()
   const impactQuery = useApiQuery('/me/deletion-impact', {}, { isPersisted: false })
@@ -64,7 +65,17 @@ export function DeleteAccountScreen(): ReactElement {
             onPress={submit}
           />
         }>
-        {hasTeam && <Notice tone="danger" icon="people" message={t('deletion.teamWarning')} />}
+        {hasTeam && (
+          <Notice
+            tone="danger"
+            icon="people"
+            message={t('deletion.teamWarning')}
+            action={{
+              label: t('deletion.openWorkspace'),
+              onPress: () => navigation.navigate('Workspace')
+            }}
+          />
+        )}
         {hasActiveLease && <Notice icon="warning" message={t('deletion.leaseWarning')} />}
         <View>
           {CONSEQUENCES.map(({ key, icon }) => (
@@ -80,6 +91,7 @@ export function DeleteAccountScreen(): ReactElement {
           control={form.control}
           name="currentPassword"
           label={t('password.current')}
+          returnKeyType="done"
         />
       </ScreenBody>
     </Screen>

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
 import { AvatarEditor } from '@/components/account/AvatarEditor'
+import { FullNameField } from '@/components/account/FullNameField'
 import { Button } from '@/components/common/Button'
 import { Notice } from '@/components/common/Notice'
 import { Screen } from '@/components/common/Screen'
 import { ScreenBody } from '@/components/common/ScreenBody'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
-import { TextField } from '@/components/common/TextField'
 import { useCurrentUser } from '@/hooks/account/useCurrentUser'
 import { useAppForm } from '@/hooks/common/useAppForm'
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard'
@@ -21,7 +21,7 @@ import { MAX_NAME_LENGTH } from '@/server/src/rules/accounts'
 const schema = z.object({ name: createRequiredText(MAX_NAME_LENGTH) })
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
-  const { t } = useTranslation(['account', 'auth', 'common'])
+  const { t } = useTranslation(['account', 'common'])
   const { name, idStatus } = useCurrentUser()
   const form = useAppForm(schema, { name })
   const allowLeaving = useDiscardGuard(form.formState.isDirty)
@@ -47,16 +47,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
           />
         }>
         <AvatarEditor />
-        <TextField
-          control={form.control}
-          name="name"
-          label={t('auth:signUp.name')}
-          hint={t('auth:signUp.nameHint')}
-          icon="id-card-outline"
-          autoComplete="name"
-          autoCapitalize="words"
-          returnKeyType="done"
-        />
+        <FullNameField control={form.control} name="name" returnKeyType="done" />
         {idStatus === 'verified' && form.formState.isDirty && (
           <Notice message={t('profile.recheckWarning')} />
         )}

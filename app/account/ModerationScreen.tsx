@@ -2,12 +2,13 @@ import type { ReactElement } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
+import { ModerationTaskCard } from '@/components/account/ModerationTaskCard'
 import { AppText } from '@/components/common/AppText'
-import { Card } from '@/components/common/Card'
-import { ListRow } from '@/components/common/ListRow'
 import { Screen } from '@/components/common/Screen'
 import { ScreenBody } from '@/components/common/ScreenBody'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
+import { useApiList } from '@/hooks/common/useApiQuery'
+import { invalidateQueries } from '@/lib/api/queryClient'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 const TASKS = [
@@ -19,21 +20,27 @@ const TASKS = [
 
 export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): ReactElement {
   const { t } = useTranslation('account')
+  const queues = {
+    IdQueue: useApiList('/moderation/id-submissions', {}),
+    ListingQueue: useApiList('/moderation/properties', {}),
+    ReportQueue: useApiList('/moderation/reports', {}),
+    CreateCommunity: undefined
+  }
   return (
     <Screen>
       <ScreenHeader title={t('moderation.title')} />
-      <ScreenBody>
+      <ScreenBody onRefresh={invalidateQueries}>
         <AppText color="muted">{t('moderation.introduction')}</AppText>
         {TASKS.map(({ screenName, icon, tone }) => (
-          <Card key={screenName} className="py-2">
-            <ListRow
-              icon={icon}
-              tone={tone}
-              title={t(`moderation.${screenName}.title`)}
-              subtitle={t(`moderation.${screenName}.subtitle`)}
-              onPress={() => navigation.navigate(screenName)}
-            />
-          </Card>
+          <ModerationTaskCard
+            key={screenName}
+            queue={queues[screenName]}
+            icon={icon}
+            tone={tone}
+            title={t(`moderation.${screenName}.title`)}
+            subtitle={t(`moderation.${screenName}.subtitle`)}
+            onPress={() => navigation.navigate(screenName)}
+          />
         ))}
       </ScreenBody>
     </Screen>

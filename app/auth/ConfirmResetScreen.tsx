@@ -3,10 +3,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
+import { NewPasswordField } from '@/components/account/NewPasswordField'
 import { Button } from '@/components/common/Button'
 import { IconTile } from '@/components/common/IconTile'
 import { PageHeading } from '@/components/common/PageHeading'
-import { PasswordField } from '@/components/common/PasswordField'
 import { Screen } from '@/components/common/Screen'
 import { ScreenBody } from '@/components/common/ScreenBody'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
@@ -57,14 +57,11 @@ export function ConfirmResetScreen({
           keyboardType="number-pad"
           autoComplete="one-time-code"
         />
-        <PasswordField
+        <NewPasswordField
           control={form.control}
           name="password"
           label={t('newPassword')}
-          hint={t('passwordHint')}
-          autoComplete="new-password"
-          returnKeyType="go"
-          onSubmitEditing={() => submit()}
+          onSubmit={submit}
         />
         <Button label={t('reset.submit')} isBusy={confirmReset.isPending} onPress={submit} />
         <Button

@@ -4,17 +4,19 @@ import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
+import { FullNameField } from '@/components/account/FullNameField'
+import { NewPasswordField } from '@/components/account/NewPasswordField'
 import { AuthSwitchLink } from '@/components/auth/AuthSwitchLink'
 import { LegalConsent } from '@/components/auth/LegalConsent'
 import { Button } from '@/components/common/Button'
 import { IdentifierField } from '@/components/common/IdentifierField'
 import { OptionTiles } from '@/components/common/OptionTiles'
 import { PageHeading } from '@/components/common/PageHeading'
-import { PasswordField } from '@/components/common/PasswordField'
 import { Screen } from '@/components/common/Screen'
 import { ScreenBody } from '@/components/common/ScreenBody'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { TextField } from '@/components/common/TextField'
+import { SIGN_UP_ROLE_ICONS } from '@/constants/roles'
 import { useSessionActions } from '@/hooks/account/useSessionActions'
 import { useAppForm } from '@/hooks/common/useAppForm'
 import { useApiWrite } from '@/hooks/common/useWrite'
@@ -22,8 +24,6 @@ import { createRequiredText, identifierText, newPassword } from '@/lib/formRules
 import { getLanguage } from '@/lib/i18n'
 import type { ScreenProps } from '@/lib/navigation/routes'
 import { MAX_NAME_LENGTH, SIGN_UP_ROLES } from '@/server/src/rules/accounts'
-
-const ROLE_ICONS = { renter: 'key-outline', landlord: 'business-outline' } as const
 
 const schema = z.object({
   role: z.enum(SIGN_UP_ROLES),
@@ -57,7 +57,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   const roleOptions = SIGN_UP_ROLES.map((value) => ({
     value,
     label: t(`signUp.roles.${value}`),
-    icon: ROLE_ICONS[value]
+    icon: SIGN_UP_ROLE_ICONS[value]
   }))
 
   return (
@@ -72,14 +72,9 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
             <OptionTiles options={roleOptions} value={field.value} onChange={field.onChange} />
           )}
         />
-        <TextField
+        <FullNameField
           control={form.control}
           name="name"
-          label={t('signUp.name')}
-          hint={t('signUp.nameHint')}
-          icon="id-card-outline"
-          autoComplete="name"
-          autoCapitalize="words"
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('identifier')}
         />
@@ -88,7 +83,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
           name="identifier"
           autoComplete="username"
           returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('password')}
+          onSubmitEditing={() => form.setFocus(needsRecoveryEmail ? 'email' : 'password')}
         />
         {needsRecoveryEmail && (
           <TextField
@@ -99,16 +94,16 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
             keyboardType="email-address"
             autoComplete="email"
             autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('password')}
           />
         )}
-        <PasswordField
+        <NewPasswordField
           control={form.control}
           name="password"
           label={t('password')}
-          hint={t('passwordHint')}
-          autoComplete="new-password"
-          returnKeyType="go"
-          onSubmitEditing={() => submit()}
+          onSubmit={submit}
         />
         <Button label={t('signUp.submit')} isBusy={signUp.isPending} onPress={submit} />
         <LegalConsent />

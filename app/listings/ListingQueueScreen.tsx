@@ -9,6 +9,7 @@ import { PropertySummaryRow } from '@/components/listings/PropertySummaryRow'
 import { useApiList } from '@/hooks/common/useApiQuery'
 import { formatTimeAgo } from '@/lib/dates'
 import type { ScreenProps } from '@/lib/navigation/routes'
+import { joinDetails } from '@/lib/text'
 
 export function ListingQueueScreen({ navigation }: ScreenProps<'ListingQueue'>): ReactElement {
   const { t } = useTranslation('listings')
@@ -22,11 +23,11 @@ export function ListingQueueScreen({ navigation }: ScreenProps<'ListingQueue'>):
         renderItem={(property) => (
           <PropertySummaryRow
             property={property}
-            subtitle={[
+            subtitle={joinDetails([
               property.ownerName,
               property.cityName,
               formatTimeAgo(property.submittedAt)
-            ].join(' · ')}
+            ])}
             onPress={() => navigation.navigate('ListingReview', { propertyId: property.id })}
           />
         )}

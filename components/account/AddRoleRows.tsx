@@ -3,19 +3,21 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ListRow } from '@/components/common/ListRow'
+import { SIGN_UP_ROLE_ICONS } from '@/constants/roles'
 import { useCurrentUser } from '@/hooks/account/useCurrentUser'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import { useSessionStore } from '@/lib/stores/session'
 import { SIGN_UP_ROLES } from '@/server/src/rules/accounts'
 
-const ROLE_ICONS = { renter: 'key-outline', landlord: 'business-outline' } as const
-
-/** Offers whichever of the renter and landlord roles the user lacks. */
+/** Offers each role that the user lacks. A landlord with no workspace is offered a new one. */
 export function AddRoleRows(): ReactElement {
   const { t } = useTranslation('account')
   const navigation = useAppNavigation()
-  const { roles } = useCurrentUser()
+  const { roles, workspaces } = useCurrentUser()
+  const offeredRoles = SIGN_UP_ROLES.filter(
+    (role) => !roles.includes(role) || (role === 'landlord' && workspaces.length === 0)
+  )
   const addRole = useApiWrite('post', '/me/roles', {
     successMessage: t('addRole.done'),
     onSuccess: (user, { body }) => {
@@ -29,10 +31,10 @@ export function AddRoleRows(): ReactElement {
 
   return (
     <>
-      {SIGN_UP_ROLES.filter((role) => !roles.includes(role)).map((role) => (
+      {offeredRoles.map((role) => (
         <ListRow
           key={role}
-          icon={ROLE_ICONS[role]}
+          icon={SIGN_UP_ROLE_ICONS[role]}
           tone="warning"
           title={t(`addRole.${role}.title`)}
           subtitle={t(`addRole.${role}.subtitle`)}

@@ -8,6 +8,7 @@ import { Notice } from '@/components/common/Notice'
 import { Photo } from '@/components/common/Photo'
 import type { Schema } from '@/lib/api/types'
 import { listUnmetPropertyRequirements } from '@/lib/listings/requirements'
+import { joinDetails } from '@/lib/text'
 import { formatAddress } from '@/server/src/rules/addresses'
 import { formatPesos } from '@/server/src/rules/money'
 
@@ -39,7 +40,7 @@ export function ListingOverview({ property }: ListingOverviewProps): ReactElemen
           {property.title || t('untitled')}
         </AppText>
         <AppText variant="detail" color="muted">
-          {[rent, location].filter(Boolean).join(' · ')}
+          {joinDetails([rent, location])}
         </AppText>
         <OccupancyBar capacity={property.capacity} vacancyCount={property.vacancyCount} />
       </View>

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton'
 import { Photo } from '@/components/common/Photo'
 import type { Schema } from '@/lib/api/types'
 import { formatTimeAgo } from '@/lib/dates'
+import { joinDetails } from '@/lib/text'
 import { formatPesos } from '@/server/src/rules/money'
 import { isApproved } from '@/server/src/rules/properties'
 
@@ -28,7 +29,7 @@ export function ManagedListingCard({
   const { t } = useTranslation(['listings', 'common', 'explore'])
   const { status, submittedAt, rejectReason, unmetRequirements, pricePhp } = property
   const title = property.title || t('untitled')
-  const rent = pricePhp > 0 ? `${formatPesos(pricePhp)}${t('common:perMonth')} · ` : ''
+  const rent = pricePhp > 0 && `${formatPesos(pricePhp)}${t('common:perMonth')}`
 
   function getProgressText(): string {
     if (submittedAt) return t('manager.sent', { time: formatTimeAgo(submittedAt) })
@@ -51,8 +52,7 @@ export function ManagedListingCard({
             {title}
           </AppText>
           <AppText variant="detail" color="muted">
-            {rent}
-            {t(`explore:types.${property.type}`)}
+            {joinDetails([rent, t(`explore:types.${property.type}`)])}
           </AppText>
           {isApproved(status) ? (
             <OccupancyBar capacity={property.capacity} vacancyCount={property.vacancyCount} />

@@ -12,7 +12,7 @@ export function BlockOwnerButton({ propertyId }: BlockOwnerButtonProps): ReactEl
   const { t } = useTranslation('safety')
   const owner = useApiQuery('/properties/{id}', { params: { id: propertyId } }).data?.owner
   const blockUser = useBlockUser()
-  if (!owner) return null
+  if (!owner?.name) return null
   return (
     <Button
       label={t('block.action', { name: owner.name })}

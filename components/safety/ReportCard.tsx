@@ -11,7 +11,7 @@ import { Card } from '@/components/common/Card'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
 import { formatTimeAgo } from '@/lib/dates'
-import { formatPersonName } from '@/lib/text'
+import { formatPersonName, joinDetails } from '@/lib/text'
 import { REPORT_ACTIONS, type ReportAction } from '@/server/src/rules/safety'
 
 const ACTION_VARIANTS = { dismiss: 'secondary', remove: 'dangerSoft', suspend: 'danger' } as const
@@ -32,7 +32,7 @@ export function ReportCard({ report, onAction }: ReportCardProps): ReactElement 
             {formatPersonName(reportedUser.name)}
           </AppText>
           <AppText variant="detail" color="muted">
-            {t(`subjects.${subjectType}`)} · {formatTimeAgo(report.createdAt)}
+            {joinDetails([t(`subjects.${subjectType}`), formatTimeAgo(report.createdAt)])}
           </AppText>
         </View>
       </View>
@@ -57,7 +57,7 @@ export function ReportCard({ report, onAction }: ReportCardProps): ReactElement 
       </View>
       <View>
         <AppText variant="label" color="muted">
-          {t('queue.reportedBy', { name: report.reporterName })}
+          {t('queue.reportedBy', { name: formatPersonName(report.reporterName) })}
         </AppText>
         {report.details ? <AppText variant="detail">{report.details}</AppText> : null}
       </View>

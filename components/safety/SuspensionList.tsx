@@ -11,6 +11,7 @@ import { useApiWrite } from '@/hooks/common/useWrite'
 import type { Schema } from '@/lib/api/types'
 import { formatShortDate } from '@/lib/dates'
 import { confirmAction } from '@/lib/feedback'
+import { formatPersonName, joinDetails } from '@/lib/text'
 
 export function SuspensionList(): ReactElement {
   const { t } = useTranslation('safety')
@@ -21,7 +22,7 @@ export function SuspensionList(): ReactElement {
 
   async function confirmLift({ id, name }: Schema<'UserSummary'>): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('suspensions.liftTitle', { name }),
+      title: t('suspensions.liftTitle', { name: formatPersonName(name) }),
       message: t('suspensions.liftMessage'),
       confirmLabel: t('suspensions.liftConfirm')
     })
@@ -39,8 +40,8 @@ export function SuspensionList(): ReactElement {
       }}
       renderItem={({ user, reason, createdAt }) => (
         <ListRow
-          title={user.name}
-          subtitle={`${formatShortDate(createdAt)} · ${reason}`}
+          title={formatPersonName(user.name)}
+          subtitle={joinDetails([formatShortDate(createdAt), reason])}
           leading={<Avatar name={user.name} url={user.avatarUrl} />}
           trailing={
             <Button

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/common/ListRow'
 import { usePermission } from '@/hooks/account/useCurrentUser'
 import { useMemberMenu } from '@/hooks/workspace/useMemberMenu'
 import type { Schema } from '@/lib/api/types'
+import { joinDetails } from '@/lib/text'
 
 type MemberRowProps = { member: Schema<'Member'> }
 
@@ -16,16 +17,16 @@ export function MemberRow({ member }: MemberRowProps): ReactElement {
   const canManage = usePermission('manage')
   const openMenu = useMemberMenu()
   const { user, role, isOwner, openInquiryCount } = member
-  const roleName = t(`roles.${role}.name`)
   const hasInquiries = role === 'agent' || openInquiryCount > 0
 
   return (
     <ListRow
       leading={<Avatar name={user.name} url={user.avatarUrl} />}
       title={user.name}
-      subtitle={
-        hasInquiries ? `${roleName} · ${t('openInquiries', { count: openInquiryCount })}` : roleName
-      }
+      subtitle={joinDetails([
+        t(`roles.${role}.name`),
+        hasInquiries && t('openInquiries', { count: openInquiryCount })
+      ])}
       trailing={isOwner ? <Badge label={t('owner')} /> : undefined}
       onPress={canManage && !isOwner ? () => openMenu(member) : undefined}
     />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { WORKSPACE_ROLE_ICONS } from '@/constants/workspaceRoles'
+import { WORKSPACE_ROLE_ICONS } from '@/constants/roles'
 import { useWorkspace } from '@/hooks/account/useCurrentUser'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import type { Schema } from '@/lib/api/types'

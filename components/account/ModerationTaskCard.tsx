@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react'
+
+import { useTranslation } from 'react-i18next'
+
+import { Badge } from '@/components/common/Badge'
+import { Card } from '@/components/common/Card'
+import { ListRow, type ListRowProps } from '@/components/common/ListRow'
+
+type ModerationTaskCardProps = ListRowProps & {
+  /** The loaded pages of the task's queue. */
+  queue?: { items: unknown[]; hasNextPage: boolean }
+}
+
+export function ModerationTaskCard({ queue, ...row }: ModerationTaskCardProps): ReactElement {
+  const { t } = useTranslation('account')
+  const itemCount = queue?.items.length ?? 0
+  const size = `${itemCount}${queue?.hasNextPage ? '+' : ''}`
+  return (
+    <Card className="py-2">
+      <ListRow
+        {...row}
+        trailing={
+          itemCount > 0 ? <Badge label={t('moderation.waiting', { size })} tone="warning" /> : null
+        }
+      />
+    </Card>
+  )
+}

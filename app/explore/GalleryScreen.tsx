@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '@/components/common/AppText'
 import { IconButton } from '@/components/common/IconButton'
 import { PhotoPager } from '@/components/explore/PhotoPager'
-import { PinchZoomView } from '@/components/explore/PinchZoomView'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>): ReactElement {
@@ -20,16 +19,14 @@ export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>): Re
   return (
     <View className="flex-1 bg-black">
       <StatusBar style="light" />
-      <PinchZoomView>
-        <PhotoPager
-          urls={urls}
-          className="flex-1"
-          indicator="none"
-          contentFit="contain"
-          targetIndex={index}
-          onIndexChange={setIndex}
-        />
-      </PinchZoomView>
+      <PhotoPager
+        urls={urls}
+        className="flex-1"
+        indicator="none"
+        isZoomable
+        targetIndex={index}
+        onIndexChange={setIndex}
+      />
       <View className="absolute left-5" style={{ top: top + 8 }}>
         <IconButton
           variant="primary"

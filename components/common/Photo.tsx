@@ -20,6 +20,9 @@ type PhotoProps = {
   contentFit?: ImageProps['contentFit']
   /** Sends the session token and keeps the image off the disk. */
   isPrivate?: boolean
+  /** False decodes every pixel, for a photo that can be zoomed. */
+  allowDownscaling?: boolean
+  onLoad?: ImageProps['onLoad']
 }
 
 export function Photo({
@@ -28,7 +31,9 @@ export function Photo({
   className,
   label = '',
   contentFit = 'cover',
-  isPrivate = false
+  isPrivate = false,
+  allowDownscaling,
+  onLoad
 }: PhotoProps): ReactElement {
   const { files } = useDevice()
   const isCropped = contentFit === 'cover'
@@ -51,6 +56,8 @@ export function Photo({
           contentFit={contentFit}
           placeholder={placeholderUrl ? { uri: placeholderUrl } : undefined}
           placeholderContentFit={contentFit}
+          allowDownscaling={allowDownscaling}
+          onLoad={onLoad}
           alt={label}
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}

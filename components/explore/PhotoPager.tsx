@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { Photo } from '@/components/common/Photo'
 
 import { PageIndicator } from './PageIndicator'
+import { ZoomablePhoto } from './ZoomablePhoto'
 
 type PhotoPagerProps = {
   /** A null entry is a photo whose URL has not loaded yet. */
@@ -17,6 +18,8 @@ type PhotoPagerProps = {
   className: string
   indicator?: 'dots' | 'counter' | 'none'
   contentFit?: 'cover' | 'contain'
+  /** Shows each photo whole. The pager holds still while one is zoomed. */
+  isZoomable?: boolean
   /** The pager scrolls here whenever this changes. */
   targetIndex?: number
   /** Hides the photos from screen readers, where a labelled control beside them does the same. */
@@ -32,6 +35,7 @@ export function PhotoPager({
   className,
   indicator = 'dots',
   contentFit = 'cover',
+  isZoomable = false,
   targetIndex = 0,
   isDecorative = false,
   onIndexChange,
@@ -42,6 +46,7 @@ export function PhotoPager({
   const scrollRef = useRef<ScrollView>(null)
   const [width, setWidth] = useState(useWindowDimensions().width)
   const [index, setIndex] = useState(targetIndex)
+  const [zoomedIndex, setZoomedIndex] = useState<number>()
 
   function scrollToPage(pageIndex: number): void {
     scrollRef.current?.scrollTo({ x: pageIndex * width, animated: false })
@@ -55,7 +60,27 @@ export function PhotoPager({
     const newIndex = Math.min(Math.max(Math.round(offset / width), 0), urls.length - 1)
     if (newIndex === index) return
     setIndex(newIndex)
+    setZoomedIndex(undefined)
     onIndexChange?.(newIndex)
+  }
+
+  function renderPhoto(url: string | null, pageIndex: number): ReactElement {
+    const nearbyUrl = Math.abs(pageIndex - index) <= 1 ? url : null
+    if (isZoomable) {
+      const control = {
+        isZoomed: pageIndex === zoomedIndex,
+        onZoomChange: (isZoomed: boolean) => setZoomedIndex(isZoomed ? pageIndex : undefined)
+      }
+      return <ZoomablePhoto url={nearbyUrl} control={control} />
+    }
+    return (
+      <Photo
+        url={nearbyUrl}
+        placeholderUrl={placeholderUrls?.[pageIndex]}
+        contentFit={contentFit}
+        className="flex-1"
+      />
+    )
   }
 
   return (
@@ -68,6 +93,7 @@ export function PhotoPager({
         testID="photo-pager"
         horizontal
         pagingEnabled
+        scrollEnabled={zoomedIndex === undefined}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onContentSizeChange={() => scrollToPage(index)}
@@ -80,12 +106,7 @@ export function PhotoPager({
             tabIndex={isDecorative ? -1 : 0}
             onPress={() => onPressPhoto?.(pageIndex)}
             style={{ width, height: '100%' }}>
-            <Photo
-              url={Math.abs(pageIndex - index) <= 1 ? url : null}
-              placeholderUrl={placeholderUrls?.[pageIndex]}
-              contentFit={contentFit}
-              className="flex-1"
-            />
+            {renderPhoto(url, pageIndex)}
           </Pressable>
         ))}
       </ScrollView>

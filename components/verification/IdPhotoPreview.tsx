@@ -7,7 +7,7 @@ import { Badge } from '@/components/common/Badge'
 import { IconButton } from '@/components/common/IconButton'
 import { Photo } from '@/components/common/Photo'
 import { Sheet } from '@/components/common/Sheet'
-import { PinchZoomView } from '@/components/explore/PinchZoomView'
+import { ZoomablePhoto } from '@/components/explore/ZoomablePhoto'
 import type { IdPhotoKind } from '@/hooks/verification/useIdSubmission'
 
 type IdPhotoPreviewProps = { kind: IdPhotoKind; url: string | null; onRetake?: () => void }
@@ -17,7 +17,6 @@ export function IdPhotoPreview({ kind, url, onRetake }: IdPhotoPreviewProps): Re
   const { t } = useTranslation('verification')
   const [isEnlarged, setIsEnlarged] = useState(false)
   const name = t(`${kind}.name`)
-  const photo = <Photo url={url} label={name} isPrivate contentFit="contain" className="flex-1" />
   return (
     <View className="aspect-[5/3] overflow-hidden rounded-photo bg-surface">
       <Pressable
@@ -25,7 +24,7 @@ export function IdPhotoPreview({ kind, url, onRetake }: IdPhotoPreviewProps): Re
         aria-label={t('enlargePhoto', { name })}
         onPress={() => setIsEnlarged(true)}
         className="flex-1 active:opacity-70">
-        {photo}
+        <Photo url={url} label={name} isPrivate contentFit="contain" className="flex-1" />
         <View className="absolute bottom-3 right-3">
           <Badge label={name} icon="expand" isOnPhoto />
         </View>
@@ -41,7 +40,7 @@ export function IdPhotoPreview({ kind, url, onRetake }: IdPhotoPreviewProps): Re
       )}
       {isEnlarged && (
         <Sheet title={name} isFullHeight onClose={() => setIsEnlarged(false)}>
-          <PinchZoomView>{photo}</PinchZoomView>
+          <ZoomablePhoto url={url} label={name} isPrivate />
         </Sheet>
       )}
     </View>

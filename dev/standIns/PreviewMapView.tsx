@@ -9,6 +9,7 @@ import {
 import { Pressable, View } from 'react-native'
 
 import type { MapViewProps } from '@/lib/device/mapView'
+import { useHasLocationPermission } from '@/lib/position'
 
 import {
   fitCamera,
@@ -21,6 +22,7 @@ import {
   type Size
 } from './mapProjection'
 import { PreviewMapBackground } from './PreviewMapBackground'
+import { PreviewPositionDot } from './PreviewPositionDot'
 
 const MAX_CLICK_DISTANCE = 4
 const NO_OFFSET = { x: 0, y: 0 }
@@ -37,6 +39,7 @@ export function PreviewMapView({
   const [lastMove, setLastMove] = useState<{ target: object; camera: Camera }>()
   const [dragOffset, setDragOffset] = useState<Point>(NO_OFFSET)
   const dragStart = useRef<Point>(null)
+  const showsPosition = useHasLocationPermission() && isInteractive
   const camera = lastMove?.target === targetBounds ? lastMove.camera : fitCamera(targetBounds, size)
   const draggedCenter = { x: size.width / 2 - dragOffset.x, y: size.height / 2 - dragOffset.y }
   const draggedCamera = { ...camera, ...toCoordinate(camera, size, draggedCenter) }
@@ -85,6 +88,7 @@ export function PreviewMapView({
         onDoubleClick={() => moveCamera(zoomCamera(camera, 2))}
         onWheel={({ deltaY }) => moveCamera(zoomCamera(camera, 2 ** (-deltaY / 300)))}>
         <PreviewMapBackground camera={draggedCamera} size={size} />
+        {showsPosition && <PreviewPositionDot camera={draggedCamera} size={size} />}
       </div>
       {markers.map(({ key, label, element, isRaised, onPress: onMarkerPress, ...coordinate }) => {
         const { x, y } = toPoint(draggedCamera, size, coordinate)

@@ -19,6 +19,7 @@ export type MapViewProps = {
   /** The map moves here on mount, and whenever this object's identity changes. */
   targetBounds: Bounds
   markers?: MapMarker[]
+  /** An interactive map also shows the phone's position, once location is granted. */
   isInteractive?: boolean
   /** Reports the visible bounds once the map is ready and after each move. */
   onBoundsChange?: (bounds: Bounds) => void

@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location'
 import { Text } from 'react-native'
 
 import { NativeMapView } from '@/lib/device/native/NativeMapView'
+import { getPosition } from '@/lib/position'
 
 const mockMap = {
   animateToRegion: jest.fn(),
@@ -23,6 +25,17 @@ jest.mock('react-native-maps', () => {
     default: MapView,
     Marker: (props) => <View testID="marker" {...props} />
   }
+})
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  getCurrentPositionAsync: async () => ({ coords: { latitude: 14.6, longitude: 121 } }),
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn()
+}))
+
+beforeEach(() => {
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: false })
 })
 
 const BOUNDS = { north: 15, south: 14, east: 121.5, west: 120.5 }
@@ -91,4 +104,28 @@ test('a static map leaves drags to the scroll view around it', async () => {
   await renderReadyMap({ isInteractive: false })
 
   expect(screen.getByTestId('map').props.scrollEnabled).toBe(false)
+})
+
+test.each([
+  { granted: true, isInteractive: true, expected: true },
+  { granted: false, isInteractive: true, expected: false },
+  { granted: true, isInteractive: false, expected: false }
+])(
+  'showsUserLocation is $expected with granted=$granted and isInteractive=$isInteractive',
+  async ({ granted, isInteractive, expected }) => {
+    getForegroundPermissionsAsync.mockResolvedValue({ granted })
+
+    await renderReadyMap({ isInteractive })
+
+    expect(screen.getByTestId('map').props.showsUserLocation).toBe(expected)
+  }
+)
+
+test("an open map shows the phone's position once location is granted", async () => {
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted: true })
+  await renderReadyMap()
+
+  await act(() => getPosition())
+
+  expect(screen.getByTestId('map').props.showsUserLocation).toBe(true)
 })

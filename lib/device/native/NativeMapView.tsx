@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react'
 import MapView, { type MapPressEvent, type Region } from 'react-native-maps'
 import { useReducedMotion } from 'react-native-reanimated'
 
+import { useHasLocationPermission } from '@/lib/position'
 import { getCenter, getSpan } from '@/utils/geo'
 
 import type { Bounds, MapViewProps } from '../mapView'
@@ -31,6 +32,7 @@ export function NativeMapView({
   const mapRef = useRef<MapView>(null)
   const shownBounds = useRef(targetBounds)
   const [isReady, setIsReady] = useState(false)
+  const hasLocationPermission = useHasLocationPermission()
   // Android rejects a duration of zero.
   const durationMs = useReducedMotion() ? 1 : MOVE_DURATION_MS
 
@@ -67,6 +69,8 @@ export function NativeMapView({
       // Bounds describe the view only while it is upright and flat.
       rotateEnabled={false}
       pitchEnabled={false}
+      showsUserLocation={isInteractive && hasLocationPermission}
+      showsMyLocationButton={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       userInterfaceStyle="light"

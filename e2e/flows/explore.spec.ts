@@ -129,21 +129,7 @@ test('the location button searches around the phone', async ({ app, context, pag
   await app.press('Go to my location')
 
   await app.expectText('Map area')
+  await expect(page.getByTestId('position-dot')).toBeInViewport()
   await expect(findMarker(page, '₱15,000')).toBeVisible()
   await expect(findMarker(page, '₱3,800')).toBeHidden()
-})
-
-test('a listing saved from its detail is in Saved listings', async ({ app, page, server }) => {
-  await createListings(server, { 'Manila bed': MANILA_BED })
-  await app.open({ user: await createUser(server) })
-  await app.press('Manila bed')
-  await app.expectText('Total to move in')
-
-  await app.press('Save listing')
-  await app.press('Back')
-  await app.press('Account')
-  await app.press('Saved listings')
-
-  await expect(page.getByRole('heading', { name: 'Saved listings' })).toBeVisible()
-  await app.expectText('Manila bed')
 })

@@ -15,10 +15,11 @@ import { ConnectionActions } from '@/components/roommates/ConnectionActions'
 import { LifestyleBadges } from '@/components/roommates/LifestyleBadges'
 import { ScoreBreakdown } from '@/components/roommates/ScoreBreakdown'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
-import { useMatchWording } from '@/hooks/roommates/useMatchWording'
 import { useBlockUser } from '@/hooks/safety/useBlockUser'
 import { showActionMenu } from '@/lib/feedback'
 import type { ScreenProps } from '@/lib/navigation/routes'
+import { formatBudget } from '@/lib/roommates/wording'
+import { joinDetails } from '@/lib/text'
 
 export function RoommateProfileScreen({
   navigation,
@@ -27,7 +28,6 @@ export function RoommateProfileScreen({
   const { t } = useTranslation(['roommates', 'safety', 'common'])
   const { userId } = route.params
   const matchQuery = useApiQuery('/roommates/matches/{id}', { params: { id: userId } })
-  const { describeSearch } = useMatchWording()
   const blockUser = useBlockUser()
   const loadedName = matchQuery.data?.name
 
@@ -73,8 +73,11 @@ export function RoommateProfileScreen({
                 {match.name}
               </AppText>
               <AppText color="muted" className="text-center">
-                {match.gender && `${t(`genders.${match.gender}`)} · `}
-                {describeSearch(match)}
+                {joinDetails([
+                  match.gender && t(`genders.${match.gender}`),
+                  match.cityName,
+                  formatBudget(match)
+                ])}
               </AppText>
             </View>
             <LifestyleBadges badges={match.badges} deductions={match.deductions} isCentered />

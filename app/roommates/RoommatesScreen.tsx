@@ -12,6 +12,7 @@ import { MatchList } from '@/components/roommates/MatchList'
 import { RequestList } from '@/components/roommates/RequestList'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
+import { joinDetails } from '@/lib/text'
 
 export function RoommatesScreen(): ReactElement {
   const { t } = useTranslation('roommates')
@@ -19,10 +20,10 @@ export function RoommatesScreen(): ReactElement {
   const [section, setSection] = useState<'matches' | 'requests'>('matches')
   const ownProfile = useApiQuery('/me/lifestyle-profile', {})
   const { profile, receivedRequestCount = 0 } = ownProfile.data ?? {}
-  const requestsLabel =
-    receivedRequestCount > 0
-      ? `${t('requests.title')} · ${receivedRequestCount}`
-      : t('requests.title')
+  const requestsLabel = joinDetails([
+    t('requests.title'),
+    receivedRequestCount > 0 && String(receivedRequestCount)
+  ])
 
   return (
     <Screen>
@@ -46,7 +47,11 @@ export function RoommatesScreen(): ReactElement {
             onChange={setSection}
             className="mx-5 mb-2"
           />
-          {section === 'matches' ? <MatchList profile={profile} /> : <RequestList />}
+          {section === 'matches' ? (
+            <MatchList profile={profile} />
+          ) : (
+            <RequestList onShowMatches={() => setSection('matches')} />
+          )}
         </>
       ) : (
         <QueryView query={ownProfile} skeleton="cards">

@@ -11,8 +11,8 @@ import { COMMUNITY_ICONS } from '@/constants/communities'
 import { useCurrentUser } from '@/hooks/account/useCurrentUser'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
+import { joinDetails } from '@/lib/text'
 
-import { CommunityCaption } from './CommunityCaption'
 import { JoinButton } from './JoinButton'
 
 type CommunityHeaderProps = { community: Schema<'Community'> }
@@ -47,10 +47,12 @@ export function CommunityHeader({ community }: CommunityHeaderProps): ReactEleme
           <Icon name={COMMUNITY_ICONS[community.kind]} size={26} />
         </View>
         <View className="flex-1">
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText role="heading" variant="heading" numberOfLines={3}>
             {community.name}
           </AppText>
-          <CommunityCaption community={community} />
+          <AppText variant="detail" color="muted">
+            {joinDetails([community.cityName, t('memberCount', { count: community.memberCount })])}
+          </AppText>
         </View>
       </View>
     </View>

@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next'
 
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
+import type { EmptyStateProps } from '@/components/common/EmptyState'
 import { QueryList } from '@/components/common/QueryList'
 import { SearchField } from '@/components/common/SearchField'
+import { useCurrentUser } from '@/hooks/account/useCurrentUser'
 import { useApiList } from '@/hooks/common/useApiQuery'
+import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useDebouncedValue } from '@/hooks/common/useDebouncedValue'
 
 import { CommunityRow } from './CommunityRow'
@@ -22,6 +25,8 @@ const FILTER_QUERIES = {
 
 export function CommunityList(): ReactElement {
   const { t } = useTranslation('communities')
+  const navigation = useAppNavigation()
+  const isModerator = useCurrentUser().roles.includes('moderator')
   const [searchText, setSearchText] = useState('')
   const [filter, setFilter] = useState<(typeof FILTER_NAMES)[number]>('all')
   const query = useDebouncedValue(searchText.trim())
@@ -32,6 +37,12 @@ export function CommunityList(): ReactElement {
   )
   const unsearchedEmptyName = filter === 'joined' ? 'joined' : 'all'
   const emptyName = query ? 'search' : unsearchedEmptyName
+
+  function getEmptyAction(): EmptyStateProps['action'] {
+    if (filter !== 'all') return { label: t('list.showAll'), onPress: () => setFilter('all') }
+    if (!isModerator) return undefined
+    return { label: t('editor.create'), onPress: () => navigation.navigate('CreateCommunity') }
+  }
 
   return (
     <>
@@ -56,10 +67,7 @@ export function CommunityList(): ReactElement {
           icon: query ? 'search' : 'school-outline',
           title: t(`list.empty.${emptyName}.title`),
           message: t(`list.empty.${emptyName}.message`),
-          action:
-            filter === 'all'
-              ? undefined
-              : { label: t('list.showAll'), onPress: () => setFilter('all') }
+          action: getEmptyAction()
         }}
       />
     </>

@@ -1,13 +1,14 @@
 import { memo, type ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 
+import { useTranslation } from 'react-i18next'
+
 import { AppText } from '@/components/common/AppText'
 import { IconTile } from '@/components/common/IconTile'
 import { COMMUNITY_ICONS } from '@/constants/communities'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
 
-import { CommunityCaption } from './CommunityCaption'
 import { JoinButton } from './JoinButton'
 
 type CommunityRowProps = { community: Schema<'Community'> }
@@ -15,8 +16,9 @@ type CommunityRowProps = { community: Schema<'Community'> }
 export const CommunityRow = memo(function CommunityRow({
   community
 }: CommunityRowProps): ReactElement {
+  const { t } = useTranslation('communities')
   const navigation = useAppNavigation()
-  const { id, name, kind } = community
+  const { id, name, kind, cityName, memberCount } = community
   return (
     <View className="flex-row items-center gap-3">
       <Pressable
@@ -32,7 +34,12 @@ export const CommunityRow = memo(function CommunityRow({
           <AppText variant="bodyBold" numberOfLines={2}>
             {name}
           </AppText>
-          <CommunityCaption community={community} />
+          <AppText variant="detail" color="muted" numberOfLines={1}>
+            {cityName}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {t('memberCount', { count: memberCount })}
+          </AppText>
         </View>
       </Pressable>
       {/* The key resets the busy state when the list recycles this row. */}

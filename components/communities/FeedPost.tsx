@@ -10,6 +10,7 @@ import { VerifiedName } from '@/components/roommates/VerifiedName'
 import { usePostMenu } from '@/hooks/communities/usePostMenu'
 import type { Schema } from '@/lib/api/types'
 import { formatTimeAgo } from '@/lib/dates'
+import { joinDetails } from '@/lib/text'
 
 import { SharedListing } from './SharedListing'
 
@@ -26,8 +27,10 @@ export const FeedPost = memo(function FeedPost({ post }: FeedPostProps): ReactEl
         <View className="flex-1">
           <VerifiedName name={author.name} isVerified={author.isIdVerified} variant="bodyBold" />
           <AppText variant="detail" color="muted">
-            {post.isByLandlord ? t('post.landlord') : t('post.renter')} ·{' '}
-            {formatTimeAgo(post.createdAt)}
+            {joinDetails([
+              t(post.isByLandlord ? 'post.landlord' : 'post.renter'),
+              formatTimeAgo(post.createdAt)
+            ])}
           </AppText>
         </View>
         <IconButton

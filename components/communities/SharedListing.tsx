@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 
-import { useTranslation } from 'react-i18next'
-
 import { AppText } from '@/components/common/AppText'
 import { Photo } from '@/components/common/Photo'
+import { MonthlyPrice } from '@/components/explore/MonthlyPrice'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
-import { formatPesos } from '@/server/src/rules/money'
 
 type SharedListingProps = { property: Schema<'PropertySummary'> }
 
 export function SharedListing({ property }: SharedListingProps): ReactElement {
-  const { t } = useTranslation()
   const navigation = useAppNavigation()
   return (
     <Pressable
@@ -24,12 +21,7 @@ export function SharedListing({ property }: SharedListingProps): ReactElement {
         <AppText variant="bodyBold" numberOfLines={2} className="shrink grow basis-36">
           {property.title}
         </AppText>
-        <AppText weight="extrabold">
-          {formatPesos(property.pricePhp)}
-          <AppText variant="caption" color="muted">
-            {t('perMonth')}
-          </AppText>
-        </AppText>
+        <MonthlyPrice pricePhp={property.pricePhp} />
       </View>
     </Pressable>
   )

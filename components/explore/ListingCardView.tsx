@@ -8,6 +8,7 @@ import { Badge } from '@/components/common/Badge'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
 import { formatVacancy, isVacantNow } from '@/lib/explore/availability'
+import { joinDetails } from '@/lib/text'
 import { formatPesos } from '@/server/src/rules/money'
 
 import { CardPhotos } from './CardPhotos'
@@ -21,8 +22,11 @@ export const ListingCardView = memo(function ListingCardView({
 }: ListingCardViewProps): ReactElement {
   const { t } = useTranslation('explore')
   const navigation = useAppNavigation()
-  const facts = [t(`types.${card.type}`), card.locality]
-  if (card.genderPolicy !== 'any') facts.push(t(`genderPolicies.${card.genderPolicy}`))
+  const facts = joinDetails([
+    t(`types.${card.type}`),
+    card.locality,
+    card.genderPolicy !== 'any' && t(`genderPolicies.${card.genderPolicy}`)
+  ])
 
   function openDetail(): void {
     navigation.navigate('ListingDetail', { propertyId: card.id })
@@ -46,7 +50,7 @@ export const ListingCardView = memo(function ListingCardView({
           <MonthlyPrice pricePhp={card.pricePhp} />
         </View>
         <AppText variant="detail" color="muted" numberOfLines={2}>
-          {facts.join(' · ')}
+          {facts}
         </AppText>
         <View className="flex-row flex-wrap gap-x-3">
           <AppText variant="label" color={isVacantNow(card) ? 'success' : 'warning'}>

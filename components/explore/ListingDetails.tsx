@@ -10,8 +10,8 @@ import { Icon } from '@/components/common/Icon'
 import { ListRow } from '@/components/common/ListRow'
 import { Section } from '@/components/common/Section'
 import type { Schema } from '@/lib/api/types'
-import { formatVacancy } from '@/lib/explore/availability'
-import { formatPersonName } from '@/lib/text'
+import { formatVacancy, isVacantNow } from '@/lib/explore/availability'
+import { formatPersonName, joinDetails } from '@/lib/text'
 import { formatAddress } from '@/server/src/rules/addresses'
 
 import { AmenityTiles } from './AmenityTiles'
@@ -34,8 +34,11 @@ export function ListingDetails({ property }: ListingDetailsProps): ReactElement 
             <Badge label={t('verified')} tone="success" icon="shield-checkmark" />
           )}
           <Badge label={t(`genderPolicies.${property.genderPolicy}`)} />
-          <Badge label={formatVacancy(property)} tone="warning" />
-          {property.promoted && <Badge label={t('promoted')} tone="info" />}
+          <Badge
+            label={formatVacancy(property)}
+            tone={isVacantNow(property) ? 'success' : 'warning'}
+          />
+          {property.promoted && <Badge label={t('promoted')} tone="warning" />}
         </View>
         <AppText role="heading" variant="heading">
           {property.title || t('listings:untitled')}
@@ -43,7 +46,7 @@ export function ListingDetails({ property }: ListingDetailsProps): ReactElement 
         <View className="flex-row gap-1.5">
           <Icon name="location-outline" size={17} color="muted" />
           <AppText variant="detail" color="muted" selectable className="flex-1">
-            {[t(`types.${property.type}`), address].filter(Boolean).join(' · ')}
+            {joinDetails([t(`types.${property.type}`), address])}
           </AppText>
         </View>
       </View>

@@ -5,7 +5,8 @@ import { clsx } from 'clsx'
 
 import { AppText } from '@/components/common/AppText'
 import { colors } from '@/constants/theme'
-import { formatCompactPesos, type MarkerGroup } from '@/lib/explore/clusters'
+import type { MarkerGroup } from '@/lib/explore/clusters'
+import { formatCompactPesos } from '@/lib/explore/compactPesos'
 
 // Google Maps clips a marker to its view, so the shadow must fit within the padding.
 const SHADOW = { boxShadow: `0 1px 4px ${colors.primary}40` }

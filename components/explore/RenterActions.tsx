@@ -22,7 +22,7 @@ export function RenterActions({ property }: RenterActionsProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
-        variant="secondary"
+        variant={canRent ? 'secondary' : 'primary'}
         label={t('detail.ask')}
         isBusy={conversation.isPending}
         onPress={() => void conversation.run({ propertyId })}

@@ -59,7 +59,7 @@ export function SearchHeader(): ReactElement {
         aria-label={`${t('city.title')} ${placeName}, ${summary}`}
         onPress={() => setOpenSheet('city')}
         style={floatingShadow}
-        className="min-h-[52px] flex-1 flex-row items-center gap-2.5 rounded-full bg-white px-4 py-1 active:opacity-70">
+        className="min-h-[52px] flex-1 flex-row items-center gap-2 rounded-full bg-white px-3.5 py-1 active:opacity-70">
         {isLocating ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
         ) : (
@@ -69,7 +69,7 @@ export function SearchHeader(): ReactElement {
           <AppText variant="bodyBold" numberOfLines={1}>
             {placeName}
           </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
             {summary}
           </AppText>
         </View>

@@ -36,7 +36,7 @@ export function CleanlinessScale({ value, onChange }: CleanlinessScaleProps): Re
             )}>
             <AppText variant="label">{level}</AppText>
           </View>
-          <AppText className="flex-1">{t(`editor.routine.levels.${level}`)}</AppText>
+          <AppText className="flex-1">{t(`editor.answers.levels.${level}`)}</AppText>
         </Pressable>
       ))}
     </View>

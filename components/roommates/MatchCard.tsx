@@ -8,8 +8,10 @@ import { AppText } from '@/components/common/AppText'
 import { Avatar } from '@/components/common/Avatar'
 import { Card } from '@/components/common/Card'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
-import { useMatchWording } from '@/hooks/roommates/useMatchWording'
 import type { Schema } from '@/lib/api/types'
+import { formatCompactPesoRange } from '@/lib/explore/compactPesos'
+import { describeFactor } from '@/lib/roommates/wording'
+import { joinDetails } from '@/lib/text'
 import type { LifestyleBadge } from '@/server/src/rules/roommates'
 
 import { ConnectionActions } from './ConnectionActions'
@@ -24,10 +26,11 @@ type MatchCardProps = { match: Schema<'RoommateMatch'> }
 export const MatchCard = memo(function MatchCard({ match }: MatchCardProps): ReactElement {
   const { t } = useTranslation('roommates')
   const navigation = useAppNavigation()
-  const { describeSearch, describeDeduction } = useMatchWording()
   const { userId, name, badges, deductions } = match
   const isAwaitingAnswer = match.connection.status === 'received'
-  const differences = deductions.map(({ factor }) => describeDeduction(match, factor)).join(' ')
+  const differences = deductions
+    .map(({ factor, direction }) => describeFactor(factor, direction))
+    .join(' ')
 
   return (
     <Card className="gap-3">
@@ -44,7 +47,10 @@ export const MatchCard = memo(function MatchCard({ match }: MatchCardProps): Rea
               variant="subheading"
             />
             <AppText variant="detail" color="muted">
-              {describeSearch(match)}
+              {joinDetails([
+                match.cityName,
+                formatCompactPesoRange(match.budgetMin, match.budgetMax)
+              ])}
             </AppText>
           </View>
           <ScoreRing score={match.score} />

@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import type { EmptyStateProps } from '@/components/common/EmptyState'
-import { Notice } from '@/components/common/Notice'
 import { QueryList } from '@/components/common/QueryList'
 import { useApiList } from '@/hooks/common/useApiQuery'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
 
+import { HiddenProfileNotice } from './HiddenProfileNotice'
 import { MatchCard } from './MatchCard'
 
 const NO_FILTERS = { verifiedOnly: false, budgetOverlap: false }
@@ -24,10 +23,6 @@ export function MatchList({ profile }: MatchListProps): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS)
   const { verifiedOnly, budgetOverlap } = filters
   const matches = useApiList('/roommates/matches', { query: filters })
-  const editAction = {
-    label: t('editProfile'),
-    onPress: () => navigation.navigate('LifestyleEditor')
-  }
   const empty: EmptyStateProps =
     verifiedOnly || budgetOverlap
       ? {
@@ -40,7 +35,7 @@ export function MatchList({ profile }: MatchListProps): ReactElement {
           icon: 'people-outline',
           title: t('matches.emptyTitle'),
           message: t('matches.emptyMessage', { city: profile.city.name }),
-          action: editAction
+          action: { label: t('editProfile'), onPress: () => navigation.navigate('LifestyleEditor') }
         }
 
   return (
@@ -66,17 +61,7 @@ export function MatchList({ profile }: MatchListProps): ReactElement {
         skeleton="cards"
         gap={12}
         empty={empty}
-        header={
-          profile.isVisible ? undefined : (
-            <View className="pb-3">
-              <Notice
-                icon="eye-off"
-                message={t('matches.hidden')}
-                action={{ ...editAction, label: t('actions.edit', { ns: 'common' }) }}
-              />
-            </View>
-          )
-        }
+        header={profile.isVisible ? undefined : <HiddenProfileNotice profile={profile} />}
       />
     </>
   )

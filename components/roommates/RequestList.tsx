@@ -16,7 +16,9 @@ const EMPTY_ICONS = {
   connected: 'chatbubbles-outline'
 } as const
 
-export function RequestList(): ReactElement {
+type RequestListProps = { onShowMatches?: () => void }
+
+export function RequestList({ onShowMatches }: RequestListProps): ReactElement {
   const { t } = useTranslation('roommates')
   const [filter, setFilter] = useState<RequestFilter>('received')
   const requests = useApiList('/roommates/requests', { query: { filter } })
@@ -41,7 +43,8 @@ export function RequestList(): ReactElement {
         empty={{
           icon: EMPTY_ICONS[filter],
           title: t(`requests.${filter}.emptyTitle`),
-          message: t(`requests.${filter}.emptyMessage`)
+          message: t(`requests.${filter}.emptyMessage`),
+          action: onShowMatches && { label: t('requests.showMatches'), onPress: onShowMatches }
         }}
       />
     </>

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/common/AppText'
 import { Card } from '@/components/common/Card'
 import { Icon } from '@/components/common/Icon'
-import { useMatchWording } from '@/hooks/roommates/useMatchWording'
 import type { Schema } from '@/lib/api/types'
+import { describeFactor } from '@/lib/roommates/wording'
 import { DEDUCTION_FACTORS } from '@/server/src/rules/roommates'
 
 import { ScoreRing } from './ScoreRing'
@@ -16,7 +16,6 @@ type ScoreBreakdownProps = { match: Schema<'RoommateMatch'> }
 
 export function ScoreBreakdown({ match }: ScoreBreakdownProps): ReactElement {
   const { t } = useTranslation('roommates')
-  const { describeDeduction } = useMatchWording()
   return (
     <Card className="gap-2.5">
       <View className="flex-row items-center gap-3 border-b border-border pb-3">
@@ -38,7 +37,7 @@ export function ScoreBreakdown({ match }: ScoreBreakdownProps): ReactElement {
               name={deduction ? 'remove-circle' : 'checkmark-circle'}
               color={deduction ? 'warning' : 'success'}
             />
-            <AppText className="flex-1">{describeDeduction(match, factor)}</AppText>
+            <AppText className="flex-1">{describeFactor(factor, deduction?.direction)}</AppText>
             {deduction && (
               <AppText variant="bodyBold" color="warning">
                 −{deduction.points}

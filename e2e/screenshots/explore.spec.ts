@@ -1,9 +1,12 @@
 import { seedListings } from '../../server/bench/listings.ts'
-import { createPhoto, createProperty } from '../../server/test/support/properties.ts'
+import { addDays, toManilaDate } from '../../server/src/rules/calendar.ts'
+import { createProperty } from '../../server/test/support/properties.ts'
 import { createListings } from '../../server/test/support/search.ts'
 import { createLandlord, createUser } from '../../server/test/support/users.ts'
 import { dragMap } from '../support/map.ts'
 import { test } from '../support/test.ts'
+
+const SHOW_RESULTS = /^(Show|Ipakita).*(rental|paupahan)/
 
 test('list, city search and filters', async ({ app, t }) => {
   const { renter } = await app.seed()
@@ -30,14 +33,13 @@ test('list, city search and filters', async ({ app, t }) => {
   await app.press(t('explore:amenities.wifi'))
   await app.capture('explore/filters')
 
-  const showResults = /^(Show|Ipakita).*(rental|paupahan)/
   await app.fill(t('explore:filters.maximum'), '100')
-  await app.press(showResults)
+  await app.press(SHOW_RESULTS)
   await app.expectText(t('explore:errors.price_range_reversed'))
   await app.capture('explore/filters-error')
 
   await app.fill(t('explore:filters.minimum'), '')
-  await app.press(showResults)
+  await app.press(SHOW_RESULTS)
   await app.expectText(t('explore:results.noMatchTitle'))
   await app.capture('explore/no-match')
 
@@ -97,25 +99,26 @@ test('loading, offline and empty', async ({ app, page, server, t }) => {
 })
 
 test('detail, gallery and public page', async ({ app, page, server, t }) => {
-  const landlord = await createLandlord(server)
-  const { id } = await createProperty(server, landlord, {
-    genderPolicy: 'female',
-    capacity: 12,
-    externalOccupantCount: 9,
-    amenities: ['wifi', 'aircon', 'study_area', 'cctv', 'cooking', 'electricity_included'],
-    photos: [await createPhoto(server, landlord), await createPhoto(server, landlord)]
-  })
-  await app.open({ user: await createUser(server), link: `/listings/${id}` })
+  const { renter } = await app.seed()
+  const { body } = await server.api.get('/properties')
+  const { id, photoCount } = body.items.find(({ title }) => title.includes('near UST'))
+  await app.open({ user: renter, link: `/listings/${id}` })
   await app.expectText(t('explore:detail.total'))
   await app.capture('explore/detail')
 
-  await app.press(t('explore:photoOf', { number: 1, total: 2 }))
+  await app.press(t('explore:photoOf', { number: 1, total: photoCount }))
   await app.press(t('explore:gallery.next'))
-  await app.expectText('2 / 2')
+  await app.expectText(`2 / ${photoCount}`)
   await app.capture('explore/gallery')
+
+  await page.mouse.dblclick(160, 320)
+  await app.capture('explore/gallery-zoomed')
   await app.press(t('actions.close'))
 
-  await app.press(t('explore:detail.moreAmenities', { hiddenCount: 3 }))
+  await app.press(t('explore:detail.moreAmenities', { hiddenCount: 4 }))
+  await page.getByText(t('explore:detail.rules')).scrollIntoViewIfNeeded()
+  await app.capture('explore/detail-middle')
+
   await page.getByText(t('safety:block.action', { name: '' })).scrollIntoViewIfNeeded()
   await app.capture('explore/detail-end')
 
@@ -141,6 +144,28 @@ test('a loading, offline and fully occupied listing', async ({ app, page, server
   await app.press(t('actions.retry'))
   await app.expectText(t('explore:vacancy.full'))
   await app.capture('explore/detail-full')
+})
+
+test("the map around the phone's position", async ({ app, context, page, server, t }) => {
+  await createListings(server, {
+    'Solo room in Quiapo': { lat: 14.598, lng: 120.984, pricePhp: 7500 },
+    "Ladies' bedspace near UST": { pricePhp: 3800 }
+  })
+  await context.grantPermissions(['geolocation'])
+  await context.setGeolocation({ latitude: 14.604, longitude: 120.993 })
+  await app.open({ user: await createUser(server) })
+  await app.press(t('explore:filters.title'))
+  await app.fill(t('explore:filters.minimum'), '2500')
+  await app.fill(t('explore:filters.maximum'), '12500')
+  await app.press(t('explore:filters.moveInDate'))
+  await app.pickDate(addDays(toManilaDate(new Date()), 17))
+  await app.capture('explore/filters-end')
+
+  await app.press(SHOW_RESULTS)
+  await app.press(t('explore:views.map'))
+  await app.press(t('explore:map.locate'))
+  await page.getByTestId('position-dot').waitFor()
+  await app.capture('explore/map-position')
 })
 
 test('the map without a location or a connection', async ({ app, context, server, t }) => {

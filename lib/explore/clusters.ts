@@ -71,12 +71,3 @@ export function getResultBounds(city: Coordinate | null, markers: readonly Marke
   const radius = Math.max(getRadius(center, markers) * FIT_MARGIN, MIN_CITY_RADIUS_DEGREES)
   return getBoundsAround(center, radius)
 }
-
-/** "₱3.8k". Hermes on iOS has no compact number notation. */
-export function formatCompactPesos(amountPhp: number): string {
-  if (amountPhp < 1000) return `₱${amountPhp}`
-  const thousands = Math.round(amountPhp / 100) / 10
-  if (thousands < 100) return `₱${thousands}k`
-  const wholeThousands = Math.round(thousands)
-  return wholeThousands < 1000 ? `₱${wholeThousands}k` : `₱${Math.round(thousands / 100) / 10}M`
-}

@@ -3,8 +3,11 @@ import { z } from 'zod'
 import { formatShortDate, getToday } from '@/lib/dates'
 import { optionalPesos } from '@/lib/formRules'
 import { i18n } from '@/lib/i18n'
+import { joinDetails } from '@/lib/text'
 import { formatPesos } from '@/server/src/rules/money'
 import { AMENITIES, GENDER_POLICIES, PROPERTY_TYPES } from '@/server/src/rules/properties'
+
+import { formatCompactPesoRange, formatCompactPesos } from './compactPesos'
 
 /** Turns the filter sheet's values into the filters of a search. */
 export const filtersSchema = z
@@ -58,20 +61,22 @@ export function countFilters(filters: Filters): number {
   return values.filter((value) => value !== undefined).length
 }
 
-function formatPriceRange(filters: Filters): string {
-  const minimum = formatOptionalPesos(filters.minPricePhp)
-  const maximum = formatOptionalPesos(filters.maxPricePhp)
-  if (minimum && maximum) return i18n.t('explore:filters.priceRange', { minimum, maximum })
-  if (minimum) return i18n.t('explore:filters.priceFrom', { minimum })
-  if (maximum) return i18n.t('explore:filters.priceUpTo', { maximum })
-  return i18n.t('explore:filters.anyPrice')
+function formatPriceRange({ minPricePhp, maxPricePhp }: Filters): string | undefined {
+  if (maxPricePhp === undefined) {
+    return minPricePhp === undefined ? undefined : `${formatCompactPesos(minPricePhp)}+`
+  }
+  if (minPricePhp !== undefined) return formatCompactPesoRange(minPricePhp, maxPricePhp)
+  return i18n.t('explore:filters.priceUpTo', { maximum: formatCompactPesos(maxPricePhp) })
 }
 
-/** "Any date · Up to ₱8,000" */
+/** "Jul 1 · Up to ₱8k". It names only the filters that are set, to fit a 320 pt screen. */
 export function summarizeFilters(filters: Filters): string {
   const moveInDate = getMoveInDate(filters)
-  const date = moveInDate ? formatShortDate(moveInDate) : i18n.t('explore:filters.anyDate')
-  return `${date} · ${formatPriceRange(filters)}`
+  const summary = joinDetails([
+    moveInDate && formatShortDate(moveInDate),
+    formatPriceRange(filters)
+  ])
+  return summary || i18n.t('explore:filters.anyDateOrPrice')
 }
 
 /** "214 rentals", or "1,000+ rentals" when the server stopped counting. */

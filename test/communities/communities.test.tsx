@@ -38,7 +38,7 @@ test('joining shows the new member count', async () => {
 
   fireEvent.press(joinButton)
 
-  expect(await screen.findByText('Manila · 1,285 members')).toBeOnTheScreen()
+  expect(await screen.findByText('1,285 members')).toBeOnTheScreen()
 })
 
 test('a renter is not offered to create a community', async () => {
@@ -106,4 +106,15 @@ test('a duplicate name is shown under the field', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Save' }))
 
   expect(await screen.findByText(/already has a community with this name/)).toBeOnTheScreen()
+})
+
+test('an empty list offers a moderator to create a community', async () => {
+  mockApi.onGet('/communities').reply(200, createPage([]))
+  const { onNavigate } = await renderScreen(CommunitiesScreen, {
+    user: { ...renter, roles: ['moderator'] }
+  })
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Create community' }))
+
+  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'CreateCommunity' }))
 })

@@ -8,10 +8,8 @@ import { createPage, getRequestBodies, mockApi } from '../support/mockApi'
 import { goOffline, renderScreen } from '../support/renderScreen'
 import { lifestyleProfile, match } from '../support/social'
 
-function renderMatches() {
-  mockApi
-    .onGet('/me/lifestyle-profile')
-    .reply(200, { profile: lifestyleProfile, receivedRequestCount: 2 })
+function renderMatches(profile = lifestyleProfile) {
+  mockApi.onGet('/me/lifestyle-profile').reply(200, { profile, receivedRequestCount: 2 })
   mockApi.onGet('/roommates/matches').reply(200, createPage([match]))
   return renderScreen(RoommatesScreen)
 }
@@ -97,4 +95,26 @@ test('a profile lists the points of each deduction', async () => {
 
   expect(await screen.findByText('−30')).toBeOnTheScreen()
   expect(screen.getByText('−20')).toBeOnTheScreen()
+})
+
+test('a hidden user becomes visible with one press, keeping their answers', async () => {
+  await renderMatches({ ...lifestyleProfile, isVisible: false })
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show me' }))
+
+  await waitFor(() =>
+    expect(getRequestBodies('put', '/me/lifestyle-profile')).toEqual([
+      { ...lifestyleProfile, isVisible: true }
+    ])
+  )
+})
+
+test('an empty list of requests leads back to the matches', async () => {
+  mockApi.onGet('/roommates/requests').reply(200, createPage([]))
+  await renderMatches()
+  fireEvent.press(await screen.findByRole('radio', { name: 'Requests · 2' }))
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See my matches' }))
+
+  expect(await screen.findByText(match.name)).toBeOnTheScreen()
 })

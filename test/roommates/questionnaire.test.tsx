@@ -33,6 +33,17 @@ test('a step needs every answer', async () => {
   expect(screen.getAllByText('Choose one to continue')).toHaveLength(2)
 })
 
+test('the footer names a missing answer until it is given', async () => {
+  await renderEditor(null)
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Late' })))
+  await pressButton('Continue')
+  expect(screen.getByText('Answer every question to continue')).toBeOnTheScreen()
+
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: /Spotless/ })))
+
+  expect(screen.queryByText('Answer every question to continue')).toBeNull()
+})
+
 test('a minimum budget above the maximum is a field error', async () => {
   await submitMinimumBudget('9000')
 

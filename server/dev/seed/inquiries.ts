@@ -3,6 +3,7 @@ import type { User } from '../../src/modules/accounts/schemas.ts'
 import { submitApplication } from '../../src/modules/inquiries/applications.ts'
 import { openInquiry } from '../../src/modules/inquiries/service.ts'
 import { assignInquiry, moveInquiry, saveNotes } from '../../src/modules/inquiries/staffActions.ts'
+import { getPropertyRecord } from '../../src/modules/properties/access.ts'
 import { bookSlot } from '../../src/modules/viewings/bookings.ts'
 import { createSlots } from '../../src/modules/viewings/slots.ts'
 import { addDays, HOUR_MS, toInstant, toManilaDate } from '../../src/rules/calendar.ts'
@@ -57,7 +58,8 @@ async function seedInquiry(
     ...context,
     clock: { now: () => new Date(now.getTime() - (hourCount + index) * HOUR_MS) }
   })
-  const id = await openInquiry(getPastContext(50), listing.id, renter.id, 'inquiry')
+  const property = await getPropertyRecord(context, listing.id)
+  const { id } = await openInquiry(getPastContext(50), property, renter.id, 'inquiry')
   if (assignee) await assignInquiry(getPastContext(49), manager.id, id, assignee.id)
   if (stage === 'viewing') await bookSlot(getPastContext(5), renter.id, listing.slotId)
   if (isStageBefore(stage, 'applied')) return

@@ -168,3 +168,23 @@ test("stale notes do not overwrite a teammate's", async () => {
 
   expect(body.code).toBe('inquiry_notes_changed')
 })
+
+test("notes that differ from a teammate's only in case are stale", async () => {
+  const { admin, agent, assignedId } = await setUp()
+  const path = `/inquiries/${assignedId}/notes`
+  await agent.api.put(path, { notes: 'Called Mrs. Peña' })
+
+  const { body } = await admin.api.put(path, { notes: 'No', previousNotes: 'called mrs. pena' })
+
+  expect(body.code).toBe('inquiry_notes_changed')
+})
+
+test('notes with accents and emoji can be edited', async () => {
+  const { admin, assignedId } = await setUp()
+  const path = `/inquiries/${assignedId}/notes`
+  await admin.api.put(path, { notes: 'Mrs. Peña 👍' })
+
+  await admin.api.put(path, { notes: 'Signed', previousNotes: 'Mrs. Peña 👍' }).expect(200)
+
+  expect((await admin.api.get(`/inquiries/${assignedId}`)).body.notes).toBe('Signed')
+})

@@ -5,6 +5,7 @@ import {
   recordStageMove,
   type InquiryRecord
 } from '../../src/modules/inquiries/service.ts'
+import { getPropertyRecord } from '../../src/modules/properties/access.ts'
 import { listAdminIds } from '../../src/modules/workspaces/service.ts'
 import type { Stage } from '../../src/rules/pipeline.ts'
 import type { LaunchedServer } from './launchServer.ts'
@@ -17,12 +18,12 @@ export async function createInquiry(
   { stage = 'inquiry', assigneeId }: { stage?: Stage; assigneeId?: string } = {}
 ): Promise<InquiryRecord> {
   const openingStage = stage === 'declined' ? 'applied' : stage
-  const id = await openInquiry(context, propertyId, renter.id, openingStage)
-  const inquiry = await getInquiryRecord(context, id)
+  const property = await getPropertyRecord(context, propertyId)
+  const inquiry = await openInquiry(context, property, renter.id, openingStage)
   if (assigneeId) await recordAssignee(context, inquiry, assigneeId)
   if (stage === 'declined') {
     const [adminId = renter.id] = await listAdminIds(context, inquiry.workspaceId)
     await recordStageMove(context, inquiry, stage, adminId)
   }
-  return getInquiryRecord(context, id)
+  return getInquiryRecord(context, inquiry.id)
 }

@@ -1,8 +1,6 @@
-import MiniSearch from 'minisearch'
-
 import type { ReplyRequest } from '../aiReplier.ts'
 import { listFieldEntries, type SearchEntry } from './fieldEntries.ts'
-import { extractTerms } from './terms.ts'
+import { extractTerms, getFaqTerms } from './terms.ts'
 import { ASPECT_TERMS, VAGUE_TOPICS, type Term } from './vocabulary.ts'
 
 // An FAQ whose subject is partly asked about scores between the first two.
@@ -14,7 +12,7 @@ const WHOLE_SUBJECT_SCORE = 2
 type FindEntry = (question: string) => SearchEntry | undefined
 
 /** Returns what an FAQ covers without saying so. */
-function listImpliedTerms(subjectTerms: string[], answerTerms: string[]): Term[] {
+function listImpliedTerms(subjectTerms: string[], answerTerms: readonly string[]): Term[] {
   const impliedTerms: Term[] = ['available']
   const namesSpecies = subjectTerms.includes('dog') || subjectTerms.includes('cat')
   if (subjectTerms.includes('pet') && !namesSpecies) impliedTerms.push('dog', 'cat')
@@ -25,9 +23,11 @@ function listImpliedTerms(subjectTerms: string[], answerTerms: string[]): Term[]
 
 /** A property's own FAQ replaces a workspace-wide one on the same subject. */
 function listFaqEntries(faqs: ReplyRequest['faqs']): SearchEntry[] {
-  const parsedFaqs = faqs.map((faq) => ({
-    ...faq,
-    subjectTerms: extractTerms(faq.question).sort()
+  const parsedFaqs = faqs.map(({ id, propertyId, question, answer }) => ({
+    id,
+    propertyId,
+    answer,
+    subjectTerms: getFaqTerms(question).toSorted()
   }))
   const ownSubjects = new Set(
     parsedFaqs.filter(({ propertyId }) => propertyId).map(({ subjectTerms }) => subjectTerms.join())
@@ -35,18 +35,18 @@ function listFaqEntries(faqs: ReplyRequest['faqs']): SearchEntry[] {
   return parsedFaqs
     .filter(({ propertyId, subjectTerms }) => propertyId || !ownSubjects.has(subjectTerms.join()))
     .map(({ id, subjectTerms, answer }) => {
-      const answerTerms = extractTerms(answer)
+      const answerTerms = getFaqTerms(answer)
       const detailTerms = [...answerTerms, ...listImpliedTerms(subjectTerms, answerTerms)]
       return { id, isFaq: true, subjectTerms, detailTerms, answer }
     })
 }
 
-function listTopics(terms: string[]): string[] {
+function listTopics(terms: readonly string[]): string[] {
   return terms.filter((term) => !ASPECT_TERMS.has(term))
 }
 
 /** Scores an entry that contains every one of `terms`. Zero rejects it. */
-function scoreEntry({ isFaq, subjectTerms }: SearchEntry, terms: string[]): number {
+function scoreEntry({ isFaq, subjectTerms }: SearchEntry, terms: readonly string[]): number {
   const isAsked = (term: string): boolean => terms.includes(term)
   const isSpecific = (term: string): boolean => !VAGUE_TOPICS.has(term)
   if (!isFaq) return subjectTerms.every(isAsked) ? FIELD_SCORE : 0
@@ -63,26 +63,27 @@ function scoreEntry({ isFaq, subjectTerms }: SearchEntry, terms: string[]): numb
   return topics.length >= 2 ? ANSWER_TEXT_SCORE : 0
 }
 
+/** Requiring every term makes an unknown word, such as "broken" or "password", mean unsure. */
+function hasEveryTerm(
+  { subjectTerms, detailTerms }: SearchEntry,
+  terms: readonly string[]
+): boolean {
+  return terms.every((term) => subjectTerms.includes(term) || detailTerms.includes(term))
+}
+
 export function createEntryFinder(request: ReplyRequest): FindEntry {
   const entries = [...listFaqEntries(request.faqs), ...listFieldEntries(request)]
-  const index = new MiniSearch({ fields: ['terms'] })
-  index.addAll(
-    entries.map(({ subjectTerms, detailTerms }, id) => ({
-      id,
-      terms: [...subjectTerms, ...detailTerms].join(' ')
-    }))
-  )
 
   return (question) => {
     const terms = extractTerms(question)
-    // Requiring every term makes an unknown word, such as "broken" or "password", mean unsure.
-    const [best, runnerUp] = index
-      .search(terms.join(' '), { combineWith: 'AND' })
-      .flatMap(({ id }) => entries[id] ?? [])
+    const [best, ...others] = entries
+      .filter((entry) => hasEveryTerm(entry, terms))
       .map((entry) => ({ entry, score: scoreEntry(entry, terms) }))
       .filter(({ score }) => score > 0)
       .sort((first, second) => second.score - first.score)
-    const isAmbiguous = best?.score === runnerUp?.score && best?.entry.id !== runnerUp?.entry.id
+    const isAmbiguous = others.some(
+      ({ entry, score }) => score === best?.score && entry.id !== best.entry.id
+    )
     return isAmbiguous ? undefined : best?.entry
   }
 }

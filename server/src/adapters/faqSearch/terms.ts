@@ -6,7 +6,7 @@ import { EQUIPMENT_TOPICS, PARTICLES, TERMS_BY_PHRASE } from './vocabulary.ts'
 const MAX_PHRASE_WORD_COUNT = 3
 // Shorter words have too many real neighbours: "rent" and "tent", "cook" and "book".
 const MIN_CORRECTED_WORD_LENGTH = 5
-const MAX_CACHED_WORD_COUNT = 20_000
+const MAX_CACHED_TEXT_COUNT = 5000
 const FILIPINO_PREFIX = /^(?:makapag|magpa|mag|nag|pag|naka|pang)(?=\w{4})/
 
 const knownWords = new Set([...TERMS_BY_PHRASE.keys()].flatMap((phrase) => phrase.split(' ')))
@@ -15,8 +15,8 @@ spellingIndex.addAll(
   [...knownWords].filter((word) => word.length >= 6).map((word) => ({ id: word }))
 )
 
-// Every question re-reads the listing's FAQs, and spelling correction dominates that cost.
-const normalizedWords = new Map<string, string>()
+// Every question re-reads the listing's FAQs, and parsing them dominates the cost of an answer.
+const termsByText = new Map<string, readonly string[]>()
 
 function removePlural(word: string): string {
   return word.length > 3 ? word.replace(/(?<![su])s$/, '') : word
@@ -46,13 +46,6 @@ function normalizeWord(word: string): string {
   return knownForm ?? correctSpelling(word) ?? correctSpelling(singular) ?? singular
 }
 
-function getNormalizedWord(word: string): string {
-  const normalizedWord = normalizedWords.get(word) ?? normalizeWord(word)
-  if (normalizedWords.size >= MAX_CACHED_WORD_COUNT) normalizedWords.clear()
-  normalizedWords.set(word, normalizedWord)
-  return normalizedWord
-}
-
 function splitWords(text: string): string[] {
   const markedText = foldText(text)
     .replace(/₱|\bp(?=\d)/g, ' pesos ')
@@ -62,7 +55,7 @@ function splitWords(text: string): string[] {
 
 /** Returns the distinct search terms of `text`. A word outside the vocabulary is its own term. */
 export function extractTerms(text: string): string[] {
-  const words = splitWords(text).map(getNormalizedWord)
+  const words = splitWords(text).map(normalizeWord)
   const terms: string[] = []
   while (words.length > 0) {
     let wordCount = MAX_PHRASE_WORD_COUNT
@@ -73,4 +66,12 @@ export function extractTerms(text: string): string[] {
   const isAboutEquipment = terms.some((term) => EQUIPMENT_TOPICS.has(term))
   const bringTerms = isAboutEquipment ? ['appliance'] : []
   return [...new Set(terms.flatMap((term) => (term === 'bring' ? bringTerms : term)))]
+}
+
+/** Like `extractTerms`, and remembers the result. For FAQ text, which is read many times. */
+export function getFaqTerms(text: string): readonly string[] {
+  const terms = termsByText.get(text) ?? extractTerms(text)
+  if (termsByText.size >= MAX_CACHED_TEXT_COUNT) termsByText.clear()
+  termsByText.set(text, terms)
+  return terms
 }

@@ -24,7 +24,8 @@ export function selectAssistantProperties(
   return db.selectAll(
     `SELECT p.id, p.title, p.price_php, p.cover_photo_id, p.is_ai_enabled,
        (SELECT COUNT(*) FROM faqs f WHERE f.property_id = p.id) AS faq_count
-     FROM properties p WHERE p.workspace_id = ? AND p.id < ? ORDER BY p.id DESC LIMIT ?`,
+     FROM properties p FORCE INDEX (by_workspace)
+     WHERE p.workspace_id = ? AND p.id < ? ORDER BY p.id DESC LIMIT ?`,
     [workspaceId, beforeId, limit]
   )
 }

@@ -1,9 +1,10 @@
 import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
+import { commonErrors } from '../../http/errors.ts'
 import { getOppositeSide } from '../../rules/chat.ts'
-import { getInquiryRecord, openInquiry, requireStaffInquiry } from '../inquiries/service.ts'
+import { getInquiryRecord, openInquiry, requireStaffAccess } from '../inquiries/service.ts'
 import { requireLeaseParty } from '../leases/access.ts'
-import { getPropertyRecord, requirePublicProperty } from '../properties/access.ts'
+import { lockPropertyRecord } from '../properties/access.ts'
 import { toPropertySummary } from '../properties/summary.ts'
 import { findMemberRole, requirePermission } from '../workspaces/service.ts'
 import { getSendRestriction, getThread, isClosed, requireParticipant } from './access.ts'
@@ -57,26 +58,29 @@ export async function getConversation(
 }
 
 /** Ask: opens the renter's conversation, and an inquiry unless they already rent the property. */
-export function openPropertyConversation(
+export async function openPropertyConversation(
   context: Context,
   userId: string,
   propertyId: string
 ): Promise<Conversation> {
-  return runInTransaction(context, async (transaction) => {
+  const conversationId = await runInTransaction(context, async (transaction) => {
+    const property = await lockPropertyRecord(transaction, propertyId)
+    const { workspaceId } = property
     const isTenant = await queries.isTenantOfProperty(transaction.db, userId, propertyId)
-    const getProperty = isTenant ? getPropertyRecord : requirePublicProperty
-    const { workspaceId } = await getProperty(transaction, propertyId)
+    if (!property.isPublic && !isTenant) throw commonErrors.not_found()
     if (await findMemberRole(transaction, userId, workspaceId)) {
       throw chatErrors.own_listing_conversation()
     }
+
     const parties = toParties(userId, { workspaceId, propertyId })
     if (!isTenant) {
       const participants = await queries.selectParticipants(transaction.db, parties)
       if (isClosed(participants)) throw chatErrors.conversation_closed()
-      await openInquiry(transaction, propertyId, userId, 'inquiry')
+      await openInquiry(transaction, property, userId, 'inquiry')
     }
-    return getConversation(transaction, userId, await ensureConversation(transaction, parties))
+    return ensureConversation(transaction, parties)
   })
+  return getConversation(context, userId, conversationId)
 }
 
 /** A viewer can open a conversation that exists, and cannot start one. */
@@ -99,7 +103,7 @@ export async function openInquiryConversation(
   inquiryId: string
 ): Promise<Conversation> {
   const inquiry = await getInquiryRecord(context, inquiryId)
-  if (inquiry.renterId !== userId) await requireStaffInquiry(context, userId, inquiryId, 'read')
+  if (inquiry.renterId !== userId) await requireStaffAccess(context, userId, inquiry, 'read')
   return openListingConversation(context, userId, toParties(inquiry.renterId, inquiry))
 }
 

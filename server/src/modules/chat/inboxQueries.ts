@@ -34,7 +34,7 @@ function buildPageQuery(side: ConversationSide, condition: string): string {
     SELECT c.id, c.activity_id, '${side}' AS side, c.property_id, c.last_sequence, c.created_at,
       ${isFirstSide ? 'c.second_user_id' : 'c.first_user_id'} AS counterpart_user_id,
       ${isFirstSide ? 'c.workspace_id' : 'NULL'} AS counterpart_workspace_id,
-      ${isFirstSide ? 'FALSE' : 'c.flag_reason IS NOT NULL'} AS is_flagged,
+      ${isFirstSide ? 'FALSE' : 'c.is_flagged'} AS is_flagged,
       c.${side}_unread_count AS unread_count
     FROM conversations c WHERE ${condition} AND c.activity_id < ?
     ORDER BY c.activity_id DESC LIMIT ?`
@@ -82,7 +82,7 @@ export function selectWorkspaceInbox(
   { beforeActivityId, rowCount }: PageBounds
 ): Promise<InboxRow[]> {
   const [scopeCondition, scopeValues] = buildScopeCondition(scope)
-  const condition = `${scopeCondition} ${isFlaggedOnly ? 'AND c.flag_reason IS NOT NULL' : ''}`
+  const condition = `${scopeCondition} ${isFlaggedOnly ? 'AND c.is_flagged = TRUE' : ''}`
   const values = [...scopeValues, beforeActivityId, rowCount]
   return selectInboxRows(db, buildPageQuery('second', condition), values)
 }
@@ -107,10 +107,10 @@ export function selectWorkspaceCounts(
   const [condition, values] = buildScopeCondition(scope)
   return db.selectOne(
     `SELECT
-       (SELECT COALESCE(SUM(c.second_unread_count), 0) FROM conversations c
+       (SELECT COALESCE(SUM(c.second_unread_count), 0) FROM conversations c FORCE INDEX (unread_counts)
         WHERE ${condition} AND c.second_unread_count > 0) AS unread_count,
-       (SELECT COUNT(*) FROM conversations c
-        WHERE ${condition} AND c.flag_reason IS NOT NULL) AS flagged_count`,
+       (SELECT COUNT(*) FROM conversations c FORCE INDEX (flagged_inbox)
+        WHERE ${condition} AND c.is_flagged = TRUE) AS flagged_count`,
     [...values, ...values]
   )
 }

@@ -9,8 +9,8 @@ import { toPropertySummary } from '../properties/summary.ts'
 import { selectUpcomingBooking } from '../viewings/bookingQueries.ts'
 import { notifyStaff } from './audience.ts'
 import { closeInquiry } from './closing.ts'
-import { loadInquiryDetail } from './detail.ts'
-import { selectApplications, updateApplication } from './detailQueries.ts'
+import { getDetailRow, loadInquiryDetail } from './detail.ts'
+import { selectApplications, updateApplication, type DetailRow } from './detailQueries.ts'
 import { lockContactableProperty } from './eligibility.ts'
 import { inquiryErrors } from './errors.ts'
 import {
@@ -19,14 +19,14 @@ import {
   applicationWithdrawnNotification
 } from './notifications.ts'
 import type { Application, ApplicationBody, ApplicationCard } from './schemas.ts'
-import { getInquiryRecord, lockInquiry, openInquiry, type InquiryRecord } from './service.ts'
+import { lockInquiry, openInquiry, type InquiryRecord } from './service.ts'
 
 async function requireOwnInquiry(
   context: Context,
   renterId: string,
   id: string
-): Promise<InquiryRecord> {
-  const inquiry = await getInquiryRecord(context, id)
+): Promise<DetailRow> {
+  const inquiry = await getDetailRow(context, id)
   if (inquiry.renterId !== renterId) throw commonErrors.not_found()
   return inquiry
 }
@@ -42,7 +42,8 @@ export async function getApplication(
   id: string
 ): Promise<Application> {
   const detail = await loadInquiryDetail(context, await requireOwnInquiry(context, renterId, id))
-  const booking = await selectUpcomingBooking(context.db, id, context.clock.now())
+  const booking =
+    detail.viewingAt && (await selectUpcomingBooking(context.db, id, context.clock.now()))
   return { ...detail, bookingId: booking?.id ?? null }
 }
 
@@ -77,21 +78,20 @@ export async function submitApplication(
     throw commonErrors.date_in_past('moveInDate')
   }
   const id = await runInTransaction(context, async (transaction) => {
-    await lockContactableProperty(transaction, renterId, propertyId)
+    const property = await lockContactableProperty(transaction, renterId, propertyId)
     const { idStatus } = requireFound(await selectUser(transaction.db, renterId))
     if (!canApply(idStatus)) throw inquiryErrors.id_verification_required()
 
-    const inquiryId = await openInquiry(transaction, propertyId, renterId, 'applied')
-    const inquiry = await getInquiryRecord(transaction, inquiryId)
-    if (hasSameAnswers(inquiry, body)) return inquiryId
+    const inquiry = await openInquiry(transaction, property, renterId, 'applied')
+    if (hasSameAnswers(inquiry, body)) return inquiry.id
     const isUpdate = inquiry.moveInDate !== null
     if (isUpdate && isStageBefore('applied', inquiry.stage)) {
       throw inquiryErrors.application_locked()
     }
-    await updateApplication(transaction.db, inquiryId, body)
+    await updateApplication(transaction.db, inquiry.id, body)
     const template = isUpdate ? applicationUpdatedNotification : applicationSubmittedNotification
     await notifyStaff(transaction, inquiry, template, inquiry)
-    return inquiryId
+    return inquiry.id
   })
   return getApplication(context, renterId, id)
 }

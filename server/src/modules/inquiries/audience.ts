@@ -15,6 +15,15 @@ export async function signalInquiryChanged(
   signalDataChanged(context, [inquiry.renterId, ...readers.map(({ userId }) => userId)])
 }
 
+/** Leaves out the renter, who is not to learn when staff write about them. */
+export async function signalNotesChanged(context: Context, inquiry: InquiryRecord): Promise<void> {
+  const readers = await selectReaders(context.db, inquiry)
+  signalDataChanged(
+    context,
+    readers.map(({ userId }) => userId)
+  )
+}
+
 /** Notifies the assignee of something that the renter did, or every admin while there is none. */
 export async function notifyStaff<Params>(
   context: Context,

@@ -56,7 +56,7 @@ export async function getStageCounts(
 ): Promise<StageCounts> {
   const scope = await requireBoardScope(context, userId, workspaceId, filter)
   const counts = Object.fromEntries(STAGES.map((stage) => [stage, 0])) as StageCounts
-  for (const row of await queries.selectStageCounts(context.db, scope, STAGES)) {
+  for (const row of await queries.selectStageCounts(context.db, scope)) {
     counts[row.stage] = row.inquiryCount
   }
   return counts
@@ -86,9 +86,8 @@ export async function getActivity(
   workspaceId: string
 ): Promise<Activity> {
   const scope = await requireBoardScope(context, userId, workspaceId, {})
-  const [firstColumn] = await queries.selectStageCounts(context.db, scope, ['inquiry'])
   return {
-    newInquiryCount: firstColumn?.inquiryCount ?? 0,
+    newInquiryCount: await queries.countInStage(context.db, scope, 'inquiry'),
     upcomingViewingCount: await countUpcomingBookings(context.db, scope, context.clock.now())
   }
 }

@@ -1,6 +1,6 @@
 import type { Database, SqlValue } from '../../database/database.ts'
 import type { IdStatus } from '../../rules/accounts.ts'
-import { isOpenStage, STAGES, type Stage } from '../../rules/pipeline.ts'
+import type { Stage } from '../../rules/pipeline.ts'
 import type { InquiryRecord } from './queries.ts'
 import type { BoardFilter } from './schemas.ts'
 
@@ -32,35 +32,40 @@ export const PROGRESS_COLUMNS = `i.id, i.stage, i.is_withdrawn, i.move_in_date, 
 export const RENTER_COLUMNS = `u.id AS renter_id, u.id_status, u.name AS renter_name,
   u.avatar_id AS renter_avatar_id`
 
-const CARD_COLUMNS = `${PROGRESS_COLUMNS}, ${RENTER_COLUMNS}, p.title AS property_title,
+export const CARD_COLUMNS = `${PROGRESS_COLUMNS}, ${RENTER_COLUMNS}, p.title AS property_title,
   i.assignee_id, a.name AS assignee_name, a.avatar_id AS assignee_avatar_id,
   IF(i.stage = 'declined',
     (SELECT from_stage FROM inquiry_moves m WHERE m.inquiry_id = i.id ORDER BY m.id DESC LIMIT 1),
     NULL) AS declined_from_stage`
 
-const CARD_JOINS = `JOIN users u ON u.id = i.renter_id JOIN properties p ON p.id = i.property_id
-  LEFT JOIN users a ON a.id = i.assignee_id`
+export const CARD_JOINS = `JOIN users u ON u.id = i.renter_id
+  JOIN properties p ON p.id = i.property_id LEFT JOIN users a ON a.id = i.assignee_id`
 
-/** Returns the table reference and the conditions that select the inquiries in `scope`. */
+/** Returns the table reference and the condition that select the inquiries in `scope`. */
 function buildScope({ workspaceId, propertyId, assigneeId }: BoardScope): {
-  sql: string
+  table: string
+  condition: string
   values: SqlValue[]
 } {
-  const conditions = ['workspace_id = ?']
+  const conditions = ['i.workspace_id = ?']
   const values: SqlValue[] = [workspaceId]
   if (propertyId) {
-    conditions.push('property_id = ?')
+    conditions.push('i.property_id = ?')
     values.push(propertyId)
   }
   if (assigneeId) {
-    conditions.push('assignee_id <=> ?')
+    conditions.push('i.assignee_id <=> ?')
     values.push(assigneeId === 'none' ? null : assigneeId)
   }
   const indexName = propertyId ? 'board_by_property' : assigneeId ? 'board_by_assignee' : 'board'
-  return { sql: `inquiries FORCE INDEX (${indexName}) WHERE ${conditions.join(' AND ')}`, values }
+  return {
+    table: `inquiries i FORCE INDEX (${indexName})`,
+    condition: conditions.join(' AND '),
+    values
+  }
 }
 
-/** Selects one page of ids from an index first, so that only those rows are joined. */
+/** The scope's index supplies the order, so only the rows of one page are read and joined. */
 export function selectColumn(
   db: Database,
   scope: BoardScope,
@@ -68,35 +73,35 @@ export function selectColumn(
   before: { updatedAt: Date; id: string } | undefined,
   rowCount: number
 ): Promise<CardRow[]> {
-  const { sql, values } = buildScope(scope)
-  const cursorSql = before ? 'AND (updated_at < ? OR (updated_at = ? AND id < ?))' : ''
+  const { table, condition, values } = buildScope(scope)
+  const cursorSql = before ? 'AND (i.updated_at < ? OR (i.updated_at = ? AND i.id < ?))' : ''
   const cursorValues = before ? [before.updatedAt, before.updatedAt, before.id] : []
   return db.selectAll(
-    `SELECT STRAIGHT_JOIN ${CARD_COLUMNS}
-     FROM (SELECT id FROM ${sql} AND stage = ? ${cursorSql}
-           ORDER BY updated_at DESC, id DESC LIMIT ?) page
-     JOIN inquiries i ON i.id = page.id ${CARD_JOINS}
-     ORDER BY i.updated_at DESC, i.id DESC`,
+    `SELECT STRAIGHT_JOIN ${CARD_COLUMNS} FROM ${table} ${CARD_JOINS}
+     WHERE ${condition} AND i.stage = ? ${cursorSql}
+     ORDER BY i.updated_at DESC, i.id DESC LIMIT ?`,
     [...values, stage, ...cursorValues, rowCount]
   )
 }
 
-export function selectCard(db: Database, inquiryId: string): Promise<CardRow | undefined> {
-  return db.selectOne(`SELECT ${CARD_COLUMNS} FROM inquiries i ${CARD_JOINS} WHERE i.id = ?`, [
-    inquiryId
-  ])
-}
-
 export function selectStageCounts(
   db: Database,
-  scope: BoardScope,
-  stages: readonly Stage[]
+  scope: BoardScope
 ): Promise<{ stage: Stage; inquiryCount: number }[]> {
-  const { sql, values } = buildScope(scope)
+  const { table, condition, values } = buildScope(scope)
   return db.selectAll(
-    `SELECT stage, COUNT(*) AS inquiry_count FROM ${sql} AND stage IN (?) GROUP BY stage`,
-    [...values, stages]
+    `SELECT i.stage, COUNT(*) AS inquiry_count FROM ${table} WHERE ${condition} GROUP BY i.stage`,
+    values
   )
+}
+
+export async function countInStage(db: Database, scope: BoardScope, stage: Stage): Promise<number> {
+  const { table, condition, values } = buildScope(scope)
+  const row = await db.selectOne<{ inquiryCount: number }>(
+    `SELECT COUNT(*) AS inquiry_count FROM ${table} WHERE ${condition} AND i.stage = ?`,
+    [...values, stage]
+  )
+  return row?.inquiryCount ?? 0
 }
 
 export function selectOpenCounts(
@@ -104,9 +109,9 @@ export function selectOpenCounts(
   workspaceId: string
 ): Promise<{ assigneeId: string | null; openCount: number }[]> {
   return db.selectAll(
-    `SELECT assignee_id, COUNT(*) AS open_count FROM inquiries FORCE INDEX (board_by_assignee)
-     WHERE workspace_id = ? AND stage IN (?) GROUP BY assignee_id`,
-    [workspaceId, STAGES.filter(isOpenStage)]
+    `SELECT assignee_id, COUNT(*) AS open_count FROM inquiries FORCE INDEX (open_by_assignee)
+     WHERE workspace_id = ? AND is_open = TRUE GROUP BY assignee_id`,
+    [workspaceId]
   )
 }
 

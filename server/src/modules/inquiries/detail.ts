@@ -1,11 +1,9 @@
 import type { Context } from '../../context.ts'
 import { requireFound } from '../../http/errors.ts'
 import { getMediaUrl } from '../media/urls.ts'
-import { getPropertyRecord } from '../properties/access.ts'
 import { toPropertySummary } from '../properties/summary.ts'
-import { selectCard, type CardRow } from './boardQueries.ts'
-import { selectHistory, selectInquiryLease } from './detailQueries.ts'
-import type { InquiryRecord } from './queries.ts'
+import type { CardRow } from './boardQueries.ts'
+import { selectDetail, selectHistory, type DetailRow } from './detailQueries.ts'
 import type { Inquiry, InquiryCard } from './schemas.ts'
 
 export function toPerson(
@@ -28,22 +26,22 @@ export function toInquiryCard(context: Context, row: CardRow): InquiryCard {
   }
 }
 
-/** Loads all that either party may see. Each route's response schema drops the rest. */
+export async function getDetailRow({ db }: Context, id: string): Promise<DetailRow> {
+  return requireFound(await selectDetail(db, id))
+}
+
+/** Adds the history. Holds all that either party may see: each route's schema drops the rest. */
 export async function loadInquiryDetail(
   context: Context,
-  record: InquiryRecord
+  row: DetailRow
 ): Promise<Inquiry & { address: string }> {
-  const card = requireFound(await selectCard(context.db, record.id))
-  const property = await getPropertyRecord(context, record.propertyId)
-  const lease = await selectInquiryLease(context.db, record)
-  const history = (await selectHistory(context.db, record.id)).reverse()
+  const { propertyId, propertyTitle, leaseId, hasSignedLease } = row
   return {
-    ...record,
-    ...toInquiryCard(context, card),
-    property: toPropertySummary(context, property),
-    address: [property.address, property.cityName].filter(Boolean).join(', '),
-    lease: lease ?? null,
-    hasSignedLease: lease?.isSigned ?? false,
-    history
+    ...row,
+    ...toInquiryCard(context, row),
+    property: toPropertySummary(context, { ...row, id: propertyId, title: propertyTitle }),
+    address: [row.address, row.cityName].filter(Boolean).join(', '),
+    lease: leaseId ? { id: leaseId, isSigned: hasSignedLease } : null,
+    history: (await selectHistory(context.db, row.id)).reverse()
   }
 }

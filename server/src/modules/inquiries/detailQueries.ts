@@ -1,14 +1,30 @@
 import type { Database } from '../../database/database.ts'
 import type { Stage } from '../../rules/pipeline.ts'
-import { PROGRESS_COLUMNS, type ProgressRow } from './boardQueries.ts'
+import {
+  CARD_COLUMNS,
+  CARD_JOINS,
+  PROGRESS_COLUMNS,
+  type CardRow,
+  type ProgressRow
+} from './boardQueries.ts'
 import type { InquiryRecord, StageMove } from './queries.ts'
-import type { ApplicationBody } from './schemas.ts'
+import type { ApplicationBody, NotesBody } from './schemas.ts'
 
 const MAX_HISTORY_LENGTH = 100
 
 export type HistoryRow = Pick<StageMove, 'id' | 'fromStage' | 'toStage' | 'createdAt'> & {
   authorName: string
 }
+
+export type DetailRow = InquiryRecord &
+  CardRow & {
+    pricePhp: number
+    coverPhotoId: string | null
+    address: string
+    cityName: string | null
+    leaseId: string | null
+    hasSignedLease: boolean
+  }
 
 export type ApplicationRow = ProgressRow & {
   propertyId: string
@@ -28,19 +44,23 @@ export function selectHistory(db: Database, inquiryId: string): Promise<HistoryR
   )
 }
 
-/** Also matches a current lease that came from a tenant invitation. A signed lease comes first. */
-export function selectInquiryLease(
-  db: Database,
-  { id, propertyId, renterId, isOpen }: InquiryRecord
-): Promise<{ id: string; isSigned: boolean } | undefined> {
+// Also matches a current lease that came from a tenant invitation. A signed lease comes first.
+const INQUIRY_LEASE_ID = `(SELECT id FROM leases
+  WHERE tenant_id = i.renter_id AND property_id = i.property_id
+    AND (inquiry_id = i.id OR (i.is_open AND status <> 'ended'))
+    AND (status = 'invited' OR tenant_signed_at IS NOT NULL)
+    AND NOT (end_reason <=> 'cancelled')
+  ORDER BY tenant_signed_at IS NULL, id DESC LIMIT 1)`
+
+export function selectDetail(db: Database, inquiryId: string): Promise<DetailRow | undefined> {
   return db.selectOne(
-    `SELECT id, tenant_signed_at IS NOT NULL AS is_signed FROM leases
-     WHERE tenant_id = ? AND property_id = ?
-       AND (inquiry_id = ? OR (? AND status <> 'ended'))
-       AND (status = 'invited' OR tenant_signed_at IS NOT NULL)
-       AND NOT (end_reason <=> 'cancelled')
-     ORDER BY is_signed DESC, id DESC LIMIT 1`,
-    [renterId, propertyId, id, isOpen]
+    `SELECT ${CARD_COLUMNS}, i.workspace_id, i.property_id, i.is_open, i.message, i.notes,
+       i.created_at, p.price_php, p.cover_photo_id, p.address, c.name AS city_name,
+       l.id AS lease_id, l.tenant_signed_at IS NOT NULL AS has_signed_lease
+     FROM inquiries i ${CARD_JOINS} LEFT JOIN cities c ON c.code = p.city_code
+     LEFT JOIN leases l ON l.id = ${INQUIRY_LEASE_ID}
+     WHERE i.id = ?`,
+    [inquiryId]
   )
 }
 
@@ -72,6 +92,15 @@ export async function updateApplication(
   )
 }
 
-export async function updateNotes(db: Database, inquiryId: string, notes: string): Promise<void> {
-  await db.execute('UPDATE inquiries SET notes = ? WHERE id = ?', [notes, inquiryId])
+/** Returns false, and changes nothing, when the stored notes differ from a given `previousNotes`. */
+export async function updateNotes(
+  db: Database,
+  inquiryId: string,
+  { notes, previousNotes }: NotesBody
+): Promise<boolean> {
+  const matchedCount = await db.execute(
+    'UPDATE inquiries SET notes = ? WHERE id = ? AND (? OR CAST(notes AS BINARY) = ?)',
+    [notes, inquiryId, previousNotes === undefined, previousNotes ?? '']
+  )
+  return matchedCount > 0
 }

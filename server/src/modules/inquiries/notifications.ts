@@ -67,11 +67,11 @@ export const inquiryAssignedNotification: InquiryTemplate = {
   category: 'inquiries',
   en: ({ renterName, propertyTitle }) => ({
     title: 'Assigned to you',
-    body: `You now handle the inquiry from ${renterName} about ${propertyTitle}.`
+    body: `You now handle the inquiry from ${renterName || 'a deleted account'} about ${propertyTitle}.`
   }),
   fil: ({ renterName, propertyTitle }) => ({
     title: 'Naka-assign sa iyo',
-    body: `Ikaw na ang hahawak sa inquiry ni ${renterName} tungkol sa ${propertyTitle}.`
+    body: `Ikaw na ang hahawak sa inquiry ${renterName ? `ni ${renterName}` : 'ng na-delete na account'} tungkol sa ${propertyTitle}.`
   })
 }
 

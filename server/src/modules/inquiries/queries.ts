@@ -49,6 +49,14 @@ export function selectOpenInquiry(
   )
 }
 
+/** FOR UPDATE does not extend to a subquery, so the inquiry's own row stays unlocked. */
+export async function lockInquiryProperty(db: Database, inquiryId: string): Promise<void> {
+  await db.selectOne(
+    'SELECT id FROM properties WHERE id = (SELECT property_id FROM inquiries WHERE id = ?) FOR UPDATE',
+    [inquiryId]
+  )
+}
+
 export async function insertInquiry(
   db: Database,
   inquiry: Pick<
@@ -59,14 +67,25 @@ export async function insertInquiry(
   const { id, workspaceId, propertyId, renterId, stage, createdAt } = inquiry
   await db.execute(
     `INSERT INTO inquiries
-       (id, workspace_id, property_id, renter_id, stage, created_at, updated_at) VALUES (?)`,
-    [[id, workspaceId, propertyId, renterId, stage, createdAt, createdAt]]
+       (id, workspace_id, property_id, renter_id, stage, is_open, created_at, updated_at) VALUES (?)`,
+    [
+      [
+        id,
+        workspaceId,
+        propertyId,
+        renterId,
+        stage,
+        isOpenStage(stage) || null,
+        createdAt,
+        createdAt
+      ]
+    ]
   )
 }
 
 export async function updateStage(
   db: Database,
-  { inquiryId, toStage, createdAt }: StageMove,
+  { inquiryId, toStage, createdAt }: Omit<StageMove, 'id'>,
   isWithdrawn: boolean
 ): Promise<void> {
   await db.execute(

@@ -5,7 +5,7 @@ import { publishEvent } from '../../events.ts'
 import { commonErrors, requireFound } from '../../http/errors.ts'
 import { isOpenStage, isStageBefore, type Stage } from '../../rules/pipeline.ts'
 import { hasPermission, type WorkspaceRole } from '../../rules/workspaces.ts'
-import { lockPropertyRecord } from '../properties/access.ts'
+import type { PropertyRecord } from '../properties/access.ts'
 import { requirePermission } from '../workspaces/service.ts'
 import { notifyStaff, signalInquiryChanged } from './audience.ts'
 import { inquiryOpenedNotification } from './notifications.ts'
@@ -21,52 +21,60 @@ export async function getInquiryRecord(
 }
 
 /** Locks the inquiry's property, which serializes all writes to its inquiries, slots and leases. */
-export async function lockInquiry(transaction: Context, id: string): Promise<void> {
-  const { propertyId } = await getInquiryRecord(transaction, id)
-  await lockPropertyRecord(transaction, propertyId)
+export function lockInquiry({ db }: Context, id: string): Promise<void> {
+  return queries.lockInquiryProperty(db, id)
 }
 
 /**
- * Returns the inquiry with the caller's role. Throws 404 for a non-member and for an agent who is
- * not the assignee, and 403 when a viewer asks for `write`.
+ * Returns the caller's role. Throws 404 for a non-member and for an agent who is not the assignee,
+ * and 403 when a viewer asks for `write`.
  */
+export async function requireStaffAccess(
+  context: Context,
+  userId: string,
+  { workspaceId, assigneeId }: queries.InquiryRecord,
+  access: 'read' | 'write'
+): Promise<WorkspaceRole> {
+  const permission = access === 'write' ? 'handleInquiries' : 'read'
+  const role = await requirePermission(context, userId, workspaceId, permission)
+  if (!hasPermission(role, 'readAll') && assigneeId !== userId) throw commonErrors.not_found()
+  return role
+}
+
 export async function requireStaffInquiry(
   context: Context,
   userId: string,
   id: string,
   access: 'read' | 'write'
-): Promise<queries.InquiryRecord & { role: WorkspaceRole }> {
+): Promise<queries.InquiryRecord> {
   const inquiry = await getInquiryRecord(context, id)
-  const permission = access === 'write' ? 'handleInquiries' : 'read'
-  const role = await requirePermission(context, userId, inquiry.workspaceId, permission)
-  if (!hasPermission(role, 'readAll') && inquiry.assigneeId !== userId) {
-    throw commonErrors.not_found()
+  await requireStaffAccess(context, userId, inquiry, access)
+  return inquiry
+}
+
+async function appendToHistory(
+  context: Context,
+  { renterId, propertyId }: { renterId: string; propertyId: string },
+  move: Omit<queries.StageMove, 'id'>
+): Promise<void> {
+  const { fromStage, toStage } = move
+  await queries.insertStageMove(context.db, { ...move, id: createId() })
+  if (fromStage === null || isOpenStage(fromStage) !== isOpenStage(toStage)) {
+    await publishEvent(context, 'inquiryOpenedOrClosed', { renterId, propertyId })
   }
-  return { ...inquiry, role }
 }
 
 /** Sets the stage and records the move, with no rule check. The caller holds the property lock. */
 export async function recordStageMove(
   context: Context,
-  inquiry: { id: string; renterId: string; propertyId: string; stage: Stage | null },
+  inquiry: queries.InquiryRecord,
   toStage: Stage,
   authorId: string
 ): Promise<void> {
-  const { db, clock } = context
-  const { renterId, propertyId, stage } = inquiry
-  const move = {
-    id: createId(),
-    inquiryId: inquiry.id,
-    authorId,
-    fromStage: stage,
-    toStage,
-    createdAt: clock.now()
-  }
-  await queries.updateStage(db, move, toStage === 'declined' && authorId === renterId)
-  await queries.insertStageMove(db, move)
-  if (stage === null || isOpenStage(stage) !== isOpenStage(toStage)) {
-    await publishEvent(context, 'inquiryOpenedOrClosed', { renterId, propertyId })
-  }
+  const { id: inquiryId, stage: fromStage, renterId } = inquiry
+  const move = { inquiryId, authorId, fromStage, toStage, createdAt: context.clock.now() }
+  await queries.updateStage(context.db, move, toStage === 'declined' && authorId === renterId)
+  await appendToHistory(context, inquiry, move)
 }
 
 export async function recordAssignee(
@@ -79,37 +87,33 @@ export async function recordAssignee(
 }
 
 /**
- * Creates the renter's open inquiry at `stage`, or advances it to `stage` if it is earlier.
- * Returns its id. The caller checks that the renter may contact this property.
+ * Returns the renter's open inquiry, after creating it at `stage` or advancing it there. It never
+ * moves one back. The caller holds the property lock.
  */
-export function openInquiry(
-  context: Context,
-  propertyId: string,
+export async function openInquiry(
+  transaction: Context,
+  { id: propertyId, workspaceId }: Pick<PropertyRecord, 'id' | 'workspaceId'>,
   renterId: string,
   stage: Stage
-): Promise<string> {
-  return runInTransaction(context, async (transaction) => {
-    const { db, clock } = transaction
-    const { workspaceId } = await lockPropertyRecord(transaction, propertyId)
-    const existing = await queries.selectOpenInquiry(db, propertyId, renterId)
-    if (existing) {
-      if (isStageBefore(existing.stage, stage)) {
-        await recordStageMove(transaction, existing, stage, renterId)
-      }
-      return existing.id
-    }
+): Promise<queries.InquiryRecord> {
+  const { db, clock } = transaction
+  const existing = await queries.selectOpenInquiry(db, propertyId, renterId)
+  if (existing) {
+    if (!isStageBefore(existing.stage, stage)) return existing
+    await recordStageMove(transaction, existing, stage, renterId)
+    return getInquiryRecord(transaction, existing.id)
+  }
 
-    const id = createId()
-    const createdAt = clock.now()
-    await queries.insertInquiry(db, { id, workspaceId, propertyId, renterId, stage, createdAt })
-    await recordStageMove(transaction, { id, renterId, propertyId, stage: null }, stage, renterId)
-    // A booking and an application each send their own, more specific notification.
-    if (stage === 'inquiry') {
-      const inquiry = await getInquiryRecord(transaction, id)
-      await notifyStaff(transaction, inquiry, inquiryOpenedNotification, inquiry)
-    }
-    return id
-  })
+  const id = createId()
+  const createdAt = clock.now()
+  await queries.insertInquiry(db, { id, workspaceId, propertyId, renterId, stage, createdAt })
+  const inquiry = await getInquiryRecord(transaction, id)
+  const move = { inquiryId: id, authorId: renterId, fromStage: null, toStage: stage, createdAt }
+  await appendToHistory(transaction, inquiry, move)
+  // A booking and an application each send their own, more specific notification.
+  if (stage === 'inquiry')
+    await notifyStaff(transaction, inquiry, inquiryOpenedNotification, inquiry)
+  return inquiry
 }
 
 /** Advances an open inquiry to `lease_signed`, with the tenant as the author of the move. */

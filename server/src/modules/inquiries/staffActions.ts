@@ -2,28 +2,22 @@ import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { commonErrors } from '../../http/errors.ts'
 import { getStageMoveError } from '../../rules/pipeline.ts'
-import { hasPermission } from '../../rules/workspaces.ts'
+import { hasPermission, type WorkspaceRole } from '../../rules/workspaces.ts'
 import { sendNotifications } from '../notifications/delivery.ts'
-import { notifyRenter, signalInquiryChanged } from './audience.ts'
+import { notifyRenter, signalInquiryChanged, signalNotesChanged } from './audience.ts'
 import { closeInquiry } from './closing.ts'
-import { loadInquiryDetail } from './detail.ts'
-import { updateNotes } from './detailQueries.ts'
+import { getDetailRow, loadInquiryDetail } from './detail.ts'
+import { updateNotes, type DetailRow } from './detailQueries.ts'
 import { inquiryErrors } from './errors.ts'
 import { inquiryAssignedNotification, stageChangedNotification } from './notifications.ts'
 import { lockMember, selectOpenInquiry } from './queries.ts'
 import type { Inquiry, NotesBody, StageMoveBody } from './schemas.ts'
-import {
-  getInquiryRecord,
-  lockInquiry,
-  recordAssignee,
-  recordStageMove,
-  requireStaffInquiry
-} from './service.ts'
-
-type StaffInquiry = Awaited<ReturnType<typeof requireStaffInquiry>>
+import { lockInquiry, recordAssignee, recordStageMove, requireStaffAccess } from './service.ts'
 
 export async function getInquiry(context: Context, userId: string, id: string): Promise<Inquiry> {
-  return loadInquiryDetail(context, await requireStaffInquiry(context, userId, id, 'read'))
+  const inquiry = await getDetailRow(context, id)
+  await requireStaffAccess(context, userId, inquiry, 'read')
+  return loadInquiryDetail(context, inquiry)
 }
 
 /** Runs `write` on the locked inquiry if the user may change it, and returns the result. */
@@ -31,15 +25,16 @@ async function changeInquiry(
   context: Context,
   userId: string,
   id: string,
-  write: (transaction: Context, inquiry: StaffInquiry) => Promise<void>
+  write: (transaction: Context, inquiry: DetailRow, role: WorkspaceRole) => Promise<void>
 ): Promise<Inquiry> {
   await runInTransaction(context, async (transaction) => {
     await lockInquiry(transaction, id)
-    const inquiry = await requireStaffInquiry(transaction, userId, id, 'write')
-    await write(transaction, inquiry)
+    const inquiry = await getDetailRow(transaction, id)
+    const role = await requireStaffAccess(transaction, userId, inquiry, 'write')
+    await write(transaction, inquiry, role)
     await signalInquiryChanged(transaction, inquiry)
   })
-  return loadInquiryDetail(context, await getInquiryRecord(context, id))
+  return loadInquiryDetail(context, await getDetailRow(context, id))
 }
 
 export function moveInquiry(
@@ -48,11 +43,10 @@ export function moveInquiry(
   id: string,
   { stage, fromStage }: StageMoveBody
 ): Promise<Inquiry> {
-  return changeInquiry(context, userId, id, async (transaction, inquiry) => {
+  return changeInquiry(context, userId, id, async (transaction, inquiry, role) => {
     const { propertyId, renterId, propertyTitle } = inquiry
     if (fromStage && fromStage !== inquiry.stage) throw inquiryErrors.stage_changed()
-    const state = await loadInquiryDetail(transaction, inquiry)
-    const errorCode = getStageMoveError(state, stage, inquiry.role)
+    const errorCode = getStageMoveError(inquiry, stage, role)
     if (errorCode) throw inquiryErrors[errorCode]()
 
     if (stage === 'moved_in' || stage === 'declined') {
@@ -67,19 +61,20 @@ export function moveInquiry(
   })
 }
 
-export function saveNotes(
+/** Notes are part of no other rule, so one conditional update replaces the property lock. */
+export async function saveNotes(
   context: Context,
   userId: string,
   id: string,
-  { notes, previousNotes }: NotesBody
+  body: NotesBody
 ): Promise<Inquiry> {
-  return changeInquiry(context, userId, id, async ({ db }, inquiry) => {
-    if (notes === inquiry.notes) return
-    if (previousNotes !== undefined && previousNotes !== inquiry.notes) {
-      throw inquiryErrors.inquiry_notes_changed()
-    }
-    await updateNotes(db, id, notes)
-  })
+  const inquiry = await getDetailRow(context, id)
+  await requireStaffAccess(context, userId, inquiry, 'write')
+  if (body.notes !== inquiry.notes) {
+    if (!(await updateNotes(context.db, id, body))) throw inquiryErrors.inquiry_notes_changed()
+    await signalNotesChanged(context, inquiry)
+  }
+  return loadInquiryDetail(context, { ...inquiry, notes: body.notes })
 }
 
 export function assignInquiry(
@@ -88,8 +83,8 @@ export function assignInquiry(
   id: string,
   assigneeId: string | null
 ): Promise<Inquiry> {
-  return changeInquiry(context, userId, id, async (transaction, inquiry) => {
-    if (!hasPermission(inquiry.role, 'manage')) throw commonErrors.forbidden()
+  return changeInquiry(context, userId, id, async (transaction, inquiry, role) => {
+    if (!hasPermission(role, 'manage')) throw commonErrors.forbidden()
     if (assigneeId === inquiry.assigneeId) return
     if (assigneeId) {
       const member = await lockMember(transaction.db, inquiry.workspaceId, assigneeId)

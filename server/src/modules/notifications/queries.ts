@@ -10,6 +10,7 @@ export type PreferenceRow = {
 
 const NOTIFICATION_COLUMNS = 'id, category, title, body, path, local_key, is_read, created_at'
 
+/** Without the hint, MySQL can scan every user's rows backwards by primary key. */
 export function selectNotifications(
   db: Database,
   userId: string,
@@ -17,8 +18,8 @@ export function selectNotifications(
   limit: number
 ): Promise<Notification[]> {
   return db.selectAll(
-    `SELECT ${NOTIFICATION_COLUMNS} FROM notifications WHERE user_id = ? AND id < ?
-     ORDER BY id DESC LIMIT ?`,
+    `SELECT ${NOTIFICATION_COLUMNS} FROM notifications FORCE INDEX (newest_first)
+     WHERE user_id = ? AND id < ? ORDER BY id DESC LIMIT ?`,
     [userId, beforeId, limit]
   )
 }

@@ -6,7 +6,12 @@ import { createPage, type Page, type PageQuery } from '../../http/pagination.ts'
 import { getViewingReminderTime } from '../../rules/viewings.ts'
 import { notifyStaff } from '../inquiries/audience.ts'
 import { lockContactableProperty } from '../inquiries/eligibility.ts'
-import { getInquiryRecord, lockInquiry, openInquiry } from '../inquiries/service.ts'
+import {
+  getInquiryRecord,
+  lockInquiry,
+  openInquiry,
+  type InquiryRecord
+} from '../inquiries/service.ts'
 import * as queries from './bookingQueries.ts'
 import { viewingErrors } from './errors.ts'
 import {
@@ -18,13 +23,13 @@ import { decodeSlotCursor } from './paging.ts'
 import type { Booking } from './schemas.ts'
 import { selectSlot } from './slotQueries.ts'
 
-async function notifyStaffOfBooking(
+function notifyStaffOfBooking(
   transaction: Context,
+  inquiry: InquiryRecord,
   booking: Booking,
   template: typeof viewingBookedNotification
 ): Promise<void> {
-  const inquiry = await getInquiryRecord(transaction, booking.inquiryId)
-  await notifyStaff(transaction, inquiry, template, { ...booking, renterName: inquiry.renterName })
+  return notifyStaff(transaction, inquiry, template, { ...booking, renterName: inquiry.renterName })
 }
 
 /** A renter holds one upcoming booking per listing, so booking another slot reschedules it. */
@@ -32,12 +37,13 @@ export function bookSlot(context: Context, renterId: string, slotId: string): Pr
   return runInTransaction(context, async (transaction) => {
     const { db, clock } = transaction
     const { propertyId } = requireFound(await selectSlot(db, slotId))
-    await lockContactableProperty(transaction, renterId, propertyId)
+    const property = await lockContactableProperty(transaction, renterId, propertyId)
     // Staff may have cancelled the slot while this transaction waited for the lock.
     const { startsAt, propertyTitle } = requireFound(await selectSlot(db, slotId))
     if (startsAt <= clock.now()) throw viewingErrors.slot_started()
 
-    const inquiryId = await openInquiry(transaction, propertyId, renterId, 'viewing')
+    const inquiry = await openInquiry(transaction, property, renterId, 'viewing')
+    const inquiryId = inquiry.id
     const previous = await queries.selectUpcomingBooking(db, inquiryId, clock.now())
     if (previous?.slotId === slotId) return previous
 
@@ -47,7 +53,7 @@ export function bookSlot(context: Context, renterId: string, slotId: string): Pr
     if (!(await queries.insertBooking(db, booking, remindAt))) throw viewingErrors.slot_full()
     if (previous) await queries.deleteBooking(db, previous)
     const template = previous ? viewingRescheduledNotification : viewingBookedNotification
-    await notifyStaffOfBooking(transaction, booking, template)
+    await notifyStaffOfBooking(transaction, inquiry, booking, template)
     return booking
   })
 }
@@ -59,7 +65,8 @@ export function cancelBooking(context: Context, renterId: string, id: string): P
     if (booking.startsAt <= transaction.clock.now()) throw viewingErrors.slot_started()
     await lockInquiry(transaction, booking.inquiryId)
     if (await queries.deleteBooking(transaction.db, booking)) {
-      await notifyStaffOfBooking(transaction, booking, bookingCancelledNotification)
+      const inquiry = await getInquiryRecord(transaction, booking.inquiryId)
+      await notifyStaffOfBooking(transaction, inquiry, booking, bookingCancelledNotification)
     }
   })
 }

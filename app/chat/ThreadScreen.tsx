@@ -13,6 +13,7 @@ import { Screen } from '@/components/common/Screen'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { useThreadHistory } from '@/hooks/chat/useThreadHistory'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
+import { useClearNotifications } from '@/hooks/notifications/useClearNotifications'
 import { getErrorCode } from '@/lib/api/errors'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
@@ -21,6 +22,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   const { bottom } = useSafeAreaInsets()
   const details = useApiQuery('/conversations/{id}', { params: { id: conversationId } })
   const history = useThreadHistory(conversationId)
+  useClearNotifications(`/conversations/${conversationId}`)
 
   const error = details.error ?? history.query.error
   const conversation = getErrorCode(error) === 'not_found' ? undefined : details.data

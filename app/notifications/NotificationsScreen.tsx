@@ -13,13 +13,17 @@ import { PermissionNotice } from '@/components/notifications/PermissionNotice'
 import { useApiList } from '@/hooks/common/useApiQuery'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import { useUnreadNotificationCount } from '@/hooks/notifications/useUnreadNotificationCount'
+import { useDevice } from '@/lib/device/DeviceServices'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactElement {
   const { t } = useTranslation('notifications')
   const notifications = useApiList('/me/notifications', {})
   const unreadCount = useUnreadNotificationCount()
-  const markAllRead = useApiWrite('post', '/me/notifications/read')
+  const device = useDevice()
+  const markAllRead = useApiWrite('post', '/me/notifications/read', {
+    onSuccess: () => void device.notifications.dismiss(null)
+  })
   const openPreferences = (): void => navigation.navigate('NotificationPreferences')
 
   return (

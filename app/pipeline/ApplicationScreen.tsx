@@ -17,6 +17,7 @@ import { BookViewingSheet } from '@/components/pipeline/BookViewingSheet'
 import { StageTimeline } from '@/components/pipeline/StageTimeline'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
 import { useApiWrite } from '@/hooks/common/useWrite'
+import { useClearNotifications } from '@/hooks/notifications/useClearNotifications'
 import { confirmAction } from '@/lib/feedback'
 import type { ScreenProps } from '@/lib/navigation/routes'
 import { canWithdraw } from '@/server/src/rules/pipeline'
@@ -25,6 +26,7 @@ export function ApplicationScreen({ navigation, route }: ScreenProps<'Applicatio
   const { t } = useTranslation(['pipeline', 'common'])
   const params = { id: route.params.inquiryId }
   const query = useApiQuery('/applications/{id}', { params })
+  useClearNotifications(`/applications/${params.id}`)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const withdraw = useApiWrite('post', '/applications/{id}/withdrawal', {
     successMessage: t('application.withdrawDone')

@@ -18,6 +18,7 @@ import { InquiryNotes } from '@/components/pipeline/InquiryNotes'
 import { InquiryNotice } from '@/components/pipeline/InquiryNotice'
 import { useCurrentUser } from '@/hooks/account/useCurrentUser'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
+import { useClearNotifications } from '@/hooks/notifications/useClearNotifications'
 import { useInquiryMoves } from '@/hooks/pipeline/useInquiryMoves'
 import type { Schema } from '@/lib/api/types'
 import { showActionMenu } from '@/lib/feedback'
@@ -28,7 +29,9 @@ import { hasPermission } from '@/server/src/rules/workspaces'
 
 export function InquiryScreen({ navigation, route }: ScreenProps<'Inquiry'>): ReactElement {
   const { t } = useTranslation(['pipeline', 'common'])
-  const query = useApiQuery('/inquiries/{id}', { params: { id: route.params.inquiryId } })
+  const { inquiryId } = route.params
+  const query = useApiQuery('/inquiries/{id}', { params: { id: inquiryId } })
+  useClearNotifications(`/inquiries/${inquiryId}`)
   const { moveCard, listMoveActions, isPending } = useInquiryMoves()
   const { workspaces } = useCurrentUser()
   const role = workspaces.find(({ id }) => id === query.data?.workspaceId)?.role ?? 'viewer'

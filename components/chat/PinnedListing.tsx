@@ -34,7 +34,7 @@ export function PinnedListing({ conversation }: PinnedListingProps): ReactElemen
         </AppText>
       </View>
       {inquiry ? (
-        <StageBadge stage={inquiry.stage} />
+        <StageBadge stage={inquiry.stage} isWithdrawn={inquiry.isWithdrawn} />
       ) : (
         <Icon name="chevron-forward" size={18} color="muted" />
       )}

@@ -10,6 +10,7 @@ import type { MessageItem } from '@/lib/chat/threadItems'
 import { formatDateTime, formatTime } from '@/lib/dates'
 import { useDevice } from '@/lib/device/DeviceServices'
 import { showActionMenu } from '@/lib/feedback'
+import { joinDetails } from '@/lib/text'
 import { haveEqualProps } from '@/utils/haveEqualProps'
 
 import { MessageCaption } from './MessageCaption'
@@ -71,7 +72,7 @@ export const StoredMessageRow = memo(function StoredMessageRow({
       )}
       {message.senderType === 'user' && hasCaption && (
         <MessageCaption
-          text={captionParts.filter(Boolean).join(' · ')}
+          text={joinDetails(captionParts)}
           isOwnSide={isOwnSide}
           icon={receipt ? RECEIPT_ICONS[receipt] : undefined}
           iconColor={receipt === 'read' ? 'success' : 'muted'}

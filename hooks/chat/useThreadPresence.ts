@@ -1,17 +1,11 @@
-import { useEffect, useSyncExternalStore } from 'react'
+import { useEffect } from 'react'
 
-import { focusManager } from '@tanstack/react-query'
-
-import { useIsScreenFocused } from '@/hooks/common/useIsScreenFocused'
+import { useIsScreenVisible } from '@/hooks/notifications/useIsScreenVisible'
 import type { Schema } from '@/lib/api/types'
 import { getLastContiguousSequence } from '@/lib/chat/history'
 import { useSocket } from '@/lib/socket/SocketContext'
 
 import { useIsSocketConnected } from './useIsSocketConnected'
-
-function subscribeToForeground(onChange: () => void): () => void {
-  return focusManager.subscribe(onChange)
-}
 
 /** While the thread is on screen, stays in its room and marks incoming messages as read. */
 export function useThreadPresence(
@@ -20,8 +14,7 @@ export function useThreadPresence(
 ): void {
   const socket = useSocket()
   const isConnected = useIsSocketConnected()
-  const isInForeground = useSyncExternalStore(subscribeToForeground, () => focusManager.isFocused())
-  const isPresent = useIsScreenFocused() && isInForeground && isConnected
+  const isPresent = useIsScreenVisible() && isConnected
   const { id: conversationId, side, readSequence, sendRestriction } = conversation
 
   useEffect(() => {

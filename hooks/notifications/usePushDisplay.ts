@@ -1,10 +1,9 @@
 import { useEffect } from 'react'
 
 import { useSocketEvent } from '@/hooks/common/useSocketEvent'
-import { callApi } from '@/lib/api/client'
-import { invalidateQueries } from '@/lib/api/queryClient'
 import type { Schema } from '@/lib/api/types'
 import { useDevice, type LocalNotifications } from '@/lib/device/DeviceServices'
+import { markSubjectRead, refreshNotifications } from '@/lib/notifications/readState'
 import { hasReminderTrigger } from '@/lib/reminderTriggers'
 import { usePendingLinkStore } from '@/lib/stores/pendingLink'
 
@@ -19,16 +18,7 @@ async function displayPush(
   await notifications.display({ id: displayId, title, body, path })
 }
 
-async function markSubjectRead(path: string): Promise<void> {
-  try {
-    await callApi('post', '/me/notifications/read', { body: { path } })
-    await invalidateQueries(['/me/notifications', '/me/notifications/unread-count'])
-  } catch {
-    // Offline, the subject still opens and its notifications stay unread.
-  }
-}
-
-/** Displays the server's pushes, and marks a subject's notifications read when its link opens. */
+/** Keeps the tray in step with the server, and clears a subject's notifications when its link opens. */
 export function usePushDisplay(): void {
   const { notifications } = useDevice()
   const openedPath = usePendingLinkStore((state) => state.path)
@@ -37,7 +27,14 @@ export function usePushDisplay(): void {
     'notification:push',
     (notification) => void displayPush(notifications, notification)
   )
+  useSocketEvent<Schema<'NotificationsClearedEvent'>>('notification:cleared', ({ path }) => {
+    void notifications.dismiss(path)
+    void refreshNotifications()
+  })
+
   useEffect(() => {
-    if (openedPath) void markSubjectRead(openedPath)
-  }, [openedPath])
+    if (!openedPath) return
+    void notifications.dismiss(openedPath)
+    void markSubjectRead(openedPath)
+  }, [notifications, openedPath])
 }

@@ -53,9 +53,8 @@ export function refreshConversation(conversationId: string): void {
   void queryClient.invalidateQueries({ queryKey: getConversationKey(conversationId) })
 }
 
-/** Includes the bell's count, since reading a thread also marks its notifications as read. */
 export function refreshInbox(): void {
-  void invalidateQueries(['/conversations', '/inbox/counts', '/me/notifications/unread-count'])
+  void invalidateQueries(['/conversations', '/inbox/counts'])
 }
 
 /** The server buffers no events, so a new connection fetches whatever was missed. */

@@ -11,14 +11,19 @@ const PAGE_SIZE = 50
 /** How many messages of a closed thread stay on the phone. Each sync reads them again. */
 export const RETAINED_MESSAGE_COUNT = 30
 
+/** A stored message changes only when it is removed, or its sender is renamed or deleted. */
+function isNewerCopy(message: Message, existing: Message): boolean {
+  if (message.isRemoved !== existing.isRemoved) return message.isRemoved
+  return message.senderName !== existing.senderName
+}
+
 /** Returns both lists as one, oldest first. An unchanged message keeps its object identity. */
 export function mergeMessages(known: Message[], received: Message[]): Message[] {
   const messagesBySequence = new Map(known.map((message) => [message.sequence, message]))
   for (const message of received) {
     const existing = messagesBySequence.get(message.sequence)
-    if (!existing || (message.isRemoved && !existing.isRemoved)) {
+    if (!existing || isNewerCopy(message, existing))
       messagesBySequence.set(message.sequence, message)
-    }
   }
   return [...messagesBySequence.values()].sort((first, second) => first.sequence - second.sequence)
 }

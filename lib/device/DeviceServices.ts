@@ -26,6 +26,8 @@ export type LocalNotifications = {
   getPermission: () => Promise<'granted' | 'denied' | 'undetermined'>
   requestPermission: () => Promise<boolean>
   display: (notification: LocalNotification) => Promise<void>
+  /** Removes the displayed notifications that open `path`, or all of them when it is null. */
+  dismiss: (path: string | null) => Promise<void>
   /** Replaces every pending trigger with the earliest of `notifications` that the OS allows. */
   replaceScheduled: (notifications: ScheduledNotification[]) => Promise<void>
   /** Removes displayed notifications and pending triggers. */

@@ -210,3 +210,18 @@ test('a viewer gets no composer', async () => {
 
   expect(screen.queryByLabelText('Message')).toBeNull()
 })
+
+test('a withdrawn inquiry is not labelled as declined', async () => {
+  await renderThread([], { inquiry: { id: 'inquiry-1', stage: 'declined', isWithdrawn: true } })
+
+  expect(screen.getByText('Withdrawn')).toBeVisible()
+})
+
+test('a cached message loses the name of a sender who deleted their account', async () => {
+  const { socket } = await renderThread([createMessage(1, { senderName: 'Ramon Mendoza' })])
+  mockApi.onGet(MESSAGES_URL).reply(200, createPage([createMessage(1, { senderName: '' })]))
+
+  act(() => void socket.emit('connect'))
+
+  await waitFor(() => expect(screen.queryByText(/Ramon Mendoza/)).toBeNull())
+})

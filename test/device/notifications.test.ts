@@ -55,3 +55,18 @@ test('a press that launches the app is reported once the app subscribes', async 
 
   expect(listener).toHaveBeenCalledWith('/bills/1')
 })
+
+test.each([
+  ['/bills/1', ['reminder', 'receipt']],
+  [null, ['reminder', 'message', 'receipt']]
+])('dismissing %s removes %j from the tray', async (path, expectedIds) => {
+  notifee.getDisplayedNotifications.mockResolvedValue([
+    { id: 'reminder', notification: { data: { path: '/bills/1' } } },
+    { id: 'message', notification: { data: { path: '/conversations/1' } } },
+    { id: 'receipt', notification: { data: { path: '/bills/1' } } }
+  ])
+
+  await nativeNotifications.dismiss(path)
+
+  expect(notifee.cancelDisplayedNotification.mock.calls.flat()).toEqual(expectedIds)
+})

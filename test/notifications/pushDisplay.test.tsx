@@ -82,3 +82,19 @@ test("opening a link marks its subject's notifications read", async () => {
     expect(getRequestBodies('post', '/me/notifications/read')).toEqual([{ path }])
   )
 })
+
+test("opening a link dismisses its subject's notifications, also when the request fails", async () => {
+  const { notifications } = await renderPushDisplay()
+
+  await act(async () => openLink(path))
+
+  expect(notifications.dismiss).toHaveBeenCalledWith(path)
+})
+
+test('a subject that was read on another phone is dismissed', async () => {
+  const { device, socket } = await renderScreen(PushDisplay)
+
+  await act(async () => void socket.emit('notification:cleared', { path }))
+
+  expect(device.notifications.dismiss).toHaveBeenCalledWith(path)
+})

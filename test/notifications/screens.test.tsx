@@ -40,6 +40,15 @@ test('Mark all as read sends no path', async () => {
   await waitFor(() => expect(getRequestBodies('post', '/me/notifications/read')).toEqual([{}]))
 })
 
+test('Mark all as read empties the tray', async () => {
+  mockApi.onPost('/me/notifications/read').reply(200)
+  const { device } = await renderScreen(NotificationsScreen)
+
+  fireEvent.press(await screen.findByText('Mark all as read'))
+
+  await waitFor(() => expect(device.notifications.dismiss).toHaveBeenCalledWith(null))
+})
+
 test('Turn on prompts the first time and opens the settings afterwards', async () => {
   const device = createFakeDevice()
   jest.mocked(device.notifications.getPermission).mockResolvedValue('denied')

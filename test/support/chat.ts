@@ -40,7 +40,7 @@ export function createConversation(
       isIdVerified: true
     },
     property: { id: 'property-1', title: 'Bedspace near UST', pricePhp: 3800, photoUrl: null },
-    inquiry: { id: 'inquiry-1', stage: 'inquiry' },
+    inquiry: { id: 'inquiry-1', stage: 'inquiry', isWithdrawn: false },
     flag: null,
     lastSequence: 0,
     readSequence: 0,

@@ -13,6 +13,7 @@ export function createFakeDevice(): DeviceServices {
       getPermission: jest.fn(async () => 'granted' as const),
       requestPermission: jest.fn(async () => true),
       display: jest.fn(async () => {}),
+      dismiss: jest.fn(async () => {}),
       replaceScheduled: jest.fn(async () => {}),
       cancelAll: jest.fn(async () => {}),
       subscribeToPresses: jest.fn(() => () => {})

@@ -84,6 +84,12 @@ export const nativeNotifications: LocalNotifications = {
   async display(notification) {
     await notifee.displayNotification(toNotifee(notification, await createChannel()))
   },
+  async dismiss(path) {
+    for (const { id, notification } of await notifee.getDisplayedNotifications()) {
+      const isMatch = path === null || notification.data?.path === path
+      if (id && isMatch) await notifee.cancelDisplayedNotification(id)
+    }
+  },
   async replaceScheduled(notifications) {
     await notifee.cancelTriggerNotifications()
     const channelId = await createChannel()

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 
-import { removeMessage } from '../../src/modules/chat/service.ts'
+import { flagConversation, removeMessage } from '../../src/modules/chat/service.ts'
 import { connectSocket, createListingChat, createMessage } from '../support/chat.ts'
 import { listNotifications } from '../support/notifications.ts'
 import { startTestServer } from '../support/testServer.ts'
@@ -80,6 +80,44 @@ test('removing a message deletes the notification that quotes it', async () => {
   await server.drainOutbox()
 
   await removeMessage(server.context, id)
+
+  expect(await listMessageNotifications(landlord)).toEqual([])
+})
+
+test("reading a thread clears it from the tray of the reader's other phone", async () => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  await createMessage(server, landlord, conversationId, 'Hello')
+  await server.drainOutbox()
+  const { socket } = await connectSocket(server, renter)
+  const otherPhone = await connectSocket(server, renter)
+
+  await socket.emitWithAck('message:read', { conversationId, sequence: 1 })
+
+  expect(await otherPhone.listEvents('notification:cleared')).toEqual([
+    { path: `/conversations/${conversationId}` }
+  ])
+})
+
+test("removing a message clears it from the recipient's tray", async () => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  const { id } = await createMessage(server, renter, conversationId, 'An insult')
+  await server.drainOutbox()
+  const phone = await connectSocket(server, landlord)
+
+  await removeMessage(server.context, id)
+
+  expect(await phone.listEvents('notification:cleared')).toEqual([
+    { path: `/conversations/${conversationId}` }
+  ])
+})
+
+test('a member who has the thread open is not notified of its flag', async () => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  const { socket } = await connectSocket(server, landlord)
+  await socket.emitWithAck('conversation:join', { conversationId })
+  const { id: messageId } = await createMessage(server, renter, conversationId, 'May gym ba?')
+
+  await flagConversation(server.context, conversationId, { reason: 'unsure', messageId })
 
   expect(await listMessageNotifications(landlord)).toEqual([])
 })

@@ -175,3 +175,13 @@ test("the export has the user's notifications and preferences", async () => {
   expect(data.notifications).toMatchObject([{ title: 'February bill' }])
   expect(data.notificationPreferences).toHaveLength(6)
 })
+
+test("marking all read clears every subject from the user's tray", async () => {
+  const user = await createUser(server)
+  await sendNotification(user)
+  const phone = await connectSocket(server, user)
+
+  await user.api.post('/me/notifications/read', {})
+
+  expect(await phone.listEvents('notification:cleared')).toEqual([{ path: null }])
+})

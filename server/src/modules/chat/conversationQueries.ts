@@ -46,6 +46,7 @@ export type ConversationDetailsRow = {
   coverPhotoId: string | null
   inquiryId: string | null
   stage: NonNullable<Conversation['inquiry']>['stage'] | null
+  isWithdrawn: boolean
   flaggedQuestion: string | null
 }
 
@@ -158,7 +159,7 @@ export function selectConversationDetails(
     `SELECT u.name, u.avatar_id,
        u.id_status = 'verified' AS is_id_verified,
        w.name AS workspace_name, p.title AS property_title, p.price_php, p.cover_photo_id,
-       i.id AS inquiry_id, i.stage, m.body AS flagged_question
+       i.id AS inquiry_id, i.stage, i.is_withdrawn, m.body AS flagged_question
      FROM conversations c JOIN users u ON u.id = ?
      LEFT JOIN workspaces w ON w.id = c.workspace_id
      LEFT JOIN properties p ON p.id = c.property_id

@@ -33,7 +33,7 @@ export async function getConversation(
   const { side } = participant
   const { conversation } = thread
   const { counterpart, details } = await getCounterpart(context, thread, side)
-  const { inquiryId, stage, coverPhotoId } = details
+  const { inquiryId, stage, isWithdrawn, coverPhotoId } = details
   const flagReason = side === 'second' ? conversation.flagReason : null
   return {
     id: conversationId,
@@ -48,7 +48,7 @@ export async function getConversation(
           coverPhotoId
         })
       : null,
-    inquiry: inquiryId && stage ? { id: inquiryId, stage } : null,
+    inquiry: inquiryId && stage ? { id: inquiryId, stage, isWithdrawn } : null,
     flag: flagReason && { reason: flagReason, question: details.flaggedQuestion ?? '' },
     lastSequence: conversation.lastSequence,
     readSequence: conversation[`${side}ReadSequence`],

@@ -33,21 +33,20 @@ export function getConversationPath(conversationId: string): string {
   return `/conversations/${conversationId}`
 }
 
-function listReplierIds({ participants }: Thread, side: ConversationSide): string[] {
-  return participants
-    .filter((participant) => participant.side === side && canReply(participant))
-    .map(({ userId }) => userId)
-}
-
-/** Returns the recipients of `message` who do not have the thread open on one of `sockets`. */
-async function listAbsentRecipientIds(
+/** Returns those on `side` who can reply and do not have the thread open on one of `sockets`. */
+async function listAbsentReplierIds(
   sockets: Context['io'] | Context['io']['local'],
   thread: Thread,
-  { conversationId, side }: Message
+  side: ConversationSide
 ): Promise<string[]> {
-  const presentSockets = await sockets.in(getConversationRoom(conversationId)).fetchSockets()
+  const presentSockets = await sockets
+    .in(getConversationRoom(thread.conversation.id))
+    .fetchSockets()
   const presentUserIds = new Set<string>(presentSockets.map(({ data }) => data.user.id))
-  return listReplierIds(thread, getOppositeSide(side)).filter((id) => !presentUserIds.has(id))
+  return thread.participants
+    .filter((participant) => participant.side === side && canReply(participant))
+    .map(({ userId }) => userId)
+    .filter((userId) => !presentUserIds.has(userId))
 }
 
 /** A notification has no space for a caution, so a message that carries one is not quoted. */
@@ -65,7 +64,7 @@ async function notifyUnreadMessage(context: Context, messageId: string): Promise
   const side = getOppositeSide(message.side)
   if (thread.conversation[`${side}ReadSequence`] >= message.sequence) return
 
-  const recipientIds = await listAbsentRecipientIds(context.io, thread, message)
+  const recipientIds = await listAbsentReplierIds(context.io, thread, side)
   if (recipientIds.length === 0) return
 
   const { counterpart } = await getCounterpart(context, thread, side)
@@ -92,18 +91,24 @@ export async function enqueueMessageNotification(
   thread: Thread,
   message: Message
 ): Promise<void> {
-  const recipientIds = await listAbsentRecipientIds(context.io.local, thread, message)
+  const recipientIds = await listAbsentReplierIds(
+    context.io.local,
+    thread,
+    getOppositeSide(message.side)
+  )
   if (recipientIds.length === 0) return
   await enqueueTasks(context, notifyUnreadMessageTask, [{ messageId: message.id }])
 }
 
-export function notifyStaffOfFlag(context: Context, thread: Thread): Promise<void> {
+/** Runs under the conversation's lock, so it too checks only this instance's sockets. */
+export async function notifyStaffOfFlag(context: Context, thread: Thread): Promise<void> {
   const renter = getPrincipal(thread, 'first')
-  const requests = listReplierIds(thread, 'second').map((userId) => ({
+  const staffIds = await listAbsentReplierIds(context.io.local, thread, 'second')
+  const requests = staffIds.map((userId) => ({
     userId,
     params: { name: renter.name },
     path: getConversationPath(thread.conversation.id),
     actorId: renter.userId
   }))
-  return sendNotifications(context, flagTemplate, requests)
+  await sendNotifications(context, flagTemplate, requests)
 }

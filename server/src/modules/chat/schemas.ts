@@ -74,7 +74,7 @@ export const conversationSchema = z
       isIdVerified: z.boolean()
     }),
     property: z.union([propertySummarySchema, z.null()]),
-    inquiry: z.object({ id: idOutput, stage: z.enum(STAGES) }).nullable(),
+    inquiry: z.object({ id: idOutput, stage: z.enum(STAGES), isWithdrawn: z.boolean() }).nullable(),
     flag: z.object({ reason: z.enum(FLAG_REASONS), question: z.string() }).nullable(),
     lastSequence: z.number(),
     readSequence: z.number(),

@@ -40,13 +40,9 @@ export async function countUnread(db: Database, userId: string, maxCount: number
   return row?.unreadCount ?? 0
 }
 
-/** A null `path` matches every notification. */
-export async function updateToRead(
-  db: Database,
-  userId: string,
-  path: string | null
-): Promise<void> {
-  await db.execute(
+/** Returns the number of rows changed. A null `path` matches every notification. */
+export function updateToRead(db: Database, userId: string, path: string | null): Promise<number> {
+  return db.execute(
     `UPDATE notifications SET is_read = TRUE
      WHERE user_id = ? AND is_read = FALSE AND (? IS NULL OR path = ?)`,
     [userId, path, path]

@@ -20,6 +20,13 @@ export const notificationSchema = z
 
 export type Notification = z.output<typeof notificationSchema>
 
+export const clearedEventSchema = z
+  .object({
+    /** The subject whose notifications were read or withdrawn, or null for every subject. */
+    path: z.string().nullable()
+  })
+  .meta({ id: 'NotificationsClearedEvent' })
+
 export const preferenceSchema = z
   .object({
     category: z.enum(NOTIFICATION_CATEGORIES),

@@ -1,5 +1,7 @@
 import type { Context } from '../../context.ts'
+import { runAfterCommit } from '../../database/transaction.ts'
 import { createPage, decodeIdCursor, type Page, type PageQuery } from '../../http/pagination.ts'
+import { getUserRoom } from '../../realtime/rooms.ts'
 import { DAY_MS } from '../../rules/calendar.ts'
 import { NOTIFICATION_CATEGORIES } from '../../rules/notifications.ts'
 import { signalDataChanged } from './delivery.ts'
@@ -24,13 +26,23 @@ export function getUnreadCount({ db }: Context, userId: string): Promise<number>
   return queries.countUnread(db, userId, MAX_UNREAD_COUNT)
 }
 
+/** Tells each of the users' phones to remove the subject's notifications from its tray. */
+function emitCleared(context: Context, userIds: string[], path: string | null): void {
+  for (const userId of userIds) {
+    runAfterCommit(context, () =>
+      context.io.to(getUserRoom(userId)).emit('notification:cleared', { path })
+    )
+  }
+}
+
 /** Marks the user's notifications that open `path` as read, or all of them without a `path`. */
-export function markNotificationsRead(
-  { db }: Context,
+export async function markNotificationsRead(
+  context: Context,
   userId: string,
-  path?: string
+  path: string | null = null
 ): Promise<void> {
-  return queries.updateToRead(db, userId, path ?? null)
+  const changedCount = await queries.updateToRead(context.db, userId, path)
+  if (changedCount > 0) emitCleared(context, [userId], path)
 }
 
 /** Deletes the notifications from `origin` that the users have received, and refreshes their apps. */
@@ -40,6 +52,7 @@ export async function retractNotifications(
   origin: queries.NotificationOrigin
 ): Promise<void> {
   await queries.deleteByOrigin(context.db, userIds, origin)
+  emitCleared(context, userIds, origin.path)
   signalDataChanged(context, userIds)
 }
 

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/common/Avatar'
 import { Chip } from '@/components/common/Chip'
 import type { Schema } from '@/lib/api/types'
 import { appendToMessageDraft } from '@/lib/stores/chatDrafts'
+import { formatPersonName } from '@/lib/text'
 
 const SUGGESTIONS = ['availability', 'deposit', 'amenities'] as const
 
@@ -31,7 +32,7 @@ export function ThreadIntroduction({ conversation }: ThreadIntroductionProps): R
         <AppText color="muted" className="text-center">
           {isInquiring
             ? t('introduction.renterMessage')
-            : t('introduction.message', { name: counterpart.name })}
+            : t('introduction.message', { name: formatPersonName(counterpart.name) })}
         </AppText>
       )}
       {isInquiring && (

@@ -121,3 +121,12 @@ test('a member who has the thread open is not notified of its flag', async () =>
 
   expect(await listMessageNotifications(landlord)).toEqual([])
 })
+
+test("a staff reply's notification names the member who sent it", async () => {
+  const { renter, landlord, conversationId } = await createListingChat(server)
+  const admin = await createMember(server, landlord.workspaceId, 'admin')
+
+  await createMessage(server, admin, conversationId, 'Hello')
+
+  expect(await listMessageNotifications(renter)).toMatchObject([{ title: admin.name }])
+})

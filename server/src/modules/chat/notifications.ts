@@ -68,9 +68,12 @@ async function notifyUnreadMessage(context: Context, messageId: string): Promise
   if (recipientIds.length === 0) return
 
   const { counterpart } = await getCounterpart(context, thread, side)
+  // The title names the actor, so that deleting that account also deletes the name.
+  const isToRenter = thread.conversation.workspaceId !== null && side === 'first'
+  const name = (isToRenter && message.senderName) || counterpart.name
   const requests = recipientIds.map((userId) => ({
     userId,
-    params: { name: counterpart.name, preview: getPreview(message) },
+    params: { name, preview: getPreview(message) },
     path: getConversationPath(message.conversationId),
     actorId: message.senderId ?? counterpart.userId
   }))

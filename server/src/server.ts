@@ -1,5 +1,4 @@
 import { once } from 'node:events'
-import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
 
 import type { RequestHandler } from 'express'
@@ -7,6 +6,7 @@ import type { RequestHandler } from 'express'
 import type { Context, Dependencies } from './context.ts'
 import { createContext } from './createContext.ts'
 import { createApp } from './http/app.ts'
+import { createHttpServer } from './http/httpServer.ts'
 import type { OutboxWorker } from './jobs/outboxWorker.ts'
 import { createScheduler } from './jobs/scheduler.ts'
 import { acceptConnections } from './realtime/connections.ts'
@@ -30,7 +30,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { context, outboxWorker, close } = createContext(dependencies)
   const scheduler = createScheduler(context)
-  const httpServer = createServer(createApp(context, middleware))
+  const httpServer = createHttpServer(createApp(context, middleware))
   let activeRequestCount = 0
   httpServer.on('request', (_request, response) => {
     activeRequestCount++

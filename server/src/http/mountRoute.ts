@@ -1,10 +1,13 @@
 import express, { type Request, type RequestHandler, type Response, type Router } from 'express'
 import helmet from 'helmet'
+import { z } from 'zod'
 
 import type { Context, SessionUser, WorkspaceRoles } from '../context.ts'
 import { authenticateToken } from '../modules/accounts/sessions.ts'
 import { commonErrors, parseInput } from './errors.ts'
 import type { Access, Route } from './route.ts'
+
+type CompiledSchemas = Pick<Route, 'params' | 'query' | 'response'>
 
 const MAX_BODY_BYTES = 100 * 1024
 const RESPONSE_DEADLINE_MS = 20_000
@@ -46,8 +49,17 @@ function setResponseDeadline(response: Response): void {
   response.on('close', () => clearTimeout(timer))
 }
 
+function compileSchemas({ params, query, response }: Route): CompiledSchemas {
+  return {
+    params: params && z.compile(params),
+    query: query && z.compile(query),
+    response: response && z.compile(response)
+  }
+}
+
 export function mountRoute(router: Router, serverContext: Context, route: Route): void {
   const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1')
+  let schemas: CompiledSchemas | undefined
 
   router[route.method](expressPath, ...getMiddleware(route), async (request, response) => {
     // An upload's duration depends on the phone's connection.
@@ -56,14 +68,15 @@ export function mountRoute(router: Router, serverContext: Context, route: Route)
     const { user, workspaceRoles } = await authorize(serverContext, route.access, request)
     const callerRoles = route.method === 'get' ? workspaceRoles : undefined
     const context = { ...serverContext, publicUrl, callerRoles }
-    const params = route.params?.safeParse(request.params)
+    schemas ??= compileSchemas(route)
+    const params = schemas.params?.safeParse(request.params)
     if (params && !params.success) throw commonErrors.not_found()
-    const query = route.query && parseInput(route.query, request.query)
+    const query = schemas.query && parseInput(schemas.query, request.query)
     const body = route.body && !route.bodyFormat && parseInput(route.body, request.body ?? {})
 
     const input = { context, user, params: params?.data, query, body, request, response }
     const result = await route.handle(input)
     if (route.responseContentType || response.headersSent) return
-    response.json(route.response?.parse(result) ?? {})
+    response.json(schemas.response?.parse(result) ?? {})
   })
 }

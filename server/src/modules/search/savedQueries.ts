@@ -1,5 +1,5 @@
 import type { Database } from '../../database/database.ts'
-import { CARD_COLUMNS, type CardRow } from './cardQueries.ts'
+import { getCardColumns, type CardRow } from './cardQueries.ts'
 
 type Save = { userId: string; propertyId: string }
 
@@ -28,10 +28,10 @@ export function selectSavedCards(
   rowCount: number
 ): Promise<(CardRow & { saveId: string })[]> {
   return db.selectAll(
-    `SELECT ${CARD_COLUMNS}, saved.id AS save_id
+    `SELECT ${getCardColumns(userId)}, saved.id AS save_id
      FROM saved_properties saved STRAIGHT_JOIN property_search s ON s.property_id = saved.property_id
      WHERE saved.user_id = ? AND saved.id < ? ORDER BY saved.id DESC LIMIT ?`,
-    [userId, userId, beforeId, rowCount]
+    [userId, beforeId, rowCount]
   )
 }
 

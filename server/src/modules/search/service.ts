@@ -10,6 +10,8 @@ import {
   type Bounds
 } from '../../rules/search.ts'
 import { toCard, type ListingCard } from './cards.ts'
+import type { Criteria } from './conditions.ts'
+import { chooseIndexScan } from './indexScans.ts'
 import {
   searchErrors,
   type FiltersQuery,
@@ -31,7 +33,7 @@ function parseBounds({ north, south, east, west }: FiltersQuery): Bounds | undef
   return { north, south, east, west }
 }
 
-function toCriteria({ clock }: Context, query: FiltersQuery): queries.Criteria {
+function toCriteria({ clock }: Context, query: FiltersQuery): Criteria {
   const { minPricePhp = 0, maxPricePhp = Infinity } = query
   if (maxPricePhp < minPricePhp) throw searchErrors.price_range_reversed('maxPricePhp')
   const today = toManilaDate(clock.now())
@@ -41,26 +43,32 @@ function toCriteria({ clock }: Context, query: FiltersQuery): queries.Criteria {
   return { ...query, bounds: parseBounds(query), vacantBy }
 }
 
+async function createSelection(
+  context: Context,
+  query: SortedQuery,
+  rowCount: number,
+  after?: queries.SortKey
+): Promise<queries.Selection> {
+  const criteria = toCriteria(context, query)
+  const scan = await chooseIndexScan(context, criteria, query.sort, rowCount)
+  return { criteria, scan, sort: query.sort, rowCount, after }
+}
+
 export async function searchProperties(
   context: Context,
   query: SearchQuery,
   viewerId: string | null
 ): Promise<Page<ListingCard>> {
-  const { sort, limit, cursor } = query
-  const criteria = toCriteria(context, query)
-  const after = decodeCursor(cursor, sortKeySchema)
-  const selection = { criteria, sort, rowCount: limit + 1, after }
+  const after = decodeCursor(query.cursor, sortKeySchema)
+  const selection = await createSelection(context, query, query.limit + 1, after)
   const rows = await queries.selectMatchingCards(context.db, selection, viewerId)
-  const page = createPage(rows, limit, (row) => [row.pricePhp, row.publishSequence])
+  const page = createPage(rows, query.limit, (row) => [row.pricePhp, row.publishSequence])
   return { ...page, items: page.items.map((row) => toCard(context, row)) }
 }
 
 export async function searchMarkers(context: Context, query: SortedQuery): Promise<Markers> {
-  const markers = await queries.selectMatchingMarkers(context.db, {
-    criteria: toCriteria(context, query),
-    sort: query.sort,
-    rowCount: MAX_MARKER_COUNT + 1
-  })
+  const selection = await createSelection(context, query, MAX_MARKER_COUNT + 1)
+  const markers = await queries.selectMatchingMarkers(context.db, selection)
   return {
     items: markers.slice(0, MAX_MARKER_COUNT),
     isTruncated: markers.length > MAX_MARKER_COUNT
@@ -68,7 +76,9 @@ export async function searchMarkers(context: Context, query: SortedQuery): Promi
 }
 
 export async function countProperties(context: Context, query: FiltersQuery): Promise<ResultCount> {
-  const criteria = toCriteria(context, query)
-  const count = await queries.countMatches(context.db, criteria, MAX_RESULT_COUNT + 1)
+  // Any order gives the same count, and the price indexes can seek on the most filters.
+  const sortedQuery: SortedQuery = { ...query, sort: 'price_asc' }
+  const selection = await createSelection(context, sortedQuery, MAX_RESULT_COUNT + 1)
+  const count = await queries.countMatches(context.db, selection)
   return { count: Math.min(count, MAX_RESULT_COUNT), isCapped: count > MAX_RESULT_COUNT }
 }

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
 
+import { createTenancy } from '../support/billing.ts'
 import { createLease, sendInvitation } from '../support/leases.ts'
 import { createProperty } from '../support/properties.ts'
 import { startTestServer } from '../support/testServer.ts'
@@ -52,6 +53,28 @@ test.each([
   [{ query: '%' }, []]
 ])('%j returns %j', async (query, names) => {
   expect((await getPage(query)).names).toEqual(names)
+})
+
+describe('after a rename', async () => {
+  const { landlord, tenant, lease } = await createTenancy(server, {}, 'bea santos')
+
+  async function searchTenants(query) {
+    const path = `/workspaces/${landlord.workspaceId}/tenants`
+    return (await landlord.api.get(path, { query })).body.items
+  }
+
+  test.each(['Bea Santos', 'Bea Villanueva'])('the search finds a tenant as %s', async (name) => {
+    await tenant.api.patch('/me', { name }).expect(200)
+
+    expect(await searchTenants(name)).toMatchObject([{ tenant: { name } }])
+  })
+
+  test('the search finds a listing by its new title', async () => {
+    const title = 'Morayta residences'
+    await landlord.api.patch(`/properties/${lease.propertyId}`, { title }).expect(200)
+
+    expect(await searchTenants('morayta')).toMatchObject([{ property: { title } }])
+  })
 })
 
 test('the list narrows to one listing', async () => {

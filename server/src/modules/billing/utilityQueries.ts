@@ -15,9 +15,8 @@ export function selectOccupancies(
   period: DateRange
 ): Promise<OccupancyRow[]> {
   return db.selectAll(
-    `SELECT l.id AS lease_id, l.tenant_id, tenant.name AS tenant_name, l.unit_label, l.start_date,
-       l.end_date
-     FROM leases l JOIN users tenant ON tenant.id = l.tenant_id
+    `SELECT l.id AS lease_id, l.tenant_id, l.tenant_name, l.unit_label, l.start_date, l.end_date
+     FROM leases l
      WHERE l.property_id = ? AND l.tenant_signed_at IS NOT NULL
        AND l.start_date <= ? AND l.end_date >= ? AND l.end_date >= l.start_date
      ORDER BY l.start_date, l.id`,

@@ -38,8 +38,7 @@ const IS_ENDING = `(l.status = 'active' AND l.end_date <= ? AND NOT ${IS_RENEWED
 const SELECT_SUMMARIES = `SELECT STRAIGHT_JOIN l.id, l.property_id, l.tenant_id, l.unit_label,
     l.start_date, l.end_date, l.original_end_date, l.rent_php, l.deposit_php, l.due_day, l.status,
     l.end_reason, l.hold_expires_at, l.is_current, l.unit_sort_key, ${IS_RENEWED} AS is_renewed,
-    p.title AS property_title, p.price_php, p.cover_photo_id,
-    u.name AS tenant_name, u.avatar_id, u.id_status
+    l.property_title, l.tenant_name, p.price_php, p.cover_photo_id, u.avatar_id, u.id_status
   FROM leases l`
 const SUMMARY_JOINS = 'JOIN properties p ON p.id = l.property_id JOIN users u ON u.id = l.tenant_id'
 
@@ -77,7 +76,10 @@ export function selectWorkspaceLeases(
   if (propertyId) conditions.push(['l.property_id = ?', propertyId])
   for (const word of words) {
     const pattern = toContainsPattern(word)
-    conditions.push(["CONCAT_WS(' ', u.name, l.unit_label, p.title) LIKE ?", pattern])
+    conditions.push([
+      "CONCAT_WS(' ', l.tenant_name, l.unit_label, l.property_title) LIKE ?",
+      pattern
+    ])
   }
   if (after) {
     const [afterPropertyId, afterUnit, afterId] = after
@@ -127,7 +129,7 @@ export function selectPartyContact(
 
 export function selectLeaseExport(db: Database, userId: string): Promise<unknown[]> {
   return db.selectAll(
-    `SELECT l.id, IF(l.tenant_id = ?, 'tenant', 'landlord') AS role, p.title AS property_title,
+    `SELECT l.id, IF(l.tenant_id = ?, 'tenant', 'landlord') AS role, l.property_title,
        l.unit_label, l.start_date, l.end_date, l.rent_php, l.deposit_php, l.due_day, l.status,
        l.end_reason, l.created_at AS landlord_signed_at, l.tenant_signed_at, d.tenant_signature,
        f.sha256
@@ -137,7 +139,6 @@ export function selectLeaseExport(db: Database, userId: string): Promise<unknown
        WHERE w.owner_id = ?
      ) own
      JOIN leases l ON l.id = own.id
-     JOIN properties p ON p.id = l.property_id
      LEFT JOIN lease_documents d ON d.lease_id = l.id
      LEFT JOIN lease_files f ON f.id = d.file_id
      ORDER BY l.id`,

@@ -33,11 +33,7 @@ const HOLDS_BED = `(l.status <> 'ended' OR l.tenant_signed_at IS NOT NULL)
 
 export function selectLease(db: Database, leaseId: string): Promise<LeaseRecord | undefined> {
   return db.selectOne(
-    `SELECT l.*, u.name AS tenant_name, p.title AS property_title, w.name AS workspace_name
-     FROM leases l
-     JOIN users u ON u.id = l.tenant_id
-     JOIN properties p ON p.id = l.property_id
-     JOIN workspaces w ON w.id = l.workspace_id
+    `SELECT l.*, w.name AS workspace_name FROM leases l JOIN workspaces w ON w.id = l.workspace_id
      WHERE l.id = ?`,
     [leaseId]
   )
@@ -47,18 +43,22 @@ export async function lockLease(db: Database, leaseId: string): Promise<void> {
   await db.selectOne('SELECT id FROM leases WHERE id = ? FOR UPDATE', [leaseId])
 }
 
+/** The share lock keeps a concurrent rename from failing the foreign keys on the copied names. */
 export async function insertLease(db: Database, lease: NewLease): Promise<void> {
   await db.execute(
     `INSERT INTO leases (id, workspace_id, property_id, tenant_id, inquiry_id, previous_lease_id,
        unit_label, start_date, end_date, rent_php, deposit_php, due_day, status, hold_expires_at,
-       created_at)
-     VALUES (?)`,
+       created_at, tenant_name, property_title)
+     SELECT ?, u.name, p.title FROM users u JOIN properties p ON p.id = ? WHERE u.id = ?
+     LOCK IN SHARE MODE`,
     [
       [
         ...[lease.id, lease.workspaceId, lease.propertyId, lease.tenantId, lease.inquiryId],
         ...[lease.previousLeaseId, lease.unitLabel, lease.startDate, lease.endDate, lease.rentPhp],
         ...[lease.depositPhp, lease.dueDay, 'invited', lease.holdExpiresAt, lease.createdAt]
-      ]
+      ],
+      lease.propertyId,
+      lease.tenantId
     ]
   )
 }

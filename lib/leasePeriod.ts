@@ -1,11 +1,10 @@
 import type { Schema } from '@/lib/api/types'
 import { formatDate } from '@/lib/dates'
 import { i18n } from '@/lib/i18n'
+import { getDisplayedEndDate } from '@/utils/leases'
 
-type Period = Pick<Schema<'LeaseSummary'>, 'startDate' | 'endDate' | 'originalEndDate'>
-
-/** "Aug 5, 2026 to Aug 4, 2027". A lease cancelled before it started shows its agreed dates. */
-export function formatLeasePeriod({ startDate, endDate, originalEndDate }: Period): string {
-  const lastDate = endDate < startDate && originalEndDate ? originalEndDate : endDate
-  return i18n.t('leases:period', { start: formatDate(startDate), end: formatDate(lastDate) })
+/** Returns "Aug 5, 2026 to Aug 4, 2027". */
+export function formatLeasePeriod(lease: Schema<'LeaseSummary'>): string {
+  const start = formatDate(lease.startDate)
+  return i18n.t('leases:period', { start, end: formatDate(getDisplayedEndDate(lease)) })
 }

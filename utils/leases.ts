@@ -27,3 +27,12 @@ export function getElapsedFraction(
   const elapsedDayCount = countDaysBetween(startDate, today) + 1
   return Math.min(Math.max(elapsedDayCount / (countDaysBetween(startDate, endDate) + 1), 0), 1)
 }
+
+/** A lease that was cancelled before it started shows its agreed last day. */
+export function getDisplayedEndDate({
+  startDate,
+  endDate,
+  originalEndDate
+}: LeasePeriod & { originalEndDate: CalendarDate | null }): CalendarDate {
+  return endDate < startDate && originalEndDate ? originalEndDate : endDate
+}

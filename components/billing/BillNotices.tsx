@@ -38,7 +38,7 @@ export function BillNotices({ bill }: BillNoticesProps): ReactElement {
             tone="danger"
             icon="arrow-undo"
             title={t('refund.title', { amount: formatPesos(payment.amountPhp) })}
-            message={t('refund.message')}
+            message={t(bill.isOutsideLease ? 'refund.outsideLease' : 'refund.message')}
           />
           {bill.canManage && (
             <Button
@@ -58,6 +58,9 @@ export function BillNotices({ bill }: BillNoticesProps): ReactElement {
           title={t(`bill.voidReasons.${bill.voidReason}`)}
           message={bill.voidNote ?? t('bill.nothingToPay')}
         />
+      )}
+      {isSettledOutside && bill.isOutsideLease && (
+        <Notice icon="arrow-undo" message={t('refund.settledOutsideLease')} />
       )}
       {bill.status === 'pending' && <Notice icon="time" message={t('bill.pendingNotice')} />}
       {bill.isTenant && isUnsettled(bill.status) && !bill.isOnlinePaymentAvailable && (

@@ -12,6 +12,7 @@ import { useCheckout } from '@/hooks/billing/useCheckout'
 import { useSaveQrCode } from '@/hooks/billing/useSaveQrCode'
 import type { Schema } from '@/lib/api/types'
 import { useDevice } from '@/lib/device/DeviceServices'
+import { formatPersonName } from '@/lib/text'
 import { PAYMENT_METHODS } from '@/server/src/rules/billing'
 import { formatPesos } from '@/server/src/rules/money'
 
@@ -54,7 +55,7 @@ export function CheckoutBody({ bill }: CheckoutBodyProps): ReactElement {
       )}
       <Card variant="white" className="items-center py-5">
         <AppText variant="detail" color="muted" className="text-center">
-          {t('pay.payTo', { name: bill.workspaceName })}
+          {t('pay.payTo', { name: formatPersonName(bill.workspaceName) })}
         </AppText>
         <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
           {amount}

@@ -11,6 +11,7 @@ import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
 import { formatDateTime } from '@/lib/dates'
 import { playSuccessHaptic } from '@/lib/haptics'
+import { formatPersonName } from '@/lib/text'
 import { formatPesos } from '@/server/src/rules/money'
 
 import { BillNotices } from './BillNotices'
@@ -22,14 +23,14 @@ export function PaymentConfirmation({ bill }: PaymentConfirmationProps): ReactEl
   const { t } = useTranslation(['billing', 'common'])
   const navigation = useAppNavigation()
   const openAcknowledgement = useOpenAcknowledgement(bill)
-  const payment = bill.payments.find(({ paidAt, refundRequired }) => paidAt && !refundRequired)
+  const payment = bill.payments.find(({ id }) => id === bill.paymentId)
   useEffect(() => playSuccessHaptic(), [])
 
   return (
     <ScreenBody footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} />}>
       <Card variant="white">
         <PayMessage icon="checkmark" tone="success" title={t('pay.paidTitle')} />
-        <DetailRow label={t('bill.payee')} value={bill.workspaceName} />
+        <DetailRow label={t('bill.payee')} value={formatPersonName(bill.workspaceName)} />
         {payment?.paidAt && (
           <>
             <DetailRow label={t('pay.method')} value={t(`methods.${payment.method}`)} />

@@ -4,15 +4,11 @@ import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 
 import { AppText } from '@/components/common/AppText'
-import { ListRow } from '@/components/common/ListRow'
 import { Section } from '@/components/common/Section'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
-import { formatBillTitle } from '@/lib/billing/format'
-import { formatShortDate } from '@/lib/dates'
-import { joinDetails } from '@/lib/text'
 
-import { AmountColumn } from './AmountColumn'
+import { ClearedBillRow } from './ClearedBillRow'
 
 /** Renders nothing for a user who has never been billed. */
 export function RecentTransactionsSection(): ReactElement | null {
@@ -35,18 +31,7 @@ export function RecentTransactionsSection(): ReactElement | null {
       }}>
       <View>
         {clearedBills.items.map((bill) => (
-          <ListRow
-            key={bill.id}
-            title={formatBillTitle(bill)}
-            subtitle={joinDetails([
-              bill.closedAt && formatShortDate(bill.closedAt),
-              t(`methods.${bill.paidMethod ?? 'outside'}`)
-            ])}
-            icon={bill.paidMethod ? 'checkmark' : 'cash-outline'}
-            tone={bill.paidMethod ? 'success' : 'info'}
-            trailing={<AmountColumn amountPhp={bill.totalPhp} />}
-            onPress={() => navigation.navigate('Bill', { billId: bill.id })}
-          />
+          <ClearedBillRow key={bill.id} bill={bill} />
         ))}
         {clearedBills.items.length === 0 && (
           <AppText color="muted">{t('history.empty.succeeded')}</AppText>

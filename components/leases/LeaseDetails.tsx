@@ -14,7 +14,8 @@ import { useCancelLease } from '@/hooks/leases/useCancelLease'
 import { invalidateQueries } from '@/lib/api/queryClient'
 import type { Schema } from '@/lib/api/types'
 import { getToday } from '@/lib/dates'
-import { getLeasePhase } from '@/utils/leases'
+import { formatPersonName } from '@/lib/text'
+import { getDisplayedEndDate, getLeasePhase } from '@/utils/leases'
 
 import { LeaseBadge } from './LeaseBadge'
 import { LeaseContactCard } from './LeaseContactCard'
@@ -29,9 +30,8 @@ export function LeaseDetails({ lease }: LeaseDetailsProps): ReactElement {
   const navigation = useAppNavigation()
   const declineLease = useCancelLease(lease)
   const canManage = usePermission('manage', lease.workspaceId)
-  const { id: leaseId, party, previousLeaseId, startDate, endDate, originalEndDate } = lease
+  const { id: leaseId, party, previousLeaseId, originalEndDate } = lease
   const phase = getLeasePhase(lease, getToday())
-  const wasCancelledBeforeStart = endDate < startDate && originalEndDate !== null
 
   // Staff come here to bill, so they see this above the contract.
   const billingSection = lease.tenantSignedAt && (
@@ -67,12 +67,12 @@ export function LeaseDetails({ lease }: LeaseDetailsProps): ReactElement {
     <ScreenBody footer={renderFooter()} onRefresh={() => invalidateQueries()}>
       <PropertySummaryRow
         property={lease.property}
-        subtitle={lease.unitLabel ?? lease.workspaceName}
+        subtitle={lease.unitLabel ?? formatPersonName(lease.workspaceName)}
         onPress={() => navigation.navigate('ListingDetail', { propertyId: lease.propertyId })}
       />
       <LeaseNotice lease={lease} />
       <LeaseTermsCard
-        terms={wasCancelledBeforeStart ? { ...lease, endDate: originalEndDate } : lease}
+        terms={{ ...lease, endDate: getDisplayedEndDate(lease) }}
         badge={<LeaseBadge lease={lease} />}
       />
       <LeaseContactCard lease={lease} />

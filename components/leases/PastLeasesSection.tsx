@@ -8,6 +8,7 @@ import { Section } from '@/components/common/Section'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
 import { formatLeasePeriod } from '@/lib/leasePeriod'
+import { joinDetails } from '@/lib/text'
 
 type PastLeasesSectionProps = { leases: Schema<'LeaseSummary'>[] }
 
@@ -21,7 +22,10 @@ export function PastLeasesSection({ leases }: PastLeasesSectionProps): ReactElem
         <ListRow
           key={lease.id}
           title={lease.property.title || t('listings:untitled')}
-          subtitle={`${t(`phases.${lease.endReason ?? 'completed'}`)} · ${formatLeasePeriod(lease)}`}
+          subtitle={joinDetails([
+            t(`phases.${lease.endReason ?? 'completed'}`),
+            formatLeasePeriod(lease)
+          ])}
           leading={<Photo url={lease.property.photoUrl} className="h-11 w-11 rounded-[14px]" />}
           onPress={() => navigation.navigate('Lease', { leaseId: lease.id })}
         />

@@ -41,7 +41,14 @@ export function formatReminderDay(dayCount: number): string {
     : i18n.t('billing:reminders.daysBefore', { count: dayCount })
 }
 
-export function getBillBadge({ status, voidReason, dueDate }: BillSummary): StatusBadge {
+export function getBillBadge(bill: BillSummary): StatusBadge {
+  const { status, voidReason, refundStatus, dueDate } = bill
+  if (refundStatus === 'due') {
+    return { label: i18n.t('billing:paymentStatus.refundDue'), tone: 'danger' }
+  }
+  if (refundStatus === 'refunded') {
+    return { label: i18n.t('billing:paymentStatus.refunded'), tone: 'neutral' }
+  }
   if (voidReason === 'settled_outside') {
     return { label: i18n.t('billing:status.settled'), tone: 'info' }
   }

@@ -5,6 +5,7 @@ import { BillScreen } from '@/app/billing/BillScreen'
 import { LeaseBillsScreen } from '@/app/billing/LeaseBillsScreen'
 import { TransactionsScreen } from '@/app/billing/TransactionsScreen'
 import { DueBillsSection } from '@/components/billing/DueBillsSection'
+import { RecentTransactionsSection } from '@/components/billing/RecentTransactionsSection'
 
 import { createPage, getRequestBodies, mockApi } from '../support/mockApi'
 import { renderScreen } from '../support/renderScreen'
@@ -58,6 +59,41 @@ describe('a bill', () => {
 
     expect(await screen.findByRole('button', { name: 'Payment acknowledgement' })).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: 'Pay now' })).toBeNull()
+  })
+})
+
+describe('a paid bill that its lease no longer covers', () => {
+  const refundFields = {
+    status: 'paid',
+    paidMethod: 'qr',
+    refundStatus: 'due',
+    isOutsideLease: true,
+    payments: [{ ...succeededPayment, refundRequired: true }]
+  }
+  const params = { billId: bill.id }
+
+  test("the tenant's recent transactions show the refund", async () => {
+    mockApi.onGet('/me/bills').reply(200, createPage([{ ...bill, ...refundFields }]))
+
+    await renderScreen(RecentTransactionsSection)
+
+    expect(await screen.findByText('Refund due')).toBeOnTheScreen()
+  })
+
+  test('the bill says why the money is owed back', async () => {
+    mockApi.onGet('/bills/bill-1').reply(200, { ...bill, ...refundFields })
+
+    await renderScreen(BillScreen, { params })
+
+    expect(await screen.findByText(/The lease no longer covers this bill/)).toBeOnTheScreen()
+  })
+
+  test('the landlord can mark it as refunded', async () => {
+    mockApi.onGet('/bills/bill-1').reply(200, { ...managedBill, ...refundFields })
+
+    await renderScreen(BillScreen, { params, user: landlord })
+
+    expect(await screen.findByRole('button', { name: 'Mark as refunded' })).toBeOnTheScreen()
   })
 })
 

@@ -3,11 +3,13 @@ import { addDays, addMonths, toManilaDate, type CalendarDate } from './calendar.
 export const BILL_KINDS = ['statement', 'scheduled', 'move_in', 'utility'] as const
 export const BILL_STATUSES = ['unpaid', 'pending', 'paid', 'overdue', 'void'] as const
 export const VOID_REASONS = ['cancelled', 'settled_outside', 'lease_ended'] as const
+export const REFUND_STATUSES = ['due', 'refunded'] as const
 export const PAYMENT_METHODS = ['qr', 'wallet'] as const
 
 export type BillKind = (typeof BILL_KINDS)[number]
 export type BillStatus = (typeof BILL_STATUSES)[number]
 export type VoidReason = (typeof VOID_REASONS)[number]
+export type RefundStatus = (typeof REFUND_STATUSES)[number]
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number]
 
 /** What is stored. `settled` is a bill voided as settled outside the app. */

@@ -4,6 +4,7 @@ import type { BillSummary } from '../../src/modules/billing/schemas.ts'
 import { toInstant } from '../../src/rules/calendar.ts'
 import {
   createBill,
+  createRentItems,
   createTenancy,
   getDashboard,
   payBill,
@@ -46,6 +47,35 @@ describe('totals', () => {
       collectedPhp: 0,
       outstandingPhp: 0,
       settledOutsidePhp: 5000
+    })
+  })
+
+  test('an edit moves a bill to its new amount and month', async () => {
+    const tenancy = await createTenancy(server)
+    const { id } = await createBill(tenancy, 5000)
+    const changes = { items: createRentItems(4000), dueDate: '2027-04-05' }
+    await tenancy.landlord.api.patch(`/bills/${id}`, changes).expect(200)
+
+    const { months } = await getDashboard(tenancy, '2027-04')
+
+    expect(months.slice(-2).map(({ outstandingPhp }) => outstandingPhp)).toEqual([0, 4000])
+  })
+
+  test('concurrent statements and payments with one due date are all counted', async () => {
+    const tenancy = await createTenancy(server)
+
+    await Promise.all(
+      Array.from({ length: 12 }, async (_, index) => {
+        const { id } = await createBill(tenancy, 100)
+        if (index % 3 === 0) await payBill(server, tenancy, id)
+      })
+    )
+
+    expect(await getDashboard(tenancy, '2027-03')).toMatchObject({
+      collectedPhp: 400,
+      outstandingPhp: 800,
+      paidCount: 4,
+      upcomingCount: 8
     })
   })
 

@@ -5,9 +5,11 @@ import {
   type BillState,
   type LineItem,
   type PaymentMethod,
+  type RefundStatus,
   type VoidReason
 } from '../../rules/billing.ts'
 import type { CalendarDate } from '../../rules/calendar.ts'
+import { updateBillTotals, type CountedBill } from './totalQueries.ts'
 import type { UtilityShare } from './utilitySchemas.ts'
 
 export type BillSummaryRow = {
@@ -20,6 +22,7 @@ export type BillSummaryRow = {
   state: BillState
   voidReason: VoidReason | null
   paidMethod: PaymentMethod | null
+  refundStatus: RefundStatus | null
   closedAt: Date | null
   pendingUntil: Date | null
   tenantName: string
@@ -34,10 +37,11 @@ export type BillRow = BillSummaryRow & {
   reminderDaysJson: string
   voidNote: string | null
   utilityShareJson: string | null
-  /** Rent due after the lease's last day, or the move-in bill of a cancelled lease. */
   isOutsideLease: boolean
   createdAt: Date
 }
+
+type StoredBill = CountedBill & { id: string }
 
 export type BillTerms = { items: LineItem[]; dueDate: CalendarDate; reminderDays: number[] }
 
@@ -49,21 +53,22 @@ export type BillDraft = BillTerms & {
   utilityShare?: UtilityShare
 }
 
+const REFUND_STATUS = `IF(b.state = 'paid' AND b.is_outside_lease,
+  IF(EXISTS (SELECT 1 FROM payments owed
+    WHERE owed.bill_id = b.id AND owed.is_refund_required AND owed.refunded_at IS NULL),
+  'due', 'refunded'), NULL)`
+
 export const SUMMARY_COLUMNS = `b.id, b.lease_id, b.kind, b.items_json, b.total_php, b.due_date,
   b.state, b.void_reason, b.paid_method, b.closed_at, open_payment.expires_at AS pending_until,
-  tenant.name AS tenant_name, p.title AS property_title, l.unit_label`
+  l.tenant_name, l.property_title, l.unit_label, ${REFUND_STATUS} AS refund_status`
 
 export const SUMMARY_JOINS = `JOIN leases l ON l.id = b.lease_id
-  JOIN properties p ON p.id = l.property_id
-  JOIN users tenant ON tenant.id = b.tenant_id
   LEFT JOIN payments open_payment ON open_payment.bill_id = b.id AND open_payment.is_open = TRUE`
 
 export function selectBill(db: Database, billId: string): Promise<BillRow | undefined> {
   return db.selectOne(
     `SELECT ${SUMMARY_COLUMNS}, b.workspace_id, w.name AS workspace_name, b.tenant_id,
-       b.reminder_days_json, b.void_note, b.utility_share_json, b.created_at,
-       ((b.kind = 'scheduled' AND b.scheduled_due_date > l.end_date)
-         OR (b.kind = 'move_in' AND l.end_date < l.start_date)) AS is_outside_lease
+       b.reminder_days_json, b.void_note, b.utility_share_json, b.is_outside_lease, b.created_at
      FROM bills b ${SUMMARY_JOINS} JOIN workspaces w ON w.id = b.workspace_id WHERE b.id = ?`,
     [billId]
   )
@@ -114,58 +119,87 @@ export async function insertBills(
       ])
     ]
   )
+  const countedBills = bills.map(({ lease, dueDate, items }): CountedBill => ({
+    workspaceId: lease.workspaceId,
+    state: 'open',
+    dueDate,
+    totalPhp: sumLineItems(items),
+    isOutsideLease: false
+  }))
+  await updateBillTotals(db, [], countedBills)
 }
 
 export async function updateBillTerms(
   db: Database,
-  billId: string,
+  bill: StoredBill,
   { items, dueDate, reminderDays }: BillTerms,
   nextReminderAt: Date | null
 ): Promise<void> {
+  const totalPhp = sumLineItems(items)
   await db.execute(
     `UPDATE bills SET items_json = ?, total_php = ?, due_date = ?, reminder_days_json = ?,
        next_reminder_at = ? WHERE id = ?`,
     [
       JSON.stringify(items),
-      sumLineItems(items),
+      totalPhp,
       dueDate,
       JSON.stringify(reminderDays),
       nextReminderAt,
-      billId
+      bill.id
     ]
   )
+  await updateBillTotals(db, [bill], [{ ...bill, totalPhp, dueDate }])
 }
 
 export async function updateBillPaid(
   db: Database,
-  billId: string,
+  bill: StoredBill,
   method: PaymentMethod,
   paidAt: Date
 ): Promise<void> {
   await db.execute(
     `UPDATE bills SET state = 'paid', paid_method = ?, closed_at = ?, next_reminder_at = NULL
      WHERE id = ?`,
-    [method, paidAt, billId]
+    [method, paidAt, bill.id]
   )
+  await updateBillTotals(db, [bill], [{ ...bill, state: 'paid' }])
 }
 
 /** A cancelled bill gives up its idempotency key, so that it can be issued again. */
 export async function updateBillVoided(
   db: Database,
-  billId: string,
+  bill: StoredBill,
   { reason, note }: { reason: VoidReason; note?: string },
   voidedAt: Date
 ): Promise<void> {
   const isSettled = reason === 'settled_outside'
+  const state = isSettled ? 'settled' : 'void'
   await db.execute(
     `UPDATE bills SET state = ?, void_reason = ?, void_note = ?, closed_at = ?,
        next_reminder_at = NULL, idempotency_key = IF(?, idempotency_key, NULL) WHERE id = ?`,
-    [isSettled ? 'settled' : 'void', reason, note || null, voidedAt, isSettled, billId]
+    [state, reason, note || null, voidedAt, isSettled, bill.id]
   )
+  await updateBillTotals(db, [bill], [{ ...bill, state }])
 }
 
-export function selectOpenBillIds(db: Database, leaseId: string): Promise<{ id: string }[]> {
-  return db.selectAll("SELECT id FROM bills WHERE lease_id = ? AND state = 'open'", [leaseId])
+export async function updateBillOutsideLease(db: Database, bill: StoredBill): Promise<void> {
+  await db.execute('UPDATE bills SET is_outside_lease = TRUE WHERE id = ?', [bill.id])
+  await updateBillTotals(db, [bill], [{ ...bill, isOutsideLease: true }])
+}
+
+/**
+ * Locks the unmarked bills that the lease no longer covers: rent due after its last day, or every
+ * bill if it was cancelled before it started.
+ */
+export function lockUncoveredBills(db: Database, leaseId: string): Promise<StoredBill[]> {
+  return db.selectAll(
+    `SELECT b.id, b.workspace_id, b.state, b.due_date, b.total_php, b.is_outside_lease
+     FROM leases l JOIN bills b ON b.lease_id = l.id
+     WHERE l.id = ? AND NOT b.is_outside_lease AND (l.end_date < l.start_date
+       OR (b.kind = 'scheduled' AND b.scheduled_due_date > l.end_date))
+     FOR UPDATE`,
+    [leaseId]
+  )
 }
 
 export async function selectLastScheduledDueDate(

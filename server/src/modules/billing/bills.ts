@@ -8,6 +8,7 @@ import { hasPermission } from '../../rules/workspaces.ts'
 import { getLeaseRecord, type LeaseRecord } from '../leases/access.ts'
 import { sendNotifications } from '../notifications/delivery.ts'
 import { listBillPayments } from '../payments/history.ts'
+import type { Payment } from '../payments/schemas.ts'
 import { requirePermission } from '../workspaces/service.ts'
 import { lockManagedBill, requireOpenBill, requireReadableBill } from './access.ts'
 import * as queries from './billQueries.ts'
@@ -23,6 +24,13 @@ function isEditable({ state, kind }: queries.BillRow, paymentCount: number): boo
   return state === 'open' && kind !== 'utility' && paymentCount === 0
 }
 
+/** Returns the payment that paid the bill, and not a duplicate that arrived after it. */
+function findSettlingPayment(bill: queries.BillRow, payments: Payment[]): Payment | undefined {
+  return payments.findLast(({ paidAt, refundRequired }) =>
+    bill.refundStatus ? paidAt?.getTime() === bill.closedAt?.getTime() : paidAt && !refundRequired
+  )
+}
+
 export async function getBill(context: Context, userId: string, billId: string): Promise<Bill> {
   const { bill, role } = await requireReadableBill(context, userId, billId)
   const payments = await listBillPayments(context, billId)
@@ -34,6 +42,7 @@ export async function getBill(context: Context, userId: string, billId: string):
     reminderDays: JSON.parse(bill.reminderDaysJson),
     utilityShare: bill.utilityShareJson ? JSON.parse(bill.utilityShareJson) : undefined,
     payments,
+    paymentId: findSettlingPayment(bill, payments)?.id ?? null,
     isTenant: role === undefined,
     isOnlinePaymentAvailable: payee.isOnlinePaymentAvailable,
     canManage,
@@ -53,7 +62,6 @@ export async function issueBills(
     id: createId(),
     nextReminderAt: getFirstReminderAt(draft, now)
   }))
-  await queries.insertBills(transaction.db, bills, now)
   await sendNotifications(
     transaction,
     billIssuedTemplate,
@@ -63,6 +71,7 @@ export async function issueBills(
       path: `/bills/${id}`
     }))
   )
+  await queries.insertBills(transaction.db, bills, now)
   return bills.map(({ id }) => id)
 }
 
@@ -117,7 +126,7 @@ export function editBill(
       reminderDays: changes.reminderDays ?? JSON.parse(bill.reminderDaysJson)
     }
     const nextReminderAt = getFirstReminderAt(terms, transaction.clock.now())
-    await queries.updateBillTerms(transaction.db, billId, terms, nextReminderAt)
+    await queries.updateBillTerms(transaction.db, bill, terms, nextReminderAt)
     await sendNotifications(transaction, billChangedTemplate, [
       {
         userId: bill.tenantId,
@@ -135,7 +144,7 @@ export async function markBillVoided(
   bill: queries.BillRow,
   cause: { reason: VoidReason; note?: string }
 ): Promise<void> {
-  await queries.updateBillVoided(transaction.db, bill.id, cause, transaction.clock.now())
+  await queries.updateBillVoided(transaction.db, bill, cause, transaction.clock.now())
   await sendNotifications(transaction, billVoidedTemplate, [
     { userId: bill.tenantId, params: { ...bill, ...cause }, path: `/bills/${bill.id}` }
   ])

@@ -8,8 +8,9 @@ import { getMonthRange, type BillStatus } from '../../rules/billing.ts'
 import { toManilaDate } from '../../rules/calendar.ts'
 import { formatPesos } from '../../rules/money.ts'
 import { PAYMENT_METHOD_NAMES } from '../payments/notifications.ts'
+import { ALL_DATES } from './criteria.ts'
 import { selectWorkspaceBills, type BillSortKey } from './listQueries.ts'
-import { ALL_DATES, getSortKey, toBillSummary } from './lists.ts'
+import { getSortKey, toBillSummary } from './lists.ts'
 import type { BillSummary } from './schemas.ts'
 
 const BATCH_SIZE = 1000
@@ -35,6 +36,11 @@ const STATUS_NAMES: Record<BillStatus, string> = {
   void: 'Void'
 }
 
+function getStatusName({ status, voidReason, refundStatus }: BillSummary): string {
+  if (refundStatus) return refundStatus === 'due' ? 'Refund due' : 'Refunded'
+  return voidReason === 'settled_outside' ? 'Settled outside the app' : STATUS_NAMES[status]
+}
+
 function toRecord(bill: BillSummary): (string | number | null)[] {
   return [
     bill.dueDate,
@@ -43,7 +49,7 @@ function toRecord(bill: BillSummary): (string | number | null)[] {
     bill.unitLabel,
     bill.items.map(({ label, amountPhp }) => `${label} ${formatPesos(amountPhp)}`).join('; '),
     bill.totalPhp,
-    bill.voidReason === 'settled_outside' ? 'Settled outside the app' : STATUS_NAMES[bill.status],
+    getStatusName(bill),
     bill.closedAt && toManilaDate(bill.closedAt),
     bill.paidMethod && PAYMENT_METHOD_NAMES[bill.paidMethod],
     bill.id

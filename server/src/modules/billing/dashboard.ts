@@ -1,33 +1,33 @@
 import type { Context } from '../../context.ts'
 import { getMonthRange, shiftMonth } from '../../rules/billing.ts'
-import { toManilaDate, type CalendarDate } from '../../rules/calendar.ts'
+import { toManilaDate } from '../../rules/calendar.ts'
 import { sumOwedRefunds } from '../payments/queries.ts'
 import { requirePermission } from '../workspaces/service.ts'
-import { selectDailyTotals, type DailyTotalRow, type DueDateRange } from './listQueries.ts'
-import { ALL_DATES } from './lists.ts'
+import { ALL_DATES, type DueDateRange } from './criteria.ts'
 import { getPayee } from './payouts.ts'
 import type { Dashboard, MonthTotals } from './schemas.ts'
+import { selectMonthlyTotals, type TotalRow } from './totalQueries.ts'
 
 const CHART_MONTH_COUNT = 6
 
-function sumRows(rows: DailyTotalRow[], field: 'totalPhp' | 'billCount'): number {
+function sumRows(rows: TotalRow[], field: 'totalPhp' | 'billCount'): number {
   return rows.reduce((sum, row) => sum + row[field], 0)
 }
 
-function groupRows(rows: DailyTotalRow[], today: CalendarDate) {
+function groupRows(rows: TotalRow[]) {
   const open = rows.filter(({ state }) => state === 'open')
   return {
     open,
-    pastDue: open.filter(({ dueDate }) => dueDate < today),
-    upcoming: open.filter(({ dueDate }) => dueDate >= today),
+    pastDue: open.filter(({ isPastDue }) => isPastDue),
+    upcoming: open.filter(({ isPastDue }) => !isPastDue),
     paid: rows.filter(({ state }) => state === 'paid'),
     settled: rows.filter(({ state }) => state === 'settled')
   }
 }
 
-function getMonthTotals(rows: DailyTotalRow[], month: string, today: CalendarDate): MonthTotals {
-  const monthRows = rows.filter(({ dueDate }) => dueDate.startsWith(month))
-  const { open, pastDue, paid, settled } = groupRows(monthRows, today)
+function getMonthTotals(rows: TotalRow[], month: string): MonthTotals {
+  const monthRows = rows.filter((row) => row.month === month)
+  const { open, pastDue, paid, settled } = groupRows(monthRows)
   return {
     month,
     collectedPhp: sumRows(paid, 'totalPhp'),
@@ -50,16 +50,17 @@ export async function getDashboard(
   const month = requestedMonth ?? today.slice(0, 7)
   const firstMonth = shiftMonth(month, 1 - CHART_MONTH_COUNT)
   const range: DueDateRange = [getMonthRange(firstMonth)[0], getMonthRange(month)[1]]
+  const criteria = { open: ALL_DATES, paid: range, settled: range }
   const [rows, refundRequiredPhp, payee] = await Promise.all([
-    selectDailyTotals(context.db, workspaceId, { open: ALL_DATES, paid: range, settled: range }),
+    selectMonthlyTotals(context.db, workspaceId, criteria, today),
     sumOwedRefunds(context.db, workspaceId),
     getPayee(context, workspaceId)
   ])
-  const { pastDue, upcoming } = groupRows(rows, today)
+  const { pastDue, upcoming } = groupRows(rows)
   return {
-    ...getMonthTotals(rows, month, today),
+    ...getMonthTotals(rows, month),
     months: Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
-      getMonthTotals(rows, shiftMonth(firstMonth, index), today)
+      getMonthTotals(rows, shiftMonth(firstMonth, index))
     ),
     pastDueCount: sumRows(pastDue, 'billCount'),
     upcomingCount: sumRows(upcoming, 'billCount'),

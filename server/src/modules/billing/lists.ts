@@ -7,19 +7,14 @@ import { getBillStatus, getMonthRange } from '../../rules/billing.ts'
 import { addDays, toManilaDate } from '../../rules/calendar.ts'
 import { requirePermission } from '../workspaces/service.ts'
 import type { BillSummaryRow } from './billQueries.ts'
+import { ALL_DATES, MAX_DATE, MIN_DATE, type BillCriteria } from './criteria.ts'
 import {
-  MAX_DATE,
-  MIN_DATE,
   selectBillHistory,
   selectWorkspaceBills,
-  type BillCriteria,
   type BillOwner,
-  type BillSortKey,
-  type DueDateRange
+  type BillSortKey
 } from './listQueries.ts'
 import type { BillFilter, BillListQuery, BillSummary } from './schemas.ts'
-
-export const ALL_DATES: DueDateRange = [MIN_DATE, MAX_DATE]
 
 const sortKeySchema = z.tuple([z.enum(['open', 'paid', 'settled', 'void']), dateInput, idInput])
 

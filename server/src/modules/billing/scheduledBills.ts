@@ -4,8 +4,8 @@ import { BILLING_LEAD_DAYS, listDueDates } from '../../rules/billing.ts'
 import { addDays, addMonths, toManilaDate, type CalendarDate } from '../../rules/calendar.ts'
 import type { BillDraft } from './billQueries.ts'
 import { issueBills } from './bills.ts'
+import { MIN_DATE } from './criteria.ts'
 import { groupIdsByValue } from './groupIds.ts'
-import { MIN_DATE } from './listQueries.ts'
 import * as queries from './scheduleQueries.ts'
 
 // Larger batches outlive minor garbage collections, which raises peak memory.

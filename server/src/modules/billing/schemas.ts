@@ -20,6 +20,7 @@ import {
   MAX_VOID_NOTE_LENGTH,
   MERCHANT_REFERENCE_PATTERN,
   PAYMENT_METHODS,
+  REFUND_STATUSES,
   sumLineItems,
   VOID_REASONS
 } from '../../rules/billing.ts'
@@ -110,6 +111,8 @@ export const billSummarySchema = z
     status: z.enum(BILL_STATUSES),
     voidReason: z.enum(VOID_REASONS).nullable(),
     paidMethod: z.enum(PAYMENT_METHODS).nullable(),
+    /** Set on a paid bill that its lease no longer covers. */
+    refundStatus: z.enum(REFUND_STATUSES).nullable(),
     /** When the bill was paid or voided. */
     closedAt: instantOutput.nullable(),
     tenantName: z.string(),
@@ -124,9 +127,13 @@ export const billSchema = billSummarySchema
     reminderDays: z.array(z.number()),
     voidNote: z.string().nullable(),
     utilityShare: utilityShareSchema.optional(),
+    /** The lease was cancelled, or now ends before this rent is due. */
+    isOutsideLease: z.boolean(),
     createdAt: instantOutput,
     /** Every attempt, newest first. */
     payments: z.array(paymentSchema),
+    /** The one of `payments` that paid the bill. */
+    paymentId: idOutput.nullable(),
     isTenant: z.boolean(),
     isOnlinePaymentAvailable: z.boolean(),
     canManage: z.boolean(),

@@ -18,7 +18,7 @@ export async function renderAcknowledgement(
   billId: string
 ): Promise<Buffer> {
   const bill = await getBill(context, userId, billId)
-  const payment = bill.payments.find(({ paidAt, refundRequired }) => paidAt && !refundRequired)
+  const payment = bill.payments.find(({ id }) => id === bill.paymentId)
   if (!payment?.paidAt) throw paymentErrors.bill_not_paid()
 
   const details: [string, string][] = [
@@ -31,6 +31,13 @@ export async function renderAcknowledgement(
     ['Bill due date', formatLongDate(bill.dueDate)],
     ['Bill ID', bill.id]
   ]
+  if (payment.refundRequired) {
+    const { refundedAt } = payment
+    const refund = refundedAt
+      ? `Returned on ${formatLongInstant(refundedAt)}`
+      : 'Owed to the tenant'
+    details.push(['Refund', refund])
+  }
   const charges = [...bill.items, { label: 'Total', amountPhp: bill.totalPhp }].map(
     ({ label, amountPhp }): [string, string] => [label, formatPesos(amountPhp)]
   )

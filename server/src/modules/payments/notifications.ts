@@ -1,13 +1,15 @@
+import type { Context } from '../../context.ts'
 import type { PaymentMethod } from '../../rules/billing.ts'
 import { formatPesos } from '../../rules/money.ts'
-import type { NotificationTemplate } from '../notifications/delivery.ts'
+import type { BillRow } from '../billing/billQueries.ts'
+import { sendNotifications, type NotificationTemplate } from '../notifications/delivery.ts'
 
 export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = {
   qr: 'QR Ph',
   wallet: 'Mobile wallet'
 }
 
-export type PaymentTemplate = NotificationTemplate<{ amountPhp: number; tenantName: string }>
+type PaymentTemplate = NotificationTemplate<{ amountPhp: number; tenantName: string }>
 
 export const paymentConfirmedTemplate: PaymentTemplate = {
   category: 'billing',
@@ -59,6 +61,19 @@ export const refundRequiredTemplate: PaymentTemplate = {
   })
 }
 
+export const leaseRefundTemplate: PaymentTemplate = {
+  category: 'billing',
+  isEmailed: true,
+  en: (params) => ({
+    ...refundRequiredTemplate.en(params),
+    body: `${formatPesos(params.amountPhp)} was paid for a bill that the lease no longer covers. The landlord owes it back to the tenant.`
+  }),
+  fil: (params) => ({
+    ...refundRequiredTemplate.fil(params),
+    body: `Naibayad ang ${formatPesos(params.amountPhp)} para sa bill na hindi na sakop ng lease. Dapat itong ibalik ng landlord sa tenant.`
+  })
+}
+
 export const refundRecordedTemplate: NotificationTemplate<{ amountPhp: number }> = {
   category: 'billing',
   en: ({ amountPhp }) => ({
@@ -69,4 +84,16 @@ export const refundRecordedTemplate: NotificationTemplate<{ amountPhp: number }>
     title: 'Na-record ang refund',
     body: `Ayon sa landlord mo, naibalik na sa iyo ang ${formatPesos(amountPhp)}.`
   })
+}
+
+export function notifyOfPayment(
+  transaction: Context,
+  template: PaymentTemplate,
+  userIds: string[],
+  bill: BillRow
+): Promise<void> {
+  const params = { amountPhp: bill.totalPhp, tenantName: bill.tenantName }
+  const request = { params, path: `/bills/${bill.id}`, actorId: bill.tenantId }
+  const requests = userIds.map((userId) => ({ ...request, userId }))
+  return sendNotifications(transaction, template, requests)
 }

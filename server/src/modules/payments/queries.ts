@@ -146,6 +146,13 @@ export async function updatePaymentSucceeded(
   )
 }
 
+export async function updatePaymentsRefundRequired(db: Database, billId: string): Promise<void> {
+  await db.execute(
+    "UPDATE payments SET is_refund_required = TRUE WHERE bill_id = ? AND status = 'succeeded'",
+    [billId]
+  )
+}
+
 /** Returns false when the refund was already recorded. */
 export async function updatePaymentRefunded(
   db: Database,

@@ -10,8 +10,9 @@ import { renderAcknowledgement } from './acknowledgement.ts'
 import { startPayment } from './checkout.ts'
 import { paymentErrors } from './errors.ts'
 import { listTransactions } from './history.ts'
+import { recordRefund } from './refunds.ts'
 import * as schemas from './schemas.ts'
-import { applyPaymentEvent, recordRefund } from './settlement.ts'
+import { applyPaymentEvent } from './settlement.ts'
 
 const PAYMENT_LIMIT: RateLimit = { name: 'payment', maxCount: 60, windowMs: HOUR_MS }
 

@@ -25,7 +25,7 @@ export const paymentSchema = z
     providerRef: z.string(),
     status: z.enum(['initiated', 'succeeded', 'failed']),
     failureReason: z.enum(['declined', 'expired']).nullable(),
-    /** The money arrived when the bill was already paid or void. */
+    /** The bill was already paid or void when the money arrived, or is now outside its lease. */
     refundRequired: z.boolean(),
     refundedAt: instantOutput.nullable(),
     expiresAt: instantOutput,

@@ -2,27 +2,20 @@ import type { Context } from '../../context.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { requireFound } from '../../http/errors.ts'
 import { lockBill, updateBillPaid, type BillRow } from '../billing/billQueries.ts'
-import { voidBillIfOutsideLease } from '../billing/leaseEnd.ts'
-import { sendNotifications, signalDataChanged } from '../notifications/delivery.ts'
-import { listAdminIds, requirePermission } from '../workspaces/service.ts'
-import { paymentErrors } from './errors.ts'
-import * as templates from './notifications.ts'
+import { releaseBill } from '../billing/leaseEnd.ts'
+import { signalDataChanged } from '../notifications/delivery.ts'
+import { listAdminIds } from '../workspaces/service.ts'
+import {
+  notifyOfPayment,
+  paymentConfirmedTemplate,
+  paymentFailedTemplate,
+  paymentReceivedTemplate,
+  refundRequiredTemplate
+} from './notifications.ts'
 import * as queries from './queries.ts'
 import type { WebhookBody } from './schemas.ts'
 
 const EXPIRY_BATCH_SIZE = 200
-
-function notifyUsers(
-  transaction: Context,
-  template: templates.PaymentTemplate,
-  userIds: string[],
-  bill: BillRow
-): Promise<void> {
-  const params = { amountPhp: bill.totalPhp, tenantName: bill.tenantName }
-  const request = { params, path: `/bills/${bill.id}`, actorId: bill.tenantId }
-  const requests = userIds.map((userId) => ({ ...request, userId }))
-  return sendNotifications(transaction, template, requests)
-}
 
 async function recordSuccess(
   transaction: Context,
@@ -36,19 +29,20 @@ async function recordSuccess(
   const adminIds = await listAdminIds(transaction, bill.workspaceId)
   if (isRefundRequired) {
     const userIds = [bill.tenantId, ...adminIds]
-    return notifyUsers(transaction, templates.refundRequiredTemplate, userIds, bill)
+    return notifyOfPayment(transaction, refundRequiredTemplate, userIds, bill)
   }
-  await updateBillPaid(db, bill.id, payment.method, paidAt)
   // A late success can pay the bill while a newer attempt is open.
-  await queries.failOpenPayment(db, bill.id, 'expired')
-  await notifyUsers(transaction, templates.paymentConfirmedTemplate, [bill.tenantId], bill)
-  await notifyUsers(transaction, templates.paymentReceivedTemplate, adminIds, bill)
+  if (payment.status !== 'initiated') await queries.failOpenPayment(db, bill.id, 'expired')
+  await notifyOfPayment(transaction, paymentConfirmedTemplate, [bill.tenantId], bill)
+  await notifyOfPayment(transaction, paymentReceivedTemplate, adminIds, bill)
+  await updateBillPaid(db, bill, payment.method, paidAt)
+  if (bill.isOutsideLease) await releaseBill(transaction, bill.id)
 }
 
 async function recordFailure(transaction: Context, bill: BillRow): Promise<void> {
   await queries.failOpenPayment(transaction.db, bill.id, 'declined')
-  await notifyUsers(transaction, templates.paymentFailedTemplate, [bill.tenantId], bill)
-  await voidBillIfOutsideLease(transaction, bill.id)
+  await notifyOfPayment(transaction, paymentFailedTemplate, [bill.tenantId], bill)
+  if (bill.isOutsideLease) await releaseBill(transaction, bill.id)
   signalDataChanged(transaction, await listAdminIds(transaction, bill.workspaceId))
 }
 
@@ -76,7 +70,7 @@ async function expireLapsedPayment(transaction: Context, billId: string): Promis
   const bill = requireFound(await lockBill(transaction.db, billId))
   if (!bill.pendingUntil || bill.pendingUntil > transaction.clock.now()) return
   await queries.failOpenPayment(transaction.db, billId, 'expired')
-  await voidBillIfOutsideLease(transaction, billId)
+  if (bill.isOutsideLease) await releaseBill(transaction, billId)
   const adminIds = await listAdminIds(transaction, bill.workspaceId)
   signalDataChanged(transaction, [bill.tenantId, ...adminIds])
 }
@@ -90,18 +84,4 @@ export async function expirePendingPayments(context: Context): Promise<void> {
     }
     if (rows.length < EXPIRY_BATCH_SIZE) return
   }
-}
-
-/** Records that the landlord returned the money. It moves none. */
-export function recordRefund(context: Context, userId: string, paymentId: string): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    const { db, clock } = transaction
-    const payment = requireFound(await queries.selectPayment(db, paymentId))
-    await requirePermission(transaction, userId, payment.workspaceId, 'manage')
-    if (!payment.isRefundRequired) throw paymentErrors.refund_not_required()
-    if (!(await queries.updatePaymentRefunded(db, paymentId, clock.now()))) return
-    await sendNotifications(transaction, templates.refundRecordedTemplate, [
-      { userId: payment.tenantId, params: payment, path: `/bills/${payment.billId}` }
-    ])
-  })
 }

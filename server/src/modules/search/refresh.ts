@@ -42,7 +42,9 @@ async function refreshBatch(transaction: Context, propertyIds: string[]): Promis
 
   const states = await queries.selectStates(db, propertyIds)
   await refreshLocality(transaction, states)
-  await queries.updateVerified(db, propertyIds, getIds(states.filter((row) => row.isVerified)))
+  if (states.some((row) => row.isVerified !== row.isStoredAsVerified)) {
+    await queries.updateVerified(db, propertyIds, getIds(states.filter((row) => row.isVerified)))
+  }
   const publicIds = getIds(states.filter((row) => row.isPublic))
   const hiddenIds = getIds(states.filter((row) => !row.isPublic))
   if (publicIds.length > 0) await queries.upsertSearchRows(db, publicIds, clock.now())

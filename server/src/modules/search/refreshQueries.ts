@@ -13,6 +13,7 @@ export type StateRow = {
   id: string
   isPublic: boolean
   isVerified: boolean
+  isStoredAsVerified: boolean
   address: string
   cityName: string | null
   locality: string
@@ -90,6 +91,7 @@ export async function updateVacancy(
 export function selectStates(db: Database, propertyIds: string[]): Promise<StateRow[]> {
   return db.selectAll(
     `SELECT p.id, ${IS_PUBLIC} AS is_public, p.address, p.locality,
+       p.is_verified AS is_stored_as_verified,
        (SELECT name FROM cities WHERE code = p.city_code) AS city_name,
        p.status IN ('published', 'paused') AND workspace_owner.id_status = 'verified' AS is_verified
      FROM ${PROPERTIES_WITH_OWNER} WHERE p.id IN (?)`,

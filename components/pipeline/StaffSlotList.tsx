@@ -9,10 +9,10 @@ import { QueryList } from '@/components/common/QueryList'
 import { usePermission } from '@/hooks/account/useCurrentUser'
 import { useApiList } from '@/hooks/common/useApiQuery'
 import { useApiWrite } from '@/hooks/common/useWrite'
-import { isUpcoming } from '@/hooks/pipeline/useProgressText'
 import type { Schema } from '@/lib/api/types'
 import { formatDateTime, formatPattern } from '@/lib/dates'
 import { confirmAction } from '@/lib/feedback'
+import { isUpcoming } from '@/lib/pipeline/viewings'
 
 import { StaffSlotCard } from './StaffSlotCard'
 

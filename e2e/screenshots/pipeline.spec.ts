@@ -1,5 +1,6 @@
 import { addDays, toManilaDate } from '../../server/src/rules/calendar.ts'
 import { createInquiry } from '../../server/test/support/inquiries.ts'
+import { DEFAULT_LEASE_TERMS } from '../../server/test/support/leases.ts'
 import { createTeam } from '../../server/test/support/team.ts'
 import { createUser } from '../../server/test/support/users.ts'
 import { createSlot } from '../../server/test/support/viewings.ts'
@@ -100,6 +101,9 @@ test('viewing slots', async ({ app, t }) => {
   await app.press(t('pipeline:viewing.upcoming'))
   await app.expectText(t('pipeline:slots.title'))
   await app.capture('pipeline/slots')
+  await app.press(t('pipeline:slots.cancelAt', { time: '' }).trim())
+  await app.capture('pipeline/slot-cancel')
+  await app.press(t('actions.goBack'))
 
   await app.press(t('pipeline:slots.add'))
   await app.press(t('pipeline:newSlot.repeat'))
@@ -175,4 +179,57 @@ test('applications in My Rentals', async ({ app, server, t }) => {
   await app.press(t('pipeline:applications.closed'))
   await app.expectText(t('pipeline:applications.emptyTitle'))
   await app.capture('pipeline/applications-empty')
+})
+
+test('an approved application, as its lease is issued', async ({ app, server, t }) => {
+  const { admin, agent, propertyId } = await createTeam(server)
+  const renter = await createUser(server)
+  const startDate = addDays(toManilaDate(new Date()), 14)
+  await renter.api.post(`/properties/${propertyId}/applications`, {
+    moveInDate: startDate,
+    months: 12,
+    occupants: 1
+  })
+  const { id } = await createInquiry(server, propertyId, renter, { assigneeId: agent.id })
+  for (const stage of ['screened', 'approved']) {
+    await agent.api.post(`/inquiries/${id}/stage`, { stage }).expect(200)
+  }
+  await app.open({ user: agent, mode: 'managing', link: `/inquiries/${id}` })
+  await app.expectText(t('pipeline:inquiry.awaitingLease'))
+  await app.capture('pipeline/inquiry-agent')
+
+  await app.press(t('pipeline:notes.add'))
+  await app.fill(t('pipeline:notes.hint'), 'Prefers a lower bunk.')
+  await admin.api.put(`/inquiries/${id}/notes`, { notes: 'Her guardian will pay the deposit.' })
+  await app.expectText(t('pipeline:notes.changedTitle'))
+  await app.capture('pipeline/notes-conflict')
+
+  const terms = { ...DEFAULT_LEASE_TERMS, startDate, endDate: addDays(startDate, 364) }
+  await admin.api.post(`/inquiries/${id}/lease`, terms).expect(200)
+  await app.open({ user: renter, link: `/applications/${id}` })
+  await app.expectText(t('pipeline:application.hints.leaseReady'))
+  await app.capture('pipeline/application-lease-ready')
+})
+
+test('a declined inquiry', async ({ app, server, t }) => {
+  const { admin, propertyId } = await createTeam(server)
+  const renter = await createUser(server)
+  const { id } = await createInquiry(server, propertyId, renter, { stage: 'declined' })
+  await app.open({ user: renter, link: `/applications/${id}` })
+  await app.expectText(t('pipeline:application.hints.declined'))
+  await app.capture('pipeline/application-declined')
+
+  await app.open({ user: admin, mode: 'managing', link: `/inquiries/${id}` })
+  await app.expectText(t('pipeline:move.reopen'))
+  await app.capture('pipeline/inquiry-declined')
+  await app.press(t('actions.back'))
+  await app.press(t('tabs.Pipeline'))
+  await app.expectText(t('pipeline:board.columnEmpty'))
+  await app.capture('pipeline/board-empty-column')
+
+  await app.press(t('pipeline:board.filter'))
+  await app.press('Ramon Mendoza')
+  await app.press(t('pipeline:board.showCards'))
+  await app.expectText(t('pipeline:board.noMatchTitle'))
+  await app.capture('pipeline/board-no-match')
 })

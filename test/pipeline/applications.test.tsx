@@ -8,7 +8,7 @@ import type { Schema } from '@/lib/api/types'
 
 import { createPage, getRequestBodies, mockApi } from '../support/mockApi'
 import { renderScreen } from '../support/renderScreen'
-import { application, listing } from './fixtures'
+import { application, listing, slot } from './fixtures'
 
 const APPLY_URL = '/properties/property-1/applications'
 
@@ -99,4 +99,16 @@ test('My Rentals links to past applications when none is open', async () => {
   await renderScreen(MyInquiriesSection)
 
   expect(await screen.findByText('Past applications')).toBeOnTheScreen()
+})
+
+test.each([
+  ['applied', /^Viewing Jan 16.* 1:30 PM$/],
+  ['lease_signed', /^Moves in /]
+])('with a viewing ahead, a card at %s shows %s', async (stage, expectedText) => {
+  const card = { ...application, stage, viewingAt: slot.startsAt }
+  mockApi.onGet('/me/applications').reply(200, createPage([card]))
+
+  await renderScreen(ApplicationsScreen, { params: { isOpen: true } })
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 })

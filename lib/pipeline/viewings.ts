@@ -1,0 +1,3 @@
+export function isUpcoming(instant: string): boolean {
+  return Date.parse(instant) > Date.now()
+}

@@ -16,6 +16,7 @@ import { VerifyIdNotice } from '@/components/listings/VerifyIdNotice'
 import { usePermission } from '@/hooks/account/useCurrentUser'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
 import { useListingActions } from '@/hooks/listings/useListingActions'
+import { useClearNotifications } from '@/hooks/notifications/useClearNotifications'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 export function ManageListingScreen({
@@ -29,6 +30,7 @@ export function ManageListingScreen({
   const canManage = usePermission('manage', listing?.workspaceId) && listing !== undefined
   const isOutsider = !usePermission('read', listing?.workspaceId) && listing !== undefined
   const { openMenu } = useListingActions(navigation.goBack)
+  useClearNotifications(`/manage/listings/${propertyId}`)
 
   // A former member can still follow a link here, and a published listing loads for anyone.
   useEffect(() => {

@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { IdCaptureSteps } from '@/components/verification/IdCaptureSteps'
 import { IdStatusView } from '@/components/verification/IdStatusView'
 import { useCurrentUser } from '@/hooks/account/useCurrentUser'
+import { useClearNotifications } from '@/hooks/notifications/useClearNotifications'
 import { showSuccessToast } from '@/lib/feedback'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
@@ -18,6 +19,7 @@ export function IdVerificationScreen({
   const { idStatus, idRejectReason } = useCurrentUser()
   const [isResubmitting, setIsResubmitting] = useState(false)
   const propertyId = route.params?.applyToPropertyId
+  useClearNotifications('/id-verification')
 
   function handleSubmitted(): void {
     if (!propertyId) return setIsResubmitting(false)

@@ -16,6 +16,7 @@ import { WorkspaceCard } from '@/components/workspace/WorkspaceCard'
 import { WorkspaceLinks } from '@/components/workspace/WorkspaceLinks'
 import { usePermission, useWorkspace } from '@/hooks/account/useCurrentUser'
 import { useApiList } from '@/hooks/common/useApiQuery'
+import { useClearNotifications } from '@/hooks/notifications/useClearNotifications'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 export function WorkspaceScreen({ navigation }: ScreenProps<'Workspace'>): ReactElement {
@@ -24,6 +25,7 @@ export function WorkspaceScreen({ navigation }: ScreenProps<'Workspace'>): React
   const canManage = usePermission('manage')
   const members = useApiList('/workspaces/{id}/members', { params: { id } })
   const [isPromptOpen, setIsPromptOpen] = useState(false)
+  useClearNotifications('/workspace')
 
   function startInvitation(): void {
     if (plan === 'enterprise') navigation.navigate('InviteMember')

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test'
 import { createProperty } from '../../server/test/support/properties.ts'
 import { createLandlord, createModerator, createUser } from '../../server/test/support/users.ts'
 import type { AppDriver } from '../support/appDriver.ts'
+import { pickIdPhoto } from '../support/idPhotos.ts'
 import { pickPhotos } from '../support/photos.ts'
 import { expect, test } from '../support/test.ts'
 
@@ -74,8 +75,8 @@ test('a new landlord gets verified and a renter finds their listing', async ({
   test.slow()
   await app.open({ user: await createLandlord(server, { idStatus: 'none' }), mode: 'managing' })
   await app.press('Verify ID')
-  await pickPhotos({ app, page }, 'Take photo', ['kitchen-1'])
-  await pickPhotos({ app, page }, 'Take selfie', ['kitchen-2'])
+  await pickIdPhoto({ app, page }, 'Take photo', 'front', 'Cora Reyes')
+  await pickIdPhoto({ app, page }, 'Take selfie', 'selfie', 'Cora Reyes')
   await app.press('Send for review')
   await app.press('Done')
   await fillInListing(app, page, ['room-1', 'bathroom-1'])

@@ -13,6 +13,11 @@ const WEB_ONLY_CLASSES =
 const REMOUNTING_CLASSES =
   '/(^|\\s|:)-?(rotate-|scale-|translate-|skew-|shadow|ring|animate-|transition)/'
 
+// NativeWind styles only React Native's own components. A browser styles these too.
+const UNSTYLED_COMPONENTS = '/^(Image|BlurView|LinearGradient|FlashList|Svg|Keyboard\\w+View)$/'
+
+const USE_CALL_API = 'Use `useApiWrite` or `callApi`, which refuse a write while offline.'
+
 function selectClasses(pattern) {
   return `:matches(JSXAttribute[name.name=/[cC]lassName$/], CallExpression[callee.name='clsx']) Literal[value=${pattern}]`
 }
@@ -39,7 +44,14 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'no-console': 'error',
-      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        'window',
+        'document',
+        'localStorage',
+        ...['fetch', 'XMLHttpRequest'].map((name) => ({ name, message: USE_CALL_API }))
+      ],
       'no-restricted-syntax': [
         'error',
         {
@@ -49,6 +61,10 @@ module.exports = defineConfig([
         {
           selector: selectClasses(REMOUNTING_CLASSES),
           message: 'This class can remount the view on a phone. Use `style`.'
+        },
+        {
+          selector: `JSXOpeningElement:matches([name.name=${UNSTYLED_COMPONENTS}], [name.object.name='Animated']) > JSXAttribute[name.name=/[cC]lassName$/]`,
+          message: 'NativeWind drops the classes of this component on a phone. Use `style`.'
         },
         {
           selector: 'Literal[value=/#[0-9a-fA-F]{6}/]',
@@ -67,6 +83,18 @@ module.exports = defineConfig([
             { target: '.', from: './server', except: ['./src/rules'] }
           ]
         }
+      ]
+    }
+  },
+  {
+    files: LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),
+    ignores: ['lib/api/client.ts', 'app/App.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'axios', message: USE_CALL_API },
+        { name: '@/lib/api/client', importNames: ['httpClient'], message: USE_CALL_API },
+        { name: '@tanstack/react-query', importNames: ['useMutation'], message: USE_CALL_API }
       ]
     }
   },

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query'
 import { create as createAxios, isAxiosError, type AxiosRequestConfig } from 'axios'
 
 import { expireSession, useSessionStore } from '@/lib/stores/session'
@@ -29,12 +30,14 @@ export function getApiUrl<P extends PathFor<'get'>>(
   return httpClient.getUri({ url: fillPath(path, params), params: query })
 }
 
+/** While the phone is offline, rejects a write with the code `offline` and does not send it. */
 export async function callApi<M extends Method, P extends PathFor<M>>(
   method: M,
   path: P,
   request: ApiRequest<M, P>,
   options: RequestOptions = {}
 ): Promise<ApiResponse<M, P>> {
+  if (method !== 'get' && !onlineManager.isOnline()) throw new ApiError(0, 'offline')
   const { params, query, body } = request as UntypedRequest
   const { token } = useSessionStore.getState()
   try {

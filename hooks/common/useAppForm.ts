@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react'
+import { AppState } from 'react-native'
 
 import { zodResolver } from '@hookform/resolvers/zod'
 import {
@@ -54,8 +55,11 @@ export function useAppForm<Values extends FieldValues, Output>(
         timer = setTimeout(saveDraft, DRAFT_SAVE_DELAY_MS)
       }
     })
+    // Timers stop in the background, where the system can end the app.
+    const appStateSubscription = AppState.addEventListener('change', saveDraft)
     return () => {
       unsubscribe()
+      appStateSubscription.remove()
       // Signing out unmounts the form after the user's stores have been reset.
       if (useSessionStore.getState().user) saveDraft()
       else clearTimeout(timer)

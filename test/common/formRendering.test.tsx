@@ -1,3 +1,5 @@
+import { AppState } from 'react-native'
+
 import { fireEvent, screen } from '@testing-library/react-native'
 import { z } from 'zod'
 
@@ -35,6 +37,15 @@ test('closing a form saves its draft without waiting for the delay', async () =>
   fireEvent.changeText(screen.getByLabelText('Message'), 'Hello')
 
   screen.unmount()
+
+  expect(useFormDraftStore.getState().valuesByKey).toEqual({ draft: { message: 'Hello' } })
+})
+
+test('leaving the app saves a draft without waiting for the delay', async () => {
+  await renderScreen(FormWithRow)
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Hello')
+
+  for (const [, listener] of AppState.addEventListener.mock.calls) listener('background')
 
   expect(useFormDraftStore.getState().valuesByKey).toEqual({ draft: { message: 'Hello' } })
 })

@@ -55,8 +55,15 @@ export function showRequestError(error: unknown): void {
   else showErrorToast(translateErrorCode(code))
 }
 
+/** Closes the open menu or confirmation. The confirmation resolves to false. */
+export function dismissDialogs(): void {
+  useDialogStore.getState().confirmation?.resolve(false)
+  useDialogStore.setState({}, true)
+}
+
 /** Resolves to true when the user confirms. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  dismissDialogs()
   return new Promise((resolve) =>
     useDialogStore.setState({ confirmation: { ...confirmation, resolve } })
   )

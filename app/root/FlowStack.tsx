@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { SheetUnderlay } from '@/components/common/SheetUnderlay'
 import { colors } from '@/constants/theme'
 import type { Flow } from '@/lib/navigation/flow'
+import { navigationRef } from '@/lib/navigation/navigationRef'
 import type { StackParams } from '@/lib/navigation/routes'
 
 const Stack = createNativeStackNavigator()
@@ -22,6 +23,7 @@ type FlowStackProps = {
 export function FlowStack({ screens, initialRouteNames, children }: FlowStackProps): ReactElement {
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={THEME}
       documentTitle={{ enabled: false }}
       initialState={{ routes: initialRouteNames.map((name) => ({ name })) }}>

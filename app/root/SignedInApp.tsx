@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 
 import { CurrentUserContext } from '@/hooks/account/useCurrentUser'
 import type { Schema } from '@/lib/api/types'
+import { dismissDialogs } from '@/lib/feedback'
 import { createSocket, maintainConnection } from '@/lib/socket/client'
 import { SocketContext } from '@/lib/socket/SocketContext'
 
@@ -18,6 +19,8 @@ export function SignedInApp({ apiUrl, token, user }: SignedInAppProps): ReactEle
   const [socket] = useState(() => createSocket(apiUrl, token))
 
   useEffect(() => maintainConnection(socket, token), [socket, token])
+  // A session can expire while one of its menus is open.
+  useEffect(() => dismissDialogs, [])
 
   return (
     <CurrentUserContext value={user}>

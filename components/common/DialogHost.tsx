@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { useDialogStore } from '@/lib/feedback'
+import { dismissDialogs, useDialogStore } from '@/lib/feedback'
 
 import { Button } from './Button'
 import { Icon } from './Icon'
@@ -15,13 +15,9 @@ export function DialogHost(): ReactElement | null {
   const { t } = useTranslation()
   const { confirmation, menu } = useDialogStore()
 
-  function closeMenu(): void {
-    useDialogStore.setState({ menu: undefined })
-  }
-
-  function resolveConfirmation(isConfirmed: boolean): void {
+  function confirm(): void {
     useDialogStore.setState({ confirmation: undefined })
-    confirmation?.resolve(isConfirmed)
+    confirmation?.resolve(true)
   }
 
   if (confirmation) {
@@ -29,25 +25,21 @@ export function DialogHost(): ReactElement | null {
       <SheetPanel
         title={confirmation.title}
         subtitle={confirmation.message}
-        onClose={() => resolveConfirmation(false)}>
+        onClose={dismissDialogs}>
         <View className="gap-2 pt-2">
           <Button
             label={confirmation.confirmLabel}
             variant={confirmation.isDestructive ? 'danger' : 'primary'}
-            onPress={() => resolveConfirmation(true)}
+            onPress={confirm}
           />
-          <Button
-            label={t('actions.goBack')}
-            variant="secondary"
-            onPress={() => resolveConfirmation(false)}
-          />
+          <Button label={t('actions.goBack')} variant="secondary" onPress={dismissDialogs} />
         </View>
       </SheetPanel>
     )
   }
   if (!menu) return null
   return (
-    <SheetPanel title={menu.title} onClose={closeMenu}>
+    <SheetPanel title={menu.title} onClose={dismissDialogs}>
       <View>
         {menu.actions.map(({ label, icon, isDestructive, isSelected, onPress }, index) => (
           <ListRow
@@ -59,7 +51,7 @@ export function DialogHost(): ReactElement | null {
               isSelected ? <Icon name="checkmark-circle" size={24} color="success" /> : false
             }
             onPress={() => {
-              closeMenu()
+              dismissDialogs()
               onPress()
             }}
           />

@@ -71,6 +71,11 @@ export function formatRelativeDay(value: DateValue): string {
   return dayCount > 1 && dayCount < 7 ? formatPattern(value, 'EEE') : formatShortDate(value)
 }
 
+/** "1:30 PM" for an instant of today, and otherwise as `formatRelativeDay`. */
+export function formatTimeOrDay(instant: string): string {
+  return toCalendarDate(instant) === getToday() ? formatTime(instant) : formatRelativeDay(instant)
+}
+
 /** "Just now", "5m ago", "2h ago", then as `formatRelativeDay`. */
 export function formatTimeAgo(instant: string): string {
   const elapsedMs = Date.now() - Date.parse(instant)

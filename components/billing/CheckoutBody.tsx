@@ -45,7 +45,6 @@ export function CheckoutBody({ bill }: CheckoutBodyProps): ReactElement {
         options={PAYMENT_METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
         value={method}
         onChange={selectMethod}
-        className="!bg-border"
       />
       {isPermissionDenied && method === 'qr' && !hasFailed && (
         <Notice

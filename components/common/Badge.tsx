@@ -25,14 +25,14 @@ export function Badge({
   const { background, foreground } = TONE_COLORS[tone]
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1"
+      className="max-w-full flex-row items-center gap-1 rounded-control px-2.5 py-1"
       style={{ backgroundColor: colors[isOnPhoto ? 'white' : background] }}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
       <AppText
         variant="caption"
         weight="bold"
         color={isOnPhoto ? 'primary' : foreground}
-        numberOfLines={1}
+        numberOfLines={2}
         className="shrink">
         {label}
       </AppText>

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 
-import { FlashList } from '@shopify/flash-list'
+import { useScrollToTop } from '@react-navigation/native'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 
 import { colors, SCREEN_GUTTER } from '@/constants/theme'
@@ -11,7 +12,7 @@ import { useIsShortWindow } from '@/hooks/common/useIsShortWindow'
 
 import { EmptyState, type EmptyStateProps } from './EmptyState'
 import { QueryView } from './QueryView'
-import type { SkeletonShape } from './Skeleton'
+import type { SkeletonShape } from './skeletonBlocks'
 import { useRefreshControl } from './useRefreshControl'
 
 type QueryListProps<Item> = {
@@ -40,15 +41,21 @@ export function QueryList<Item>({
   const bottomInset = useBottomInset()
   const isShortWindow = useIsShortWindow()
   const refreshControl = useRefreshControl(query.refetch)
+  const list = useRef<FlashListRef<Item>>(null)
+  useScrollToTop(list)
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage()
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return
+    // `fetchNextPage` would cancel a running refetch, and leave the loaded pages out of date.
+    if (query.isFetching) await query.refetch({ cancelRefetch: false })
+    await query.fetchNextPage()
   }
 
   return (
     <QueryView query={query} skeleton={skeleton}>
       {() => (
         <FlashList
+          ref={list}
           data={query.items}
           keyExtractor={getKey}
           renderItem={({ item, index }) => (

@@ -7,7 +7,8 @@ import { getErrorCode } from '@/lib/api/errors'
 
 import { EmptyState, type EmptyStateProps } from './EmptyState'
 import { RetryBanner, type RetryableQuery } from './RetryBanner'
-import { Skeleton, type SkeletonShape } from './Skeleton'
+import { Skeleton } from './Skeleton'
+import type { SkeletonShape } from './skeletonBlocks'
 
 type QueryViewProps<Data> = {
   query: RetryableQuery & { data: Data | undefined }

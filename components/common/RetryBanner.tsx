@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next'
 
 import { useIsOnline } from '@/hooks/common/useIsOnline'
 import { getErrorCode } from '@/lib/api/errors'
-import { formatTimeAgo } from '@/lib/dates'
+import { refetchFailedQueries } from '@/lib/api/queryClient'
+import { formatTimeOrDay } from '@/lib/dates'
 
 import { AppText } from './AppText'
 import { Button } from './Button'
@@ -26,8 +27,16 @@ export function RetryBanner({ query }: RetryBannerProps): ReactElement | null {
 
   const isUnreachable = !isOnline || getErrorCode(query.error) === 'offline'
   const detail = query.dataUpdatedAt
-    ? t('offline.lastUpdated', { time: formatTimeAgo(new Date(query.dataUpdatedAt).toISOString()) })
+    ? t('offline.lastUpdated', {
+        time: formatTimeOrDay(new Date(query.dataUpdatedAt).toISOString())
+      })
     : t(isUnreachable ? 'offline.checkConnection' : 'offline.tryAgain')
+
+  function retry(): void {
+    void query.refetch()
+    void refetchFailedQueries()
+  }
+
   return (
     <View
       role="alert"
@@ -51,7 +60,7 @@ export function RetryBanner({ query }: RetryBannerProps): ReactElement | null {
         variant="accent"
         size="small"
         isBusy={query.isFetching}
-        onPress={() => void query.refetch()}
+        onPress={retry}
       />
     </View>
   )

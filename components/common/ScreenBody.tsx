@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react'
 
+import { useScrollToTop } from '@react-navigation/native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -23,9 +24,12 @@ export function ScreenBody({ children, footer, onRefresh }: ScreenBodyProps): Re
   const bottomInset = useBottomInset()
   const [footerHeight, setFooterHeight] = useState(0)
   const refreshControl = useRefreshControl(onRefresh)
+  const scrollView = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null)
+  useScrollToTop(scrollView)
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollView}
         bottomOffset={footerHeight + SCREEN_GUTTER}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

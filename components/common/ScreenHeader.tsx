@@ -33,7 +33,7 @@ export function ScreenHeader({
       />
       <View className="flex-1">
         {title ? (
-          <AppText role="heading" variant="subheading" numberOfLines={1} className="text-center">
+          <AppText role="heading" variant="subheading" numberOfLines={2} className="text-center">
             {title}
           </AppText>
         ) : null}

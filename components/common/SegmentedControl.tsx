@@ -24,7 +24,10 @@ export function SegmentedControl<Value extends string>({
   className
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" className={clsx('flex-row rounded-[14px] bg-surface p-1', className)}>
+    // The track is translucent, so that it shows on a white and on a `surface` background.
+    <View
+      role="radiogroup"
+      className={clsx('flex-row rounded-[14px] bg-primary/[0.06] p-1', className)}>
       {options.map((option) => (
         <Pressable
           key={option.value}

@@ -28,6 +28,7 @@ import { IconButton } from './IconButton'
 import { ScreenFooter } from './ScreenFooter'
 
 const DISMISS_DISTANCE = 90
+const DISMISS_VELOCITY = 900
 const SLIDE_DURATION_MS = 240
 
 export type SheetProps = {
@@ -56,8 +57,8 @@ export function SheetPanel({
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose)
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose)
       offset.set(withTiming(0))
     })
 

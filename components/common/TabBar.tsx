@@ -61,8 +61,12 @@ export function TabBar({
                 aria-label={
                   badgeCount > 0 ? `${label}, ${t('unreadCount', { count: badgeCount })}` : label
                 }
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={label}
                 onPress={() => {
                   playSelectionHaptic()
+                  // On the selected tab, this event scrolls the screen to its top.
+                  navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true })
                   navigation.navigate(name)
                 }}
                 className="shrink grow items-center gap-0.5 active:opacity-70">
@@ -83,7 +87,8 @@ export function TabBar({
                   weight={isSelected ? 'bold' : 'medium'}
                   color={isSelected ? 'primary' : 'muted'}
                   numberOfLines={1}
-                  adjustsFontSizeToFit>
+                  // Five labels leave no space to grow. iOS enlarges one on a long press.
+                  allowFontScaling={false}>
                   {label}
                 </AppText>
               </Pressable>

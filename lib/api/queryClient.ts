@@ -18,8 +18,7 @@ const MAX_CACHE_LENGTH = 600_000
 export const queryClient = new QueryClient({
   defaultOptions: {
     // An offline request must fail, so that the screen shows its banner with Retry.
-    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, staleTime: 20_000 },
-    mutations: { networkMode: 'always' }
+    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, staleTime: 20_000 }
   }
 })
 
@@ -59,4 +58,12 @@ export async function invalidateQueries(paths?: readonly PathFor<'get'>[]): Prom
   await queryClient.invalidateQueries({
     predicate: ({ queryKey }) => !paths || paths.some((path) => path === queryKey[0])
   })
+}
+
+/** Refetches the failed queries of the focused screen and the session, such as a tab's badge. */
+export async function refetchFailedQueries(): Promise<void> {
+  await queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false }
+  )
 }

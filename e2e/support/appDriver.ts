@@ -11,6 +11,9 @@ import type { LaunchedServer } from '../../server/test/support/launchServer.ts'
 
 const SCREENSHOT_DIRECTORY = fileURLToPath(new URL('../../build/screenshots', import.meta.url))
 
+// Lets images decode and toasts finish sliding in.
+const DEFAULT_SETTLE_MS = 600
+
 type OpenOptions = {
   /** Omit it to start signed out. */
   user?: { id: string }
@@ -25,6 +28,8 @@ export type AppDriver = {
   open: (options?: OpenOptions) => Promise<void>
   /** Starts the app again with its storage intact. */
   restart: () => Promise<void>
+  /** Shows a screen or tab with an empty query cache. Needs an earlier `open`; keeps the drafts. */
+  openScreen: (name: string, options?: { user?: { id: string }; params?: object }) => Promise<void>
   /** Adds the sample content and returns the test logins. */
   seed: () => Promise<TestLogins>
   /** Presses the visible button, tab or other control whose accessible name contains `name`. */
@@ -33,9 +38,12 @@ export type AppDriver = {
   /** Chooses YYYY-MM-DD or HH:mm in the open date picker. */
   pickDate: (value: string) => Promise<void>
   expectText: (text: string | RegExp) => Promise<void>
+  /** Waits until no query is loading. */
+  waitForQueries: () => Promise<void>
   setOffline: (isOffline: boolean) => Promise<void>
-  /** Saves a screenshot, and fails on a serious accessibility violation. */
-  capture: (name: string) => Promise<void>
+  setTextScale: (scale: number) => Promise<void>
+  /** Waits `settleMs`, saves a screenshot, and fails on a serious accessibility violation. */
+  capture: (name: string, settleMs?: number) => Promise<void>
 }
 
 type DriverInput = { page: Page; server: LaunchedServer; previewUrl: string; language: string }
@@ -57,9 +65,8 @@ async function pressControl(page: Page, name: string | RegExp): Promise<void> {
   }).toPass({ timeout: 20_000 })
 }
 
-async function captureScreen(page: Page, name: string): Promise<void> {
-  // Lets images decode and toasts finish sliding in.
-  await page.waitForTimeout(600)
+async function captureScreen(page: Page, name: string, settleMs: number): Promise<void> {
+  await page.waitForTimeout(settleMs)
   await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${test.info().project.name}/${name}.png` })
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -85,13 +92,14 @@ export async function createAppDriver({
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets })
   const appUrl = `${previewUrl}/?apiPort=${new URL(server.url).port}`
 
+  async function createStoredSession(userId: string, preferredMode: OpenOptions['mode']) {
+    const token = await createSession(server.context, userId)
+    return { token, user: await getUser(server.context, userId), preferredMode }
+  }
+
   return {
     async open({ user, mode = 'renting', link = '', deny = [] } = {}) {
-      const session = user && {
-        token: await createSession(server.context, user.id),
-        user: await getUser(server.context, user.id),
-        preferredMode: mode
-      }
+      const session = user && (await createStoredSession(user.id, mode))
       await page.goto(`${previewUrl}/preview.css`)
       await page.evaluate(
         (states) => {
@@ -107,6 +115,17 @@ export async function createAppDriver({
     async restart() {
       await page.goto(appUrl)
     },
+    async openScreen(name, { user, params } = {}) {
+      // The app draws nothing until its stores have loaded.
+      await page.getByRole('button').first().waitFor()
+      // A user without a workspace is renting whatever the preferred mode.
+      const session = user && (await createStoredSession(user.id, 'managing'))
+      await page.evaluate((request) => window.preview.openScreen(request), {
+        name,
+        params,
+        session
+      })
+    },
     async seed() {
       await seedSampleContent(server.context)
       return ensureTestLogins(server.context)
@@ -120,9 +139,13 @@ export async function createAppDriver({
     },
     expectText: (text) =>
       expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
+    waitForQueries: () => page.evaluate(() => window.preview.waitForQueries()),
     async setOffline(isOffline) {
       await page.context().setOffline(isOffline)
     },
-    capture: (name) => captureScreen(page, name)
+    async setTextScale(scale) {
+      await page.evaluate((scale) => window.preview.setTextScale(scale), scale)
+    },
+    capture: (name, settleMs = DEFAULT_SETTLE_MS) => captureScreen(page, name, settleMs)
   }
 }

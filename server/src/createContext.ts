@@ -1,5 +1,5 @@
 import type { Context, Dependencies } from './context.ts'
-import { createPool, Database } from './database/database.ts'
+import { createPool, createPoolDatabase } from './database/database.ts'
 import { createOutboxWorker, type OutboxWorker } from './jobs/outboxWorker.ts'
 import { modules } from './modules/index.ts'
 import { createSocketServer } from './realtime/socketServer.ts'
@@ -18,7 +18,7 @@ export function createContext(dependencies: Dependencies): OpenContext {
     ...dependencies,
     modules,
     pool,
-    db: new Database(pool),
+    db: createPoolDatabase(pool),
     io,
     publicUrl: dependencies.getPublicUrl(),
     wakeOutboxWorker: () => outboxWorker.wake()

@@ -1,5 +1,5 @@
 import type { Context } from '../context.ts'
-import { Database, getErrorCode } from './database.ts'
+import { Database, getErrorCode, withConnection } from './database.ts'
 
 const MAX_ATTEMPT_COUNT = 5
 
@@ -7,19 +7,19 @@ async function runOnce<C extends Context, Result>(
   context: C,
   work: (transaction: C) => Promise<Result>
 ): Promise<Result> {
-  const connection = await context.pool.getConnection()
   const commitCallbacks: (() => void)[] = []
-  let result: Result
-  try {
-    await connection.beginTransaction()
-    result = await work({ ...context, db: new Database(connection), commitCallbacks })
-    await connection.commit()
-  } catch (error) {
-    await connection.rollback().catch(() => connection.destroy())
-    throw error
-  } finally {
-    connection.release()
-  }
+  const result = await withConnection(context.pool, async (connection) => {
+    const db = new Database((options) => connection.query(options))
+    try {
+      await connection.beginTransaction()
+      const workResult = await work({ ...context, db, commitCallbacks })
+      await connection.commit()
+      return workResult
+    } catch (error) {
+      await connection.rollback().catch(() => connection.destroy())
+      throw error
+    }
+  })
   for (const callback of commitCallbacks) callback()
   return result
 }

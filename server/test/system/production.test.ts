@@ -90,6 +90,12 @@ test('a listing goes from sign-up to a verified search result', async () => {
   expect((await fetch(property.photos[0])).status).toBe(200)
 })
 
+test('the partner feed streams to its end', async () => {
+  const response = await fetch(`${instance.url}/partner-feed.xml`)
+
+  expect(await response.text()).toMatch(/<\/trovit>\s*$/)
+})
+
 test('there is no test login', async () => {
   const credentials = { identifier: 'moderator@pugad.test', password: 'pugad-dev-password' }
 

@@ -1,5 +1,7 @@
 import 'intl-pluralrules'
 
+import { AppState } from 'react-native'
+
 import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
@@ -34,7 +36,13 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false }
 })
 
-useLanguageStore.subscribe(() => void i18n.changeLanguage(getLanguage()))
+function applyLanguage(): void {
+  if (i18n.language !== getLanguage()) void i18n.changeLanguage(getLanguage())
+}
+
+useLanguageStore.subscribe(applyLanguage)
+// Android keeps the app running when the phone's language changes.
+AppState.addEventListener('change', applyLanguage)
 
 /** Words a server or form error code from the `errors` section of whichever namespace has it. */
 export function translateErrorCode(code: string): string {

@@ -82,6 +82,31 @@ const TABLE = (
   </View>
 )
 
+const CHIP = <View className="h-[38px] w-24 rounded-full bg-surface" />
+
+const CHIPS = (
+  <View className="flex-row gap-2">
+    {CHIP}
+    {CHIP}
+    {CHIP}
+  </View>
+)
+
+const COLUMN = (
+  <View className="w-[85%] gap-2.5 rounded-card bg-surface p-2.5 pt-12">
+    <View className="h-32 rounded-control bg-white" />
+    <View className="h-32 rounded-control bg-white" />
+    <View className="h-32 rounded-control bg-white" />
+  </View>
+)
+
+const COLUMNS = (
+  <View className="flex-row gap-3">
+    {COLUMN}
+    {COLUMN}
+  </View>
+)
+
 function repeatBlock(block: ReactElement, count: number): ReactElement[] {
   return Array.from({ length: count }, () => block)
 }
@@ -96,6 +121,7 @@ export const SKELETON_BLOCKS = {
   detail: [SUMMARY, ...repeatBlock(ROW, 5)],
   /** The row that names a listing or a person, above cards. */
   record: [ROW, SUMMARY, TABLE],
+  board: [CHIPS, COLUMNS],
   form: [HEADING, ...repeatBlock(FIELD, 4)],
   profile: [AVATAR, CENTERED_HEADING, TABLE],
   /** A centred amount above its breakdown. */

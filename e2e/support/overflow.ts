@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 
 /**
  * Returns each visible text that extends past the screen's side or its own control, or has a word
- * broken across lines. Text that scrolls sideways or ends in an ellipsis is not reported.
+ * broken across lines. Text may scroll sideways or end in an ellipsis.
  */
 export function findOverflowingText(page: Page): Promise<string[]> {
   return page.evaluate(() => {
@@ -19,20 +19,23 @@ export function findOverflowingText(page: Page): Promise<string[]> {
     }
 
     function listWordRects(node: Node): DOMRect[][] {
-      return [...node.textContent.matchAll(/[\p{L}\d₱,]+/gu)].map(({ 0: word, index }) => {
-        const range = new Range()
-        range.setStart(node, index)
-        range.setEnd(node, index + word.length)
-        return [...range.getClientRects()]
-      })
+      // A sentence may wrap at a hyphen, but a label such as "I-approve" must not.
+      return [...node.textContent.matchAll(/^I-\p{L}+$|[\p{L}\d₱,]+/gu)].map(
+        ({ 0: word, index }) => {
+          const range = new Range()
+          range.setStart(node, index)
+          range.setEnd(node, index + word.length)
+          return [...range.getClientRects()]
+        }
+      )
     }
 
     function isOverflowing(node: Node): boolean {
       const element = node.parentElement
       if (!element.checkVisibility() || element.closest('[aria-hidden=true]')) return false
-      if (hasAncestor(element, ({ textOverflow }) => textOverflow === 'ellipsis')) return false
       const wordRects = listWordRects(node)
       if (wordRects.some((rects) => new Set(rects.map(({ top }) => top)).size > 1)) return true
+      if (hasAncestor(element, ({ textOverflow }) => textOverflow === 'ellipsis')) return false
       if (hasAncestor(element, ({ overflowX }) => overflowX === 'auto')) return false
       const bounds = (
         element.closest('[role=button], [role=radio]') ?? document.body

@@ -1,13 +1,6 @@
 import type { Schema } from '@/lib/api/types'
 
-const manila: Schema<'City'> = {
-  code: '1380600000',
-  name: 'Manila',
-  province: 'Metro Manila',
-  lat: 14.6,
-  lng: 120.98,
-  isHighlyUrbanized: true
-}
+import { manila } from './explore'
 
 export const lifestyleProfile: Schema<'LifestyleProfile'> = {
   sleep: 'early',

@@ -4,7 +4,8 @@ import {
   createLandlord,
   createMember,
   createModerator,
-  createUser
+  createUser,
+  TEST_PASSWORD
 } from '../../server/test/support/users.ts'
 import { test } from '../support/test.ts'
 
@@ -31,12 +32,15 @@ test('account', async ({ app, server, t }) => {
   await app.capture('account/moderation')
 })
 
-test('settings', async ({ app, server, t }) => {
+test('settings', async ({ app, page, server, t }) => {
   const user = await createUser(server)
   await createLease(server, (await createProperty(server, await createLandlord(server))).id, user)
   await app.open({ user, link: '/settings' })
   await app.expectText(t('account:settings.signIn'))
   await app.capture('account/settings')
+
+  await page.getByText(t('account:deletion.title')).scrollIntoViewIfNeeded()
+  await app.capture('account/settings-end')
 
   await app.press(t('account:language.title'))
   await app.capture('account/language')
@@ -53,10 +57,27 @@ test('settings', async ({ app, server, t }) => {
   }
 
   await app.press(t('account:profile.title'))
+  await app.press(t('account:profile.changePhoto'))
+  await app.capture('account/photo-menu')
+  await app.press(t('actions.close'))
   await app.fill(t('auth:signUp.name'), 'Ma. Beatriz Niña Santos')
   await app.capture('account/profile')
   await app.press(t('actions.back'))
   await app.capture('account/discard')
+})
+
+test('deletion', async ({ app, server, t }) => {
+  await app.open({ user: await createUser(server), link: '/settings/delete-account' })
+  await app.fill(t('account:password.current'), TEST_PASSWORD)
+  await app.press(t('account:deletion.submit'))
+  await app.expectText(t('account:deletion.confirmTitle'))
+  await app.capture('account/delete-confirm')
+
+  const owner = await createLandlord(server)
+  await createMember(server, owner.workspaceId, 'agent')
+  await app.open({ user: owner, link: '/settings/delete-account' })
+  await app.expectText(t('account:deletion.teamWarning'))
+  await app.capture('account/delete-team-owner')
 })
 
 test('public pages', async ({ app, page, server }) => {

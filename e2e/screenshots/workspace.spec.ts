@@ -12,6 +12,10 @@ test('solo workspace', async ({ app, server, t }) => {
   await app.capture('workspace/enterprise-prompt')
   await app.press(t('actions.close'))
 
+  await app.press(t('workspace:switch'))
+  await app.capture('workspace/switcher')
+  await app.press(t('actions.close'))
+
   await app.press(t('workspace:rename'))
   await app.capture('workspace/rename')
 })
@@ -33,12 +37,13 @@ test('enterprise workspace', async ({ app, page, server, t }) => {
   await app.capture('workspace/team')
   await app.press(agent.name)
   await app.capture('workspace/member-menu')
+  await app.press(t('workspace:transfer.action'))
+  await app.expectText(t('workspace:transfer.title', { name: agent.name }))
+  await app.capture('workspace/transfer')
 
   await app.open({ user: agent, mode: 'managing', link: '/workspace' })
   await app.expectText(t('workspace:members'))
-  await app.setOffline(true)
-  await app.capture('workspace/agent-offline')
-  await app.setOffline(false)
+  await app.capture('workspace/agent')
 
   const path = `/workspaces/${admin.workspaceId}/member-invitations`
   const { body } = await admin.api.post(path, { identifier: 'vicky@example.com', role: 'viewer' })

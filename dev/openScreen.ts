@@ -1,8 +1,7 @@
-import Toast from 'react-native-toast-message'
-
 import { TAB_SCREENS } from '@/app/root/tabs'
 import { queryClient } from '@/lib/api/queryClient'
 import type { Schema } from '@/lib/api/types'
+import { hideToast } from '@/lib/feedback'
 import { navigationRef } from '@/lib/navigation/navigationRef'
 import { useSessionStore, type Mode } from '@/lib/stores/session'
 
@@ -15,7 +14,7 @@ export type ScreenRequest = {
 
 /** Shows a screen or tab with an empty query cache, without reloading the page. Drafts are kept. */
 export async function openScreen({ name, params, session }: ScreenRequest): Promise<void> {
-  Toast.hide()
+  hideToast()
   queryClient.clear()
   // A new token remounts the navigator, which closes the screens that guard unsaved input too.
   useSessionStore.setState({ ...useSessionStore.getInitialState(), ...session }, true)

@@ -36,6 +36,10 @@ function showToast(type: 'success' | 'error' | 'offline', title: string, detail?
   AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title)
 }
 
+export function hideToast(): void {
+  Toast.hide()
+}
+
 export function showSuccessToast(message: string): void {
   playSuccessHaptic()
   showToast('success', message)

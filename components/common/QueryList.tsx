@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next'
 import { colors, SCREEN_GUTTER } from '@/constants/theme'
 import type { ListQuery } from '@/hooks/common/useApiQuery'
 import { useBottomInset } from '@/hooks/common/useBottomInset'
-import { useIsShortWindow } from '@/hooks/common/useIsShortWindow'
 
 import { EmptyState, type EmptyStateProps } from './EmptyState'
 import { QueryView } from './QueryView'
@@ -39,7 +38,6 @@ export function QueryList<Item>({
 }: QueryListProps<Item>): ReactElement {
   const { t } = useTranslation()
   const bottomInset = useBottomInset()
-  const isShortWindow = useIsShortWindow()
   const refreshControl = useRefreshControl(query.refetch)
   const list = useRef<FlashListRef<Item>>(null)
   useScrollToTop(list)
@@ -62,11 +60,7 @@ export function QueryList<Item>({
             <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
           )}
           ListHeaderComponent={header}
-          ListEmptyComponent={
-            <View className={header || isShortWindow ? undefined : 'pt-12'}>
-              <EmptyState {...empty} />
-            </View>
-          }
+          ListEmptyComponent={<EmptyState {...empty} />}
           ListFooterComponent={
             query.isFetchingNextPage ? (
               <ActivityIndicator
@@ -83,6 +77,8 @@ export function QueryList<Item>({
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={{
+            // Centres the empty state.
+            flexGrow: Number(query.items.length === 0),
             paddingHorizontal: SCREEN_GUTTER,
             paddingTop: 8,
             paddingBottom: bottomInset + SCREEN_GUTTER

@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { useHardwareBack } from '@/hooks/common/useHardwareBack'
+import { hideToast } from '@/lib/feedback'
 import { registerOpenSheet } from '@/lib/stores/openSheets'
 
 import { AppText } from './AppText'
@@ -68,6 +69,8 @@ export function SheetPanel({
 
   useEffect(() => offset.set(withTiming(0, { duration: SLIDE_DURATION_MS })), [offset])
   useEffect(() => registerOpenSheet(), [])
+  // An earlier toast would cover the sheet's actions.
+  useEffect(hideToast, [])
   useHardwareBack(onClose)
 
   const panelStyle = { flexShrink: 1, flexGrow: Number(isFullHeight) }
@@ -94,9 +97,9 @@ export function SheetPanel({
         <Animated.View style={[panelStyle, offsetStyle]}>
           <View className="shrink grow rounded-t-sheet bg-white">
             <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} className="px-5 pb-2 pt-2">
+              <View collapsable={false} className="gap-1.5 px-5 pb-2 pt-2">
                 <View className="h-[5px] w-10 self-center rounded-full bg-border" />
-                <View className="flex-row items-center gap-3 pt-1.5">
+                <View className="flex-row items-center gap-3">
                   <AppText role="heading" variant="heading" numberOfLines={3} className="flex-1">
                     {title}
                   </AppText>

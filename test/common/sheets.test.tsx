@@ -6,7 +6,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Button } from '@/components/common/Button'
 import { Sheet } from '@/components/common/Sheet'
 import { SheetUnderlay } from '@/components/common/SheetUnderlay'
-import { confirmAction } from '@/lib/feedback'
+import { confirmAction, showErrorToast } from '@/lib/feedback'
 
 import { renderScreen } from '../support/renderScreen'
 
@@ -60,4 +60,13 @@ test('TalkBack skips the screen only while a sheet covers it', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Close' }))
 
   expect(getHiddenViews()).toHaveLength(0)
+})
+
+test('opening a sheet hides an earlier toast', async () => {
+  await renderScreen(() => null)
+  act(() => showErrorToast('Slot full'))
+
+  act(() => void confirmAction({ title: 'Discard?', message: '', confirmLabel: 'Discard' }))
+
+  expect(screen.queryByText('Slot full')).not.toBeOnTheScreen()
 })

@@ -9,6 +9,7 @@ import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
+import { useClearNotifications } from '@/hooks/notifications/useClearNotifications'
 import type { Schema } from '@/lib/api/types'
 import { formatBillTitle } from '@/lib/billing/format'
 import { showActionMenu } from '@/lib/feedback'
@@ -19,6 +20,7 @@ export function BillScreen({ navigation, route }: ScreenProps<'Bill'>): ReactEle
   const { t } = useTranslation(['billing', 'common'])
   const { billId } = route.params
   const query = useApiQuery('/bills/{id}', { params: { id: billId } })
+  useClearNotifications(`/bills/${billId}`)
   const [closeReason, setCloseReason] = useState<CloseReason>()
   const bill = query.data
   const title = bill ? formatBillTitle(bill) : t('bill.title')

@@ -9,11 +9,14 @@ import { LeaseActionsButton } from '@/components/leases/LeaseActionsButton'
 import { LeaseDetails } from '@/components/leases/LeaseDetails'
 import { usePermission } from '@/hooks/account/useCurrentUser'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
+import { useClearNotifications } from '@/hooks/notifications/useClearNotifications'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 export function LeaseScreen({ route }: ScreenProps<'Lease'>): ReactElement {
   const { t } = useTranslation('leases')
-  const query = useApiQuery('/leases/{id}', { params: { id: route.params.leaseId } })
+  const { leaseId } = route.params
+  const query = useApiQuery('/leases/{id}', { params: { id: leaseId } })
+  useClearNotifications(`/leases/${leaseId}`)
   const lease = query.data
   const canManage = usePermission('manage', lease?.workspaceId) && lease?.party === 'workspace'
 

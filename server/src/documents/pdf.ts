@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module'
 import { buffer } from 'node:stream/consumers'
 
+import { openSync } from 'fontkit'
 import PdfKitDocument from 'pdfkit'
 
 import { TIME_ZONE, toInstant, type CalendarDate } from '../rules/calendar.ts'
@@ -24,14 +25,18 @@ const LABEL_WIDTH = 140
 
 const { resolve } = createRequire(import.meta.url)
 
+// PDFKit takes a parsed font too, though its type declarations list only paths and bytes.
+function openFont(path: string): PDFKit.Mixins.PDFFontSource {
+  return openSync(resolve(`@expo-google-fonts/${path}`)) as unknown as PDFKit.Mixins.PDFFontSource
+}
+
+// Documents share the parsed fonts, because decoding their layout tables takes most of a render.
 // Noto Sans covers ₱ and the Latin, Greek, Cyrillic and Devanagari scripts.
-const FONT_PATHS = {
-  regular: resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  bold: resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
-  italic: resolve('@expo-google-fonts/noto-sans/500Medium_Italic/NotoSans_500Medium_Italic.ttf'),
-  brand: resolve(
-    '@expo-google-fonts/plus-jakarta-sans/800ExtraBold/PlusJakartaSans_800ExtraBold.ttf'
-  )
+const FONTS = {
+  regular: openFont('noto-sans/400Regular/NotoSans_400Regular.ttf'),
+  bold: openFont('noto-sans/700Bold/NotoSans_700Bold.ttf'),
+  italic: openFont('noto-sans/500Medium_Italic/NotoSans_500Medium_Italic.ttf'),
+  brand: openFont('plus-jakarta-sans/800ExtraBold/PlusJakartaSans_800ExtraBold.ttf')
 }
 
 const TEXT_STYLES = {
@@ -92,6 +97,15 @@ export function drawParagraph(
 ): void {
   setTextStyle(document, style).text(text, PAGE_MARGIN, document.y, { lineGap: 1.5 })
   document.y += 4
+}
+
+export function drawTotal(document: PdfDocument, label: string, value: string): void {
+  const { left, width } = getContentBox(document)
+  ensureSpace(document, 32)
+  const top = document.y + ROW_PADDING
+  setTextStyle(document, 'heading').text(label, left, top)
+  document.text(value, left, top, { width, align: 'right' })
+  document.y += 16
 }
 
 /** Draws a two-column table with a rule under each row. */
@@ -165,7 +179,7 @@ export function renderPdf(title: string, draw: (document: PdfDocument) => void):
     displayTitle: true,
     info: { Title: title, Creator: 'Pugad' }
   })
-  for (const [name, path] of Object.entries(FONT_PATHS)) document.registerFont(name, path)
+  for (const [name, font] of Object.entries(FONTS)) document.registerFont(name, font)
   drawLetterhead(document, title)
   draw(document)
   drawFooters(document, title)

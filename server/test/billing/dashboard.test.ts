@@ -79,6 +79,19 @@ describe('totals', () => {
     })
   })
 
+  test('the cleanup job deletes only the totals that count no bill', async () => {
+    const tenancy = await createTenancy(server)
+    await payBill(server, tenancy, (await createBill(tenancy, 3000)).id)
+
+    await server.runJob('delete-empty-bill-totals')
+
+    const rows = await server.context.db.selectAll(
+      'SELECT state, total_php FROM bill_totals WHERE workspace_id = ?',
+      [tenancy.landlord.workspaceId]
+    )
+    expect(rows).toEqual([{ state: 'paid', totalPhp: 3000 }])
+  })
+
   test('the chart has six months, each with the bills due in it', async () => {
     const tenancy = await createTenancy(server)
     await createBill(tenancy, 100, { dueDate: '2026-09-30' })

@@ -9,6 +9,7 @@ import {
   type VoidReason
 } from '../../rules/billing.ts'
 import type { CalendarDate } from '../../rules/calendar.ts'
+import { PAYEE_COLUMNS, PAYEE_JOINS, type PayeeRow } from './payoutQueries.ts'
 import { updateBillTotals, type CountedBill } from './totalQueries.ts'
 import type { UtilityShare } from './utilitySchemas.ts'
 
@@ -30,16 +31,17 @@ export type BillSummaryRow = {
   unitLabel: string | null
 }
 
-export type BillRow = BillSummaryRow & {
-  workspaceId: string
-  workspaceName: string
-  tenantId: string
-  reminderDaysJson: string
-  voidNote: string | null
-  utilityShareJson: string | null
-  isOutsideLease: boolean
-  createdAt: Date
-}
+export type BillRow = BillSummaryRow &
+  PayeeRow & {
+    workspaceId: string
+    workspaceName: string
+    tenantId: string
+    reminderDaysJson: string
+    voidNote: string | null
+    utilityShareJson: string | null
+    isOutsideLease: boolean
+    createdAt: Date
+  }
 
 type StoredBill = CountedBill & { id: string }
 
@@ -67,9 +69,11 @@ export const SUMMARY_JOINS = `JOIN leases l ON l.id = b.lease_id
 
 export function selectBill(db: Database, billId: string): Promise<BillRow | undefined> {
   return db.selectOne(
-    `SELECT ${SUMMARY_COLUMNS}, b.workspace_id, w.name AS workspace_name, b.tenant_id,
-       b.reminder_days_json, b.void_note, b.utility_share_json, b.is_outside_lease, b.created_at
-     FROM bills b ${SUMMARY_JOINS} JOIN workspaces w ON w.id = b.workspace_id WHERE b.id = ?`,
+    `SELECT STRAIGHT_JOIN ${SUMMARY_COLUMNS}, b.workspace_id, w.name AS workspace_name, b.tenant_id,
+       b.reminder_days_json, b.void_note, b.utility_share_json, b.is_outside_lease, b.created_at,
+       ${PAYEE_COLUMNS}
+     FROM bills b ${SUMMARY_JOINS} JOIN workspaces w ON w.id = b.workspace_id ${PAYEE_JOINS}
+     WHERE b.id = ?`,
     [billId]
   )
 }

@@ -4,7 +4,7 @@ import { createId } from '../../database/ids.ts'
 import { runInTransaction } from '../../database/transaction.ts'
 import { requireFound } from '../../http/errors.ts'
 import { getBillStatus, sumLineItems, type VoidReason } from '../../rules/billing.ts'
-import { hasPermission } from '../../rules/workspaces.ts'
+import { hasPermission, type WorkspaceRole } from '../../rules/workspaces.ts'
 import { getLeaseRecord, type LeaseRecord } from '../leases/access.ts'
 import { sendNotifications } from '../notifications/delivery.ts'
 import { listBillPayments } from '../payments/history.ts'
@@ -15,7 +15,7 @@ import * as queries from './billQueries.ts'
 import { billingErrors } from './errors.ts'
 import { toBillSummary } from './lists.ts'
 import { billChangedTemplate, billIssuedTemplate, billVoidedTemplate } from './notifications.ts'
-import { getPayee } from './payouts.ts'
+import { canCollectOnline } from './payouts.ts'
 import { getFirstReminderAt } from './reminders.ts'
 import type { Bill, BillChanges, StatementBody, VoidBody } from './schemas.ts'
 
@@ -31,10 +31,13 @@ function findSettlingPayment(bill: queries.BillRow, payments: Payment[]): Paymen
   )
 }
 
-export async function getBill(context: Context, userId: string, billId: string): Promise<Bill> {
-  const { bill, role } = await requireReadableBill(context, userId, billId)
-  const payments = await listBillPayments(context, billId)
-  const payee = await getPayee(context, bill.workspaceId)
+/** `role` is undefined for the bill's tenant. */
+function toBill(
+  context: Context,
+  bill: queries.BillRow,
+  payments: Payment[],
+  role: WorkspaceRole | undefined
+): Bill {
   const canManage = role !== undefined && hasPermission(role, 'manage')
   return {
     ...bill,
@@ -44,10 +47,15 @@ export async function getBill(context: Context, userId: string, billId: string):
     payments,
     paymentId: findSettlingPayment(bill, payments)?.id ?? null,
     isTenant: role === undefined,
-    isOnlinePaymentAvailable: payee.isOnlinePaymentAvailable,
+    isOnlinePaymentAvailable: canCollectOnline(context, bill),
     canManage,
     canEdit: canManage && isEditable(bill, payments.length)
   }
+}
+
+export async function getBill(context: Context, userId: string, billId: string): Promise<Bill> {
+  const { bill, role } = await requireReadableBill(context, userId, billId)
+  return toBill(context, bill, await listBillPayments(context, billId), role)
 }
 
 /** Inserts the bills and notifies their tenants, in a constant number of queries. */
@@ -94,16 +102,22 @@ export async function createStatement(
   body: StatementBody
 ): Promise<Bill> {
   const lease = await requireBillableLease(context, userId, leaseId)
-  let billId: string | undefined
   try {
     const draft = { ...body, lease, kind: 'statement' as const }
-    billId = (await runInTransaction(context, (transaction) => issueBills(transaction, [draft])))[0]
+    const [billId] = await runInTransaction(context, (transaction) =>
+      issueBills(transaction, [draft])
+    )
+    const bill = requireFound(await queries.selectBill(context.db, requireFound(billId)))
+    return toBill(context, bill, [], 'admin')
   } catch (error) {
     if (!isDuplicateKeyError(error) || !body.idempotencyKey) throw error
-    billId = (await queries.selectBillByIdempotencyKey(context.db, leaseId, body.idempotencyKey))
-      ?.id
+    const firstBill = await queries.selectBillByIdempotencyKey(
+      context.db,
+      leaseId,
+      body.idempotencyKey
+    )
+    return getBill(context, userId, requireFound(firstBill).id)
   }
-  return getBill(context, userId, requireFound(billId))
 }
 
 export function editBill(

@@ -8,6 +8,7 @@ import { sendBillReminders } from './reminders.ts'
 import { createScheduledBills } from './scheduledBills.ts'
 import { deleteUserSchedules } from './scheduleQueries.ts'
 import { offerSchedule } from './schedules.ts'
+import { deleteEmptyTotals } from './totalQueries.ts'
 import { workspaceBillingRoutes } from './workspaceRoutes.ts'
 
 async function exportUserData(context: Context, userId: string): Promise<Record<string, unknown>> {
@@ -21,7 +22,8 @@ export const billingModule: Module = {
   routes: [...billRoutes, ...workspaceBillingRoutes],
   jobs: [
     { name: 'create-scheduled-bills', cron: '* * * * *', run: createScheduledBills },
-    { name: 'send-bill-reminders', cron: '* * * * *', run: sendBillReminders }
+    { name: 'send-bill-reminders', cron: '* * * * *', run: sendBillReminders },
+    { name: 'delete-empty-bill-totals', cron: '37 3 * * *', run: ({ db }) => deleteEmptyTotals(db) }
   ],
   listeners: {
     leaseSigned: (context, { leaseId }) => offerSchedule(context, leaseId),

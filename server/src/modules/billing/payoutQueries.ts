@@ -2,13 +2,16 @@ import type { Database } from '../../database/database.ts'
 
 export type PayeeRow = { merchantReference: string | null; isOwnerActive: boolean }
 
+export const PAYEE_COLUMNS = "payout.merchant_reference, owner.status = 'active' AS is_owner_active"
+
+/** Follows a workspace aliased `w`. */
+export const PAYEE_JOINS = `JOIN users owner ON owner.id = w.owner_id
+  LEFT JOIN payout_accounts payout ON payout.workspace_id = w.id`
+
 export function selectPayee(db: Database, workspaceId: string): Promise<PayeeRow | undefined> {
-  return db.selectOne(
-    `SELECT a.merchant_reference, owner.status = 'active' AS is_owner_active
-     FROM workspaces w JOIN users owner ON owner.id = w.owner_id
-     LEFT JOIN payout_accounts a ON a.workspace_id = w.id WHERE w.id = ?`,
-    [workspaceId]
-  )
+  return db.selectOne(`SELECT ${PAYEE_COLUMNS} FROM workspaces w ${PAYEE_JOINS} WHERE w.id = ?`, [
+    workspaceId
+  ])
 }
 
 export async function upsertPayoutAccount(

@@ -7,13 +7,13 @@ import { payoutChangedTemplate } from './notifications.ts'
 import { selectPayee, upsertPayoutAccount, type PayeeRow } from './payoutQueries.ts'
 import type { PayoutAccount } from './schemas.ts'
 
-export async function getPayee(
-  { db, paymentGateway }: Context,
-  workspaceId: string
-): Promise<PayeeRow & PayoutAccount> {
-  const payee = requireFound(await selectPayee(db, workspaceId))
-  const canCollect = paymentGateway.canCollect(payee.merchantReference)
-  return { ...payee, isOnlinePaymentAvailable: payee.isOwnerActive && canCollect }
+export function canCollectOnline({ paymentGateway }: Context, payee: PayeeRow): boolean {
+  return payee.isOwnerActive && paymentGateway.canCollect(payee.merchantReference)
+}
+
+export async function getPayee(context: Context, workspaceId: string): Promise<PayoutAccount> {
+  const payee = requireFound(await selectPayee(context.db, workspaceId))
+  return { ...payee, isOnlinePaymentAvailable: canCollectOnline(context, payee) }
 }
 
 /** Tells every admin when a reference is replaced, since that redirects the workspace's rent. */

@@ -57,8 +57,13 @@ export function selectMonthlyTotals(
   return db.selectAll(
     `SELECT b.state, LEFT(b.due_date, 7) AS month, b.due_date < ? AS is_past_due,
        SUM(b.total_php) AS total_php, SUM(b.bill_count) AS bill_count
-     FROM bill_totals b WHERE b.workspace_id = ? AND (${condition.sql}) AND b.bill_count > 0
+     FROM bill_totals b WHERE b.workspace_id = ? AND (${condition.sql})
      GROUP BY b.state, month, is_past_due`,
     [today, workspaceId, ...condition.values]
   )
+}
+
+/** A due date whose bills have all been paid leaves an `open` row that the dashboard would read. */
+export async function deleteEmptyTotals(db: Database): Promise<void> {
+  await db.execute('DELETE FROM bill_totals WHERE bill_count = 0')
 }

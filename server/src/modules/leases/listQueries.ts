@@ -28,7 +28,7 @@ export type TenantSearch = {
   limit: number
 }
 
-// `previous_lease_id` is mostly NULL, so its statistics would make the optimizer scan the table.
+// The index is forced for the reason given at `selectRenewal`.
 const IS_RENEWED = `EXISTS (SELECT 1 FROM leases r FORCE INDEX (renewals)
   WHERE r.previous_lease_id = l.id AND r.tenant_signed_at IS NOT NULL
     AND r.end_date >= r.start_date)`

@@ -3,6 +3,7 @@ import {
   drawHeading,
   drawParagraph,
   drawRows,
+  drawTotal,
   formatLongDate,
   formatLongInstant,
   renderPdf
@@ -38,7 +39,7 @@ export async function renderAcknowledgement(
       : 'Owed to the tenant'
     details.push(['Refund', refund])
   }
-  const charges = [...bill.items, { label: 'Total', amountPhp: bill.totalPhp }].map(
+  const charges = bill.items.map(
     ({ label, amountPhp }): [string, string] => [label, formatPesos(amountPhp)]
   )
   return renderPdf('Payment acknowledgement', (document) => {
@@ -47,6 +48,7 @@ export async function renderAcknowledgement(
     drawRows(document, details)
     drawHeading(document, 'Charges')
     drawRows(document, charges, 'right')
+    drawTotal(document, 'Total', formatPesos(bill.totalPhp))
     drawParagraph(
       document,
       'This confirms a payment made through Pugad. It is not a BIR invoice or official receipt.',

@@ -9,7 +9,7 @@ import { PAYMENT_WINDOW_MINUTES, type PaymentMethod } from '../../rules/billing.
 import { MINUTE_MS } from '../../rules/calendar.ts'
 import { requireOpenBill, requireReadableBill } from '../billing/access.ts'
 import { lockBill } from '../billing/billQueries.ts'
-import { getPayee } from '../billing/payouts.ts'
+import { canCollectOnline } from '../billing/payouts.ts'
 import { signalDataChanged } from '../notifications/delivery.ts'
 import { listAdminIds } from '../workspaces/service.ts'
 import { paymentErrors } from './errors.ts'
@@ -32,12 +32,11 @@ async function reservePayment(
   const { db, clock, publicUrl } = transaction
   const bill = requireFound(await lockBill(db, billId))
   requireOpenBill(bill)
-  const payee = await getPayee(transaction, bill.workspaceId)
-  if (!payee.isOwnerActive) throw paymentErrors.payee_unavailable()
-  if (!payee.isOnlinePaymentAvailable) throw paymentErrors.online_payment_not_set_up()
+  if (!bill.isOwnerActive) throw paymentErrors.payee_unavailable()
+  if (!canCollectOnline(transaction, bill)) throw paymentErrors.online_payment_not_set_up()
 
   const now = clock.now()
-  const openPayment = await queries.selectOpenPayment(db, billId)
+  const openPayment = bill.pendingUntil && (await queries.selectOpenPayment(db, billId))
   if (openPayment?.method === method && openPayment.expiresAt > now) {
     return { paymentId: openPayment.id }
   }
@@ -50,7 +49,7 @@ async function reservePayment(
     paymentId,
     method,
     amountPhp: bill.totalPhp,
-    merchantReference: payee.merchantReference,
+    merchantReference: bill.merchantReference,
     merchantName: bill.workspaceName,
     expiresAt: new Date(now.getTime() + PAYMENT_WINDOW_MINUTES * MINUTE_MS),
     returnUrl: `pugad://bills/${billId}/pay`,

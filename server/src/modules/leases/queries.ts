@@ -77,7 +77,10 @@ export function selectOverlappingLeases(
 
 /** `previous_lease_id` is mostly NULL, so its statistics would make the optimizer scan the table. */
 export function selectRenewal(db: Database, leaseId: string): Promise<{ id: string } | undefined> {
-  return db.selectOne(`SELECT l.id FROM leases l FORCE INDEX (renewals) WHERE l.previous_lease_id = ? AND ${HOLDS_BED}`, [leaseId])
+  return db.selectOne(
+    `SELECT l.id FROM leases l FORCE INDEX (renewals) WHERE l.previous_lease_id = ? AND ${HOLDS_BED}`,
+    [leaseId]
+  )
 }
 
 export function selectCurrentInquiryLease(

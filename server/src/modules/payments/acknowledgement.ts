@@ -39,9 +39,10 @@ export async function renderAcknowledgement(
       : 'Owed to the tenant'
     details.push(['Refund', refund])
   }
-  const charges = bill.items.map(
-    ({ label, amountPhp }): [string, string] => [label, formatPesos(amountPhp)]
-  )
+  const charges = bill.items.map(({ label, amountPhp }): [string, string] => [
+    label,
+    formatPesos(amountPhp)
+  ])
   return renderPdf('Payment acknowledgement', (document) => {
     drawHeading(document, 'Amount received')
     drawParagraph(document, formatPesos(payment.amountPhp), 'amount')

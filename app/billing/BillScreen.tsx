@@ -61,7 +61,7 @@ export function BillScreen({ navigation, route }: ScreenProps<'Bill'>): ReactEle
           )
         }
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="amount">
         {(loadedBill) => (
           <BillBody
             bill={loadedBill}

@@ -21,7 +21,7 @@ export function BillingScheduleScreen({
   return (
     <Screen>
       <ScreenHeader leading="close" title={t('schedule.title')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="form">
         {(billing) =>
           billing.schedule || billing.offer ? (
             <ScheduleForm key={JSON.stringify(billing)} leaseId={leaseId} billing={billing} />

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 
 import { Avatar } from '@/components/common/Avatar'
-import { Badge } from '@/components/common/Badge'
+import type { EmptyStateProps } from '@/components/common/EmptyState'
 import { ListRow } from '@/components/common/ListRow'
 import { QueryList } from '@/components/common/QueryList'
 import { Screen } from '@/components/common/Screen'
@@ -21,14 +21,26 @@ export function ChooseBilledTenantScreen({
   navigation,
   route
 }: ScreenProps<'ChooseBilledTenant'>): ReactElement {
-  const { t } = useTranslation('billing')
-  const [searchText, setSearchText] = useState('')
-  const query = { query: useDebouncedValue(searchText.trim()) || undefined }
+  const { t } = useTranslation(['billing', 'leases'])
+  const [typedText, setTypedText] = useState('')
+  const searchText = useDebouncedValue(typedText.trim())
   const leases = useApiList(
     '/workspaces/{id}/tenants',
-    { params: { id: useWorkspace().id }, query },
-    { keepsPreviousData: true }
+    { params: { id: useWorkspace().id }, query: { query: searchText || undefined } },
+    { keepsPreviousData: true, isPersisted: !searchText }
   )
+
+  const noMatch: EmptyStateProps = {
+    icon: 'search',
+    title: t('leases:tenants.noMatch.title'),
+    message: t('tenants.noMatchMessage')
+  }
+  const noTenants: EmptyStateProps = {
+    icon: 'people-outline',
+    title: t('leases:tenants.empty.current.title'),
+    message: t('tenants.emptyMessage'),
+    action: { label: t('leases:invite.title'), onPress: () => navigation.replace('InviteTenant') }
+  }
 
   function renderLease(lease: Schema<'LeaseSummary'>): ReactElement {
     const { id: leaseId, tenant, property, unitLabel } = lease
@@ -37,9 +49,12 @@ export function ChooseBilledTenantScreen({
     return (
       <ListRow
         title={formatPersonName(tenant.name)}
-        subtitle={joinDetails([unitLabel, property.title])}
+        subtitle={joinDetails([
+          !isSigned && t('leases:phases.unsigned'),
+          unitLabel,
+          property.title
+        ])}
         leading={<Avatar name={tenant.name} url={tenant.avatarUrl} />}
-        trailing={isSigned ? undefined : <Badge label={t('tenants.unsigned')} />}
         onPress={isSigned ? openNextScreen : undefined}
       />
     )
@@ -49,18 +64,14 @@ export function ChooseBilledTenantScreen({
     <Screen>
       <ScreenHeader leading="close" title={t('tenants.title')} />
       <View className="px-5 py-1">
-        <SearchField placeholder={t('tenants.search')} onChangeText={setSearchText} />
+        <SearchField placeholder={t('tenants.search')} onChangeText={setTypedText} />
       </View>
       <QueryList
         query={leases}
+        skeleton="people"
         getKey={({ id }) => id}
         renderItem={renderLease}
-        empty={{
-          icon: 'people-outline',
-          title: t('tenants.emptyTitle'),
-          message: t('tenants.emptyMessage'),
-          action: { label: t('tenants.invite'), onPress: () => navigation.replace('InviteTenant') }
-        }}
+        empty={searchText ? noMatch : noTenants}
       />
     </Screen>
   )

@@ -17,7 +17,7 @@ export function EditBillScreen({ navigation, route }: ScreenProps<'EditBill'>): 
   return (
     <Screen>
       <ScreenHeader leading="close" title={t('bill.edit')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="form">
         {(bill) => (
           <StatementForm
             recipient={bill}

@@ -27,7 +27,7 @@ export function NewStatementScreen({
   return (
     <Screen>
       <ScreenHeader leading="close" title={t('statement.new')} />
-      <QueryView query={billing}>
+      <QueryView query={billing} skeleton="form">
         {(recipient) => (
           <StatementForm
             recipient={recipient}

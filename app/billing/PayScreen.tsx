@@ -40,9 +40,11 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
     <Screen background={bill && isPayable(bill) ? 'surface' : 'white'}>
       <ScreenHeader
         leading="close"
-        title={bill && t('pay.title', { bill: formatBillTitle(bill) })}
+        title={bill ? t('pay.title', { bill: formatBillTitle(bill) }) : t('bill.title')}
       />
-      <QueryView query={query}>{renderBody}</QueryView>
+      <QueryView query={query} skeleton="amount">
+        {renderBody}
+      </QueryView>
     </Screen>
   )
 }

@@ -20,7 +20,7 @@ export function PayoutSettingsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('payout.title')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="form">
         {(account) => <PayoutForm workspaceId={id} account={account} />}
       </QueryView>
     </Screen>

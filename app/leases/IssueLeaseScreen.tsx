@@ -18,7 +18,7 @@ export function IssueLeaseScreen({ navigation, route }: ScreenProps<'IssueLease'
   return (
     <Screen>
       <ScreenHeader leading="close" title={t('issue.title')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="form">
         {(draft) => (
           <LeaseEditor
             source="application"

@@ -26,7 +26,9 @@ export function LeaseScreen({ route }: ScreenProps<'Lease'>): ReactElement {
         title={t('lease.title')}
         trailing={canManage && <LeaseActionsButton lease={lease} />}
       />
-      <QueryView query={query}>{(loadedLease) => <LeaseDetails lease={loadedLease} />}</QueryView>
+      <QueryView query={query} skeleton="record">
+        {(loadedLease) => <LeaseDetails lease={loadedLease} />}
+      </QueryView>
     </Screen>
   )
 }

@@ -22,6 +22,7 @@ export function MyRentalsScreen(): ReactElement {
   const leases = useApiList('/me/leases', {})
   const hasLeases = leases.items.length > 0
   const currentLeases = leases.items.filter(({ status }) => status !== 'ended')
+  const hasActiveLease = currentLeases.some(({ status }) => status === 'active')
   const pastLeases = leases.items.filter(({ status }) => status === 'ended')
 
   return (
@@ -33,7 +34,7 @@ export function MyRentalsScreen(): ReactElement {
       <QueryView query={{ ...leases, refetch: () => invalidateQueries() }}>
         {() => (
           <ScreenBody onRefresh={() => invalidateQueries()}>
-            {hasLeases && <DueBillsSection />}
+            {hasLeases && <DueBillsSection hasActiveLease={hasActiveLease} />}
             {currentLeases.map((lease) => (
               <RentalCard key={lease.id} lease={lease} />
             ))}

@@ -18,7 +18,7 @@ export function RenewLeaseScreen({ navigation, route }: ScreenProps<'RenewLease'
   return (
     <Screen>
       <ScreenHeader leading="close" title={t('renewal.title')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="form">
         {(draft) => (
           <LeaseEditor
             source="renewal"

@@ -10,8 +10,8 @@ import { DetailRow } from '@/components/common/DetailRow'
 import { Section } from '@/components/common/Section'
 import type { Schema } from '@/lib/api/types'
 import { formatBillDate, formatReminderDay, getBillBadge } from '@/lib/billing/format'
-import { formatDate, formatShortDate, formatTime } from '@/lib/dates'
-import { formatPersonName, joinDetails } from '@/lib/text'
+import { formatDate, formatShortDate, formatTime, getToday } from '@/lib/dates'
+import { formatPersonName } from '@/lib/text'
 import { isUnsettled } from '@/server/src/rules/billing'
 import { formatPesos } from '@/server/src/rules/money'
 
@@ -22,7 +22,7 @@ import { UtilityCalculation } from './UtilityCalculation'
 type BillDetailsProps = { bill: Schema<'Bill'> }
 
 export function BillDetails({ bill }: BillDetailsProps): ReactElement {
-  const { t } = useTranslation('billing')
+  const { t } = useTranslation(['billing', 'leases', 'listings'])
   const { utilityShare } = bill
   const reminderDays = [...new Set([...bill.reminderDays, 0])]
   return (
@@ -32,8 +32,13 @@ export function BillDetails({ bill }: BillDetailsProps): ReactElement {
         <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
           {formatPesos(bill.totalPhp)}
         </AppText>
+        {!bill.isTenant && (
+          <AppText variant="bodyBold" className="text-center">
+            {formatPersonName(bill.tenantName)}
+          </AppText>
+        )}
         <AppText color="muted" className="text-center">
-          {joinDetails([!bill.isTenant && formatPersonName(bill.tenantName), formatBillDate(bill)])}
+          {formatBillDate(bill)}
         </AppText>
       </View>
       <BillNotices bill={bill} />
@@ -78,11 +83,14 @@ export function BillDetails({ bill }: BillDetailsProps): ReactElement {
           <DetailRow label={t('bill.payee')} value={formatPersonName(bill.workspaceName)} />
           <DetailRow
             label={t('bill.listing')}
-            value={joinDetails([bill.propertyTitle, bill.unitLabel])}
+            value={bill.propertyTitle || t('listings:untitled')}
           />
+          {bill.unitLabel ? (
+            <DetailRow label={t('leases:terms.unitLabel')} value={bill.unitLabel} />
+          ) : null}
           <DetailRow label={t('bill.issued')} value={formatDate(bill.createdAt)} />
           <DetailRow label={t('statement.dueDate')} value={formatDate(bill.dueDate)} />
-          {isUnsettled(bill.status) && (
+          {isUnsettled(bill.status) && bill.dueDate >= getToday() && (
             <DetailRow
               label={t('reminders.label')}
               value={reminderDays.map(formatReminderDay).join('\n')}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
 import { Notice } from '@/components/common/Notice'
+import { useOpenConversation } from '@/hooks/chat/useOpenConversation'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import type { Schema } from '@/lib/api/types'
 import { confirmAction } from '@/lib/feedback'
@@ -14,8 +15,9 @@ import { formatPesos } from '@/server/src/rules/money'
 type BillNoticesProps = { bill: Schema<'Bill'> }
 
 export function BillNotices({ bill }: BillNoticesProps): ReactElement {
-  const { t } = useTranslation('billing')
+  const { t } = useTranslation(['billing', 'leases'])
   const recordRefund = useApiWrite('post', '/payments/{id}/refund')
+  const conversation = useOpenConversation()
   const owedRefunds = bill.payments.filter(
     (payment) => payment.refundRequired && !payment.refundedAt
   )
@@ -64,7 +66,14 @@ export function BillNotices({ bill }: BillNoticesProps): ReactElement {
       )}
       {bill.status === 'pending' && <Notice icon="time" message={t('bill.pendingNotice')} />}
       {bill.isTenant && isUnsettled(bill.status) && !bill.isOnlinePaymentAvailable && (
-        <Notice tone="info" message={t('bill.offlineOnly')} />
+        <Notice
+          tone="info"
+          message={t('bill.offlineOnly')}
+          action={{
+            label: t('leases:contact.message'),
+            onPress: () => void conversation.run({ leaseId: bill.leaseId })
+          }}
+        />
       )}
     </>
   )

@@ -16,7 +16,7 @@ import type { PaymentMethod } from '@/server/src/rules/billing'
 import { PayMessage } from './PayMessage'
 
 const QR_SIZE = 244
-const WALLET_PICTURE_HEIGHT = 152
+const WALLET_PICTURE_HEIGHT = 136
 // Scanners need a margin, which must be part of the saved image.
 const QR_QUIET_ZONE = 18
 

@@ -29,7 +29,7 @@ export function DueBillCard({ bill }: DueBillCardProps): ReactElement {
         onPress={() => navigation.navigate('Bill', { billId: bill.id })}
         className="active:opacity-70">
         <View className="flex-row items-center justify-between gap-3">
-          <AppText variant="detail" color="onPrimaryMuted" numberOfLines={1} className="shrink">
+          <AppText variant="detail" color="onPrimaryMuted" numberOfLines={2} className="shrink">
             {formatBillTitle(bill)}
           </AppText>
           <View

@@ -48,9 +48,7 @@ export function LeaseBillingSection({
         {bills.data.items.map((bill) => (
           <BillRow key={bill.id} bill={bill} />
         ))}
-        {bills.data.items.length === 0 && !canManage && (
-          <AppText color="muted">{t('schedule.noBills')}</AppText>
-        )}
+        {bills.data.items.length === 0 && <AppText color="muted">{t('schedule.noBills')}</AppText>}
       </View>
       {canManage && (
         <Button

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/common/Button'
 import { Card } from '@/components/common/Card'
 import { ListRow } from '@/components/common/ListRow'
+import { Notice } from '@/components/common/Notice'
 import type { Schema } from '@/lib/api/types'
 import { formatShortDate } from '@/lib/dates'
 import { BILLING_LEAD_DAYS } from '@/server/src/rules/billing'
@@ -23,12 +24,12 @@ export function ScheduleCard({ billing, onEdit }: ScheduleCardProps): ReactEleme
 
   if (schedule) {
     const { nextDueDate, isStopped, totalPhp } = schedule
-    const progress = nextDueDate
-      ? t('schedule.nextBill', {
-          sendDate: formatShortDate(addDays(nextDueDate, -BILLING_LEAD_DAYS)),
-          dueDate: formatShortDate(nextDueDate)
-        })
-      : t('schedule.finished')
+    if (!nextDueDate)
+      return <Notice tone="neutral" icon="repeat" message={t('schedule.finished')} />
+    const progress = t('schedule.nextBill', {
+      sendDate: formatShortDate(addDays(nextDueDate, -BILLING_LEAD_DAYS)),
+      dueDate: formatShortDate(nextDueDate)
+    })
     return (
       <Card className="py-2">
         <ListRow

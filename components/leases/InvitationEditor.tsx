@@ -26,7 +26,7 @@ export function InvitationEditor({
     <Button size="small" variant="secondary" label={t('invite.change')} onPress={onChangeListing} />
   )
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton="form">
       {(draft) => (
         <LeaseEditor
           source="invitation"

@@ -24,7 +24,10 @@ export function LeaseNotice({ lease }: LeaseNoticeProps): ReactElement | null {
       />
     )
   }
-  if (endReason === 'cancelled' || endReason === 'declined' || endReason === 'expired') {
+  if (endReason === 'declined') {
+    return <Notice tone="neutral" message={t(`notices.declined.${party}`)} />
+  }
+  if (endReason === 'cancelled' || endReason === 'expired') {
     return <Notice tone="neutral" message={t(`notices.${endReason}`)} />
   }
   if (originalEndDate) {

@@ -30,9 +30,9 @@ export function LeaseTermsCard({ terms, badge }: LeaseTermsCardProps): ReactElem
       <AppText variant="amount" color="white" numberOfLines={1} adjustsFontSizeToFit>
         {formatPesos(terms.rentPhp)}
       </AppText>
-      <View className="mt-2 flex-row flex-wrap gap-y-3 border-t border-primarySoft pt-3">
+      <View className="mt-2 flex-row flex-wrap gap-3 border-t border-primarySoft pt-3">
         {facts.map(([label, value]) => (
-          <View key={label} className="w-1/2 pr-2">
+          <View key={label} className="grow basis-[45%]">
             <AppText variant="caption" color="onPrimaryMuted">
               {label}
             </AppText>

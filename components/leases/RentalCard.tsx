@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
+import { AppText } from '@/components/common/AppText'
 import { Button } from '@/components/common/Button'
 import { Card } from '@/components/common/Card'
 import { ProgressBar } from '@/components/common/ProgressBar'
@@ -10,7 +11,7 @@ import { PropertySummaryRow } from '@/components/listings/PropertySummaryRow'
 import { useOpenConversation } from '@/hooks/chat/useOpenConversation'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
-import { getToday } from '@/lib/dates'
+import { formatShortDate, getToday } from '@/lib/dates'
 import { formatLeasePeriod } from '@/lib/leasePeriod'
 import { joinDetails } from '@/lib/text'
 import { getElapsedFraction, getLeasePhase } from '@/utils/leases'
@@ -30,8 +31,13 @@ export function RentalCard({ lease }: RentalCardProps): ReactElement {
   return (
     <Card className="gap-3">
       {phase !== 'active' && (
-        <View className="flex-row">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
           <LeaseBadge lease={lease} />
+          {lease.holdExpiresAt && (
+            <AppText variant="caption" color="muted">
+              {t('rentals.signBy', { date: formatShortDate(lease.holdExpiresAt) })}
+            </AppText>
+          )}
         </View>
       )}
       <View className="-my-2">

@@ -37,6 +37,7 @@ export function SignatureSheet({ lease, onSigned, onClose }: SignatureSheetProps
       onClose={onClose}
       footer={<Button label={t('signing.submit')} isBusy={signature.isPending} onPress={submit} />}>
       <View className="rounded-control bg-surface px-4 py-2.5">
+        <DetailRow label={t('contact.tenant')} value={lease.document?.tenantName ?? ''} />
         <DetailRow label={t('terms.rent')} value={formatPesos(lease.rentPhp)} />
         <DetailRow label={t('terms.deposit')} value={formatPesos(lease.depositPhp)} />
         <DetailRow label={t('terms.period')} value={formatLeasePeriod(lease)} />
@@ -45,7 +46,7 @@ export function SignatureSheet({ lease, onSigned, onClose }: SignatureSheetProps
         control={form.control}
         name="fullName"
         label={t('signing.fullName')}
-        hint={t('signing.nameHint', { name: lease.document?.tenantName })}
+        hint={t('signing.nameHint')}
         icon="create-outline"
         autoCapitalize="words"
         autoComplete="name"

@@ -56,5 +56,13 @@ export function TenantList({ filter, searchText, inviteAction }: TenantListProps
     )
   }
 
-  return <QueryList query={leases} getKey={({ id }) => id} renderItem={renderLease} empty={empty} />
+  return (
+    <QueryList
+      query={leases}
+      skeleton="people"
+      getKey={({ id }) => id}
+      renderItem={renderLease}
+      empty={empty}
+    />
+  )
 }

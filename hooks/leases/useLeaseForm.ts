@@ -7,6 +7,7 @@ import type { Schema } from '@/lib/api/types'
 import { createOptionalText, identifierText, optionalPesos, positivePesos } from '@/lib/formRules'
 import {
   findMonthCount,
+  getDefaultDueDay,
   getLeaseEndDate,
   MAX_DUE_DAY,
   MAX_UNIT_LABEL_LENGTH
@@ -66,15 +67,17 @@ export function useLeaseForm(
   const form = useAppForm(createFormSchema(source), initialValues, draftKey)
   const { subscribe, getValues, setValue } = form
 
-  // A stay of whole months keeps its length when the first day moves.
+  // When the first day moves, a stay of whole months keeps its length, and a default due day follows.
   useEffect(() => {
     let previousStartDate = getValues('startDate')
     return subscribe({
       formState: { values: true },
-      callback: ({ values: { startDate, endDate } }) => {
+      callback: ({ values: { startDate, endDate, dueDay } }) => {
         if (startDate === previousStartDate) return
         const monthCount = findMonthCount(previousStartDate, endDate)
+        const isDefaultDueDay = dueDay === String(getDefaultDueDay(previousStartDate))
         previousStartDate = startDate
+        if (isDefaultDueDay) setValue('dueDay', String(getDefaultDueDay(startDate)))
         if (monthCount) setValue('endDate', getLeaseEndDate(startDate, monthCount))
       }
     })

@@ -52,6 +52,20 @@ describe('a bill', () => {
     )
   })
 
+  test('without online payment, the tenant can message the landlord', async () => {
+    mockApi.onGet('/bills/bill-1').reply(200, { ...bill, isOnlinePaymentAvailable: false })
+    mockApi.onPost('/leases/lease-1/conversation').reply(200, { id: 'conversation-1' })
+    const { onNavigate } = await renderScreen(BillScreen, { params })
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Message' }))
+
+    await waitFor(() =>
+      expect(onNavigate).toHaveBeenCalledWith(
+        expect.objectContaining({ params: { conversationId: 'conversation-1' } })
+      )
+    )
+  })
+
   test('once paid, it offers the acknowledgement and no way to pay again', async () => {
     mockApi.onGet('/bills/bill-1').reply(200, { ...bill, status: 'paid' })
 

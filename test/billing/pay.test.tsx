@@ -10,13 +10,18 @@ import { bill, checkout, succeededPayment } from './fixtures'
 
 const PAYMENTS_URL = '/bills/bill-1/payments'
 
+/** Pay sends this request on mount. The delay holds its response until the test awaits it. */
+function mockPaymentResponse(status: number, body: object) {
+  mockApi.onPost(PAYMENTS_URL).withDelayInMs(1).reply(status, body)
+}
+
 function renderPay(billChanges: Partial<Schema<'Bill'>> = {}) {
   mockApi.onGet('/bills/bill-1').reply(200, { ...bill, ...billChanges })
   return renderScreen(PayScreen, { params: { billId: bill.id } })
 }
 
 async function showQrCode() {
-  mockApi.onPost(PAYMENTS_URL).reply(200, checkout)
+  mockPaymentResponse(200, checkout)
   const rendered = await renderPay()
   await screen.findByText(/Waiting for payment/)
   return rendered
@@ -53,7 +58,7 @@ test('a declined payment offers another try', async () => {
 })
 
 test('the QR code disappears when the countdown ends', async () => {
-  mockApi.onPost(PAYMENTS_URL).reply(200, { ...checkout, remainingMs: 1 })
+  mockPaymentResponse(200, { ...checkout, remainingMs: 1 })
 
   await renderPay()
 
@@ -64,7 +69,7 @@ test('the QR code disappears when the countdown ends', async () => {
 test('Open wallet hands off to the URL that the server returns', async () => {
   const { device } = await showQrCode()
   const walletUrl = 'https://wallet.example/pay'
-  mockApi.onPost(PAYMENTS_URL).reply(200, { ...checkout, method: 'wallet', walletUrl })
+  mockPaymentResponse(200, { ...checkout, method: 'wallet', walletUrl })
 
   fireEvent.press(screen.getByRole('radio', { name: 'Mobile wallet' }))
   fireEvent.press(screen.getByRole('button', { name: 'Open wallet' }))
@@ -80,7 +85,7 @@ test('returning from the wallet does not replace its open payment', async () => 
 })
 
 test('a gateway failure says that nothing was charged', async () => {
-  mockApi.onPost(PAYMENTS_URL).reply(503, { code: 'payment_gateway_unavailable' })
+  mockPaymentResponse(503, { code: 'payment_gateway_unavailable' })
 
   await renderPay()
 

@@ -54,6 +54,20 @@ test('moving the first day keeps the length', async () => {
   expect(await screen.findByText('Mar 14, 2028')).toBeOnTheScreen()
 })
 
+test.each([
+  ['the default', '1', '15'],
+  ['a chosen', '20', '20']
+])('moving the first day turns %s due day %s into %s', async (_kind, dueDay, expected) => {
+  await renderIssue()
+  fireEvent.changeText(screen.getByLabelText('Due day'), dueDay)
+
+  fireEvent.press(screen.getByRole('button', { name: /^First day/ }))
+  fireEvent(screen.getByTestId('date-picker'), 'change', '2027-03-15')
+
+  await screen.findByText('Mar 14, 2028')
+  expect(screen.getByLabelText('Due day')).toHaveDisplayValue(expected)
+})
+
 test('a due day after the 28th gets a field error', async () => {
   await renderIssue()
 

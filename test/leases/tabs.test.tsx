@@ -45,6 +45,15 @@ test("a renter's lease card opens the lease", async () => {
   )
 })
 
+test('a tenant with no open bill is told so', async () => {
+  mockApi.onGet('/me/leases').reply(200, createPage([createLease()]))
+  mockApi.onGet('/me/bills').reply(200, createPage([]))
+
+  await renderScreen(MyRentalsScreen)
+
+  expect(await screen.findByText('You have no bills to pay.')).toBeOnTheScreen()
+})
+
 test('tenants of one listing share a heading', async () => {
   mockApi.onGet(TENANTS_URL).reply(200, createPage([createLease(), createLease({ id: 'lease-2' })]))
 

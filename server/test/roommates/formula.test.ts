@@ -54,7 +54,11 @@ test('the score is within 0 to 100', () => {
 
 test.each([
   ['Ana Lopez', 'Ana L.'],
-  ['Niña dela peña', 'Niña P.'],
+  ['Niña dela peña', 'Niña D.'],
+  ['Jose Miguel de los Santos III', 'Jose D.'],
+  ['Rey P. Sta. Ana', 'Rey S.'],
+  ['Ma. Theresa Reyes', 'Ma. Theresa R.'],
+  ['Ma. Reyes', 'Ma. R.'],
   ['Juan Cruz, Jr.', 'Juan C.'],
   ['Bea Santos 🌸', 'Bea S.'],
   ['Madonna', 'Madonna']

@@ -176,6 +176,7 @@ test('the map without a location or a connection', async ({ app, context, server
   await app.press(t('explore:map.locate'))
   await app.expectText(t('explore:map.locationDenied'))
   await app.capture('explore/map-location-denied')
+  await app.press(t('actions.close'))
 
   await app.setOffline(true)
   await app.expectText(t('offline.title'))

@@ -2,8 +2,9 @@ import { useState } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
+import { useDevice } from '@/lib/device/DeviceServices'
 import { selectArea, selectCity, useSearchStore } from '@/lib/explore/searchStore'
-import { showErrorToast } from '@/lib/feedback'
+import { confirmAction, showErrorToast } from '@/lib/feedback'
 import { getPosition } from '@/lib/position'
 import { getBoundsAround } from '@/utils/geo'
 
@@ -12,8 +13,19 @@ const NEARBY_RADIUS_DEGREES = 0.02
 
 /** Searches around the phone's position, and falls back to the chosen city without one. */
 export function useNearbySearch(): { searchNearby: () => Promise<void>; isLocating: boolean } {
-  const { t } = useTranslation('explore')
+  const { t } = useTranslation(['explore', 'common'])
+  const { openSettings } = useDevice()
   const [isLocating, setIsLocating] = useState(false)
+
+  // After a refusal the system stops prompting, so only its settings can grant location.
+  async function offerSettings(fallback: string): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('map.locationDenied'),
+      message: `${t('map.allowLocation')} ${fallback}`,
+      confirmLabel: t('common:actions.openSettings')
+    })
+    if (isConfirmed) await openSettings()
+  }
 
   async function searchNearby(): Promise<void> {
     const { city, area } = useSearchStore.getState()
@@ -26,9 +38,10 @@ export function useNearbySearch(): { searchNearby: () => Promise<void>; isLocati
     if (typeof result !== 'string') {
       return selectArea(getBoundsAround(result, NEARBY_RADIUS_DEGREES))
     }
-    if (!city) return showErrorToast(t(`map.${result}`))
-    selectCity(city)
-    showErrorToast(t('map.showingCity', { city: city.name }))
+    if (city) selectCity(city)
+    const fallback = city ? t('map.showingCity', { city: city.name }) : t('map.chooseCity')
+    if (result === 'locationDenied') await offerSettings(fallback)
+    else showErrorToast(`${t('map.locationUnavailable')} ${fallback}`)
   }
 
   return { searchNearby, isLocating }

@@ -21,7 +21,7 @@ const NEIGHBOR = { ...MARKER, id: 'property-2', lat: 14.6106 }
 const CEBU_BOUNDS = getBoundsAround({ lat: 10.3, lng: 123.9 }, 0.05)
 
 function getMap() {
-  return screen.getByTestId('map-view').props
+  return screen.getByTestId('map-view', { includeHiddenElements: true }).props
 }
 
 function moveMap(bounds) {
@@ -36,9 +36,10 @@ function expectMapCenter({ lat, lng }) {
 async function renderMap(items = [MARKER], isTruncated = false) {
   mockApi.onGet('/properties/markers').reply(200, { items, isTruncated })
   mockApi.onGet('/properties/cards').reply(200, createPage([listingCard]))
-  await renderScreen(ExploreScreen)
+  const rendered = await renderScreen(ExploreScreen)
   fireEvent.press(screen.getByRole('radio', { name: 'Map' }))
   await waitFor(() => expect(getMap().markers).not.toEqual([]))
+  return rendered
 }
 
 test('fitting the results to a tall screen does not offer "Search this area"', async () => {
@@ -162,4 +163,14 @@ test.each([
   fireEvent.press(screen.getByRole('button', { name: 'Go to my location' }))
 
   await waitFor(() => expectMapCenter(manila))
+})
+
+test('with the location denied, the map offers the settings', async () => {
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted: false })
+  const { device } = await renderMap()
+  fireEvent.press(screen.getByRole('button', { name: 'Go to my location' }))
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }))
+
+  await waitFor(() => expect(device.openSettings).toHaveBeenCalled())
 })

@@ -4,12 +4,15 @@ import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
+import { Avatar } from '@/components/common/Avatar'
 import { Button } from '@/components/common/Button'
+import { ListRow } from '@/components/common/ListRow'
 import { Screen } from '@/components/common/Screen'
 import { ScreenBody } from '@/components/common/ScreenBody'
 import { ScreenHeader } from '@/components/common/ScreenHeader'
 import { TextField } from '@/components/common/TextField'
 import { ListingAttachmentField } from '@/components/communities/ListingAttachmentField'
+import { useCurrentUser } from '@/hooks/account/useCurrentUser'
 import { useApiQuery } from '@/hooks/common/useApiQuery'
 import { useAppForm } from '@/hooks/common/useAppForm'
 import { useApiWrite } from '@/hooks/common/useWrite'
@@ -17,6 +20,7 @@ import type { Schema } from '@/lib/api/types'
 import { createRequiredText } from '@/lib/formRules'
 import type { ScreenProps } from '@/lib/navigation/routes'
 import { MAX_POST_LENGTH } from '@/server/src/rules/communities'
+import { getPublicName } from '@/server/src/rules/names'
 
 const schema = z.object({
   body: createRequiredText(MAX_POST_LENGTH),
@@ -25,6 +29,7 @@ const schema = z.object({
 
 export function ComposePostScreen({ navigation, route }: ScreenProps<'ComposePost'>): ReactElement {
   const { t } = useTranslation('communities')
+  const user = useCurrentUser()
   const params = { id: route.params.communityId }
   const community = useApiQuery('/communities/{id}', { params })
   const form = useAppForm(schema, { body: '', property: null }, `post:${params.id}`)
@@ -42,11 +47,16 @@ export function ComposePostScreen({ navigation, route }: ScreenProps<'ComposePos
 
   return (
     <Screen>
-      <ScreenHeader leading="close" title={community.data?.name ?? t('compose.title')} />
+      <ScreenHeader leading="close" title={t('compose.title')} />
       <ScreenBody
         footer={
           <Button label={t('compose.submit')} isBusy={createPost.isPending} onPress={submit} />
         }>
+        <ListRow
+          leading={<Avatar name={user.name} url={user.avatarUrl} />}
+          title={getPublicName({ name: user.name, isLandlord: user.roles.includes('landlord') })}
+          subtitle={community.data && t('compose.destination', { name: community.data.name })}
+        />
         <TextField
           control={form.control}
           name="body"

@@ -38,7 +38,6 @@ export function ListingDetails({ property }: ListingDetailsProps): ReactElement 
             label={formatVacancy(property)}
             tone={isVacantNow(property) ? 'success' : 'warning'}
           />
-          {property.promoted && <Badge label={t('promoted')} tone="warning" />}
         </View>
         <AppText role="heading" variant="heading">
           {property.title || t('listings:untitled')}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AppText } from '@/components/common/AppText'
+import { Badge } from '@/components/common/Badge'
 import { Button } from '@/components/common/Button'
 import { Notice } from '@/components/common/Notice'
 import { RetryBanner, type RetryableQuery } from '@/components/common/RetryBanner'
@@ -57,6 +58,11 @@ export function ListingPage({ property, query }: ListingPageProps): ReactElement
               navigation.navigate('Gallery', { urls: photos, initialIndex })
             }
           />
+          {property.promoted && (
+            <View pointerEvents="none" className="absolute bottom-10 left-5">
+              <Badge label={t('promoted')} tone="warning" />
+            </View>
+          )}
         </View>
         <View className="-mt-7 rounded-t-sheet bg-white pt-3">
           <RetryBanner query={query} />

@@ -28,6 +28,7 @@ export function ListingToolbar({ property, isOverPhoto }: ListingToolbarProps): 
   const { top } = useSafeAreaInsets()
   const isFocused = useIsScreenFocused()
   const shareListing = useShareListing(property)
+  const buttonVariant = isOverPhoto ? 'floating' : 'surface'
 
   return (
     <View
@@ -46,7 +47,7 @@ export function ListingToolbar({ property, isOverPhoto }: ListingToolbarProps): 
         />
       )}
       <IconButton
-        variant="floating"
+        variant={buttonVariant}
         icon="chevron-back"
         label={t('actions.back')}
         onPress={navigation.goBack}
@@ -57,12 +58,12 @@ export function ListingToolbar({ property, isOverPhoto }: ListingToolbarProps): 
       {property.status === 'published' && (
         <>
           <IconButton
-            variant="floating"
+            variant={buttonVariant}
             icon="share-outline"
             label={t('actions.share')}
             onPress={shareListing}
           />
-          <SaveButton listing={property} />
+          <SaveButton listing={property} variant={buttonVariant} />
         </>
       )}
     </View>

@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/common/IconButton'
 import { useSaveListing, type SavedState } from '@/hooks/explore/useSaveListing'
 
-type SaveButtonProps = { listing: SavedState; variant?: 'floating' | 'plain'; className?: string }
+type SaveButtonProps = {
+  listing: SavedState
+  variant?: 'floating' | 'surface' | 'plain'
+  className?: string
+}
 
 export function SaveButton({
   listing,

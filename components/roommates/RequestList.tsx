@@ -6,6 +6,7 @@ import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import { QueryList } from '@/components/common/QueryList'
 import { useApiList } from '@/hooks/common/useApiQuery'
+import { useClearNotifications } from '@/hooks/notifications/useClearNotifications'
 import { REQUEST_FILTERS, type RequestFilter } from '@/server/src/rules/roommates'
 
 import { MatchCard } from './MatchCard'
@@ -22,6 +23,7 @@ export function RequestList({ onShowMatches }: RequestListProps): ReactElement {
   const { t } = useTranslation('roommates')
   const [filter, setFilter] = useState<RequestFilter>('received')
   const requests = useApiList('/roommates/requests', { query: { filter } })
+  useClearNotifications('/roommate-requests')
   return (
     <>
       <ChipRow>

@@ -10,7 +10,7 @@ import {
   type TestUser
 } from '../../server/test/support/users.ts'
 import { createSlot } from '../../server/test/support/viewings.ts'
-import { pickPhotos } from '../support/photos.ts'
+import { pickIdPhoto } from '../support/idPhotos.ts'
 import { expect, test } from '../support/test.ts'
 
 const RENTER_NAME = 'Bea Santos'
@@ -90,8 +90,8 @@ test('a renter goes from sign-up to a paid bill, a roommate and a community', as
 
   await test.step('send an ID and apply', async () => {
     await app.press('Apply')
-    await pickPhotos({ app, page }, 'Take photo', ['room-1'])
-    await pickPhotos({ app, page }, 'Take selfie', ['room-2'])
+    await pickIdPhoto({ app, page }, 'Take photo', 'front', RENTER_NAME)
+    await pickIdPhoto({ app, page }, 'Take selfie', 'selfie', RENTER_NAME)
     await app.press('Send for review')
     await app.press(/^Move-in date/)
     await app.pickDate(moveInDate)

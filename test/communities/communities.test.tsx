@@ -73,6 +73,13 @@ test('the feed filter stays available when a filter fails to load', async () => 
   expect(screen.getByText('Posts')).toBeOnTheScreen()
 })
 
+test('the composer shows the name that readers will see', async () => {
+  await renderScreen(ComposePostScreen, { params })
+
+  expect(await screen.findByText('Posting in University Belt')).toBeOnTheScreen()
+  expect(screen.getByText('Bea S.')).toBeOnTheScreen()
+})
+
 test('a post that fails to send stays as a draft', async () => {
   mockApi.onPost('/communities/community-1/posts').reply(429, { code: 'rate_limited' })
   await renderScreen(ComposePostScreen, { params })

@@ -16,7 +16,9 @@ export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactEleme
     return (
       <Screen>
         <ScreenHeader />
-        <QueryView query={community}>{() => null}</QueryView>
+        <QueryView query={community} skeleton="photos">
+          {() => null}
+        </QueryView>
       </Screen>
     )
   }

@@ -18,7 +18,7 @@ export function EditCommunityScreen({
   return (
     <Screen>
       <ScreenHeader leading="close" title={t('editor.editTitle')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="form">
         {(community) => <CommunityForm community={community} onSaved={() => navigation.goBack()} />}
       </QueryView>
     </Screen>

@@ -7,7 +7,8 @@ import { SavedListingsScreen } from './SavedListingsScreen'
 export const exploreFlow: Flow = {
   screens: {
     ListingDetail: { component: ListingDetailScreen, path: 'listings/:propertyId' },
-    Gallery: { component: GalleryScreen, options: { animation: 'fade' } },
+    // iOS's swipe to go back would compete with paging and panning.
+    Gallery: { component: GalleryScreen, options: { animation: 'fade', gestureEnabled: false } },
     SavedListings: { component: SavedListingsScreen }
   }
 }

@@ -14,7 +14,7 @@ export function LifestyleEditorScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader leading="close" title={t('editor.title')} />
-      <QueryView query={ownProfile}>
+      <QueryView query={ownProfile} skeleton="form">
         {({ profile }) => <Questionnaire profile={profile} />}
       </QueryView>
     </Screen>

@@ -62,7 +62,7 @@ export function RoommateProfileScreen({
           )
         }
       />
-      <QueryView query={matchQuery}>
+      <QueryView query={matchQuery} skeleton="profile">
         {(match) => (
           <ScreenBody
             onRefresh={matchQuery.refetch}

@@ -107,6 +107,15 @@ const COLUMNS = (
   </View>
 )
 
+const TILES = (
+  <View className="flex-row justify-around pb-4">
+    <View className="h-11 w-11 rounded-control bg-surface" />
+    <View className="h-11 w-11 rounded-control bg-surface" />
+    <View className="h-11 w-11 rounded-control bg-surface" />
+    <View className="h-11 w-11 rounded-control bg-surface" />
+  </View>
+)
+
 function repeatBlock(block: ReactElement, count: number): ReactElement[] {
   return Array.from({ length: count }, () => block)
 }
@@ -123,6 +132,7 @@ export const SKELETON_BLOCKS = {
   record: [ROW, SUMMARY, TABLE],
   board: [CHIPS, COLUMNS],
   form: [HEADING, ...repeatBlock(FIELD, 4)],
+  listing: [HEADING, TILES, SUMMARY, PERSON_ROW],
   profile: [AVATAR, CENTERED_HEADING, TABLE],
   /** A centred amount above its breakdown. */
   amount: [CENTERED_HEADING, TABLE, TABLE]

@@ -29,7 +29,7 @@ export function ComposePrompt({ community }: ComposePromptProps): ReactElement {
       onPress={openComposer}
       className="flex-row items-center gap-3 active:opacity-70">
       <Avatar name={user.name} url={user.avatarUrl} size={40} />
-      <View className="min-h-11 flex-1 justify-center rounded-full border border-border px-4">
+      <View className="min-h-11 flex-1 justify-center rounded-full border border-border px-4 py-1.5">
         <AppText color="muted">
           {community.isJoined ? t('feed.prompt') : t('feed.joinPrompt')}
         </AppText>

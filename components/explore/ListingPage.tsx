@@ -58,7 +58,7 @@ export function ListingPage({ property, query }: ListingPageProps): ReactElement
               navigation.navigate('Gallery', { urls: photos, initialIndex })
             }
           />
-          {property.promoted && (
+          {property.promoted && property.status === 'published' && (
             <View pointerEvents="none" className="absolute bottom-10 left-5">
               <Badge label={t('promoted')} tone="warning" />
             </View>

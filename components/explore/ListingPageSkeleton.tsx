@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '@/components/common/IconButton'
+import { Skeleton } from '@/components/common/Skeleton'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { usePhotoHeight } from '@/hooks/explore/usePhotoHeight'
-
-const AMENITY_TILE_COUNT = 4
 
 /** Has the layout of `ListingPage`, so that nothing moves when the listing arrives. */
 export function ListingPageSkeleton(): ReactElement {
@@ -27,19 +26,8 @@ export function ListingPageSkeleton(): ReactElement {
           onPress={navigation.goBack}
         />
       </View>
-      <View
-        role="progressbar"
-        aria-label={t('loading')}
-        className="-mt-7 gap-3 rounded-t-sheet bg-white p-5">
-        <View className="h-6 w-3/5 rounded-full bg-surface" />
-        <View className="h-6 w-4/5 rounded-full bg-surface" />
-        <View className="h-4 w-3/5 rounded-full bg-surface" />
-        <View className="flex-row justify-around pb-6 pt-1">
-          {Array.from({ length: AMENITY_TILE_COUNT }, (_, index) => (
-            <View key={index} className="h-11 w-11 rounded-control bg-surface" />
-          ))}
-        </View>
-        <View className="h-32 rounded-card bg-surface" />
+      <View className="-mt-7 rounded-t-sheet bg-white px-5 pt-4">
+        <Skeleton shape="listing" />
       </View>
     </View>
   )

@@ -9,9 +9,7 @@ import { Avatar } from '@/components/common/Avatar'
 import { Card } from '@/components/common/Card'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
-import { formatCompactPesoRange } from '@/lib/explore/compactPesos'
-import { describeFactor } from '@/lib/roommates/wording'
-import { joinDetails } from '@/lib/text'
+import { describeFactor, formatBudget } from '@/lib/roommates/wording'
 import type { LifestyleBadge } from '@/server/src/rules/roommates'
 
 import { ConnectionActions } from './ConnectionActions'
@@ -46,12 +44,12 @@ export const MatchCard = memo(function MatchCard({ match }: MatchCardProps): Rea
               isVerified={badges.includes('id_verified')}
               variant="subheading"
             />
-            <AppText variant="detail" color="muted">
-              {joinDetails([
-                match.cityName,
-                formatCompactPesoRange(match.budgetMin, match.budgetMax)
-              ])}
-            </AppText>
+            <View className="flex-row flex-wrap gap-x-2">
+              <AppText variant="detail" color="muted">
+                {match.cityName}
+              </AppText>
+              <AppText variant="detail">{formatBudget(match)}</AppText>
+            </View>
           </View>
           <ScoreRing score={match.score} />
         </View>

@@ -1,7 +1,6 @@
-import { useCallback, useState, type ReactElement } from 'react'
-import { BackHandler, View } from 'react-native'
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
 
-import { useFocusEffect } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
@@ -9,6 +8,7 @@ import { FieldError } from '@/components/common/FieldError'
 import { PageHeading } from '@/components/common/PageHeading'
 import { ScreenBody } from '@/components/common/ScreenBody'
 import { StepProgress } from '@/components/common/StepProgress'
+import { useHardwareBack } from '@/hooks/common/useHardwareBack'
 import { useLifestyleForm } from '@/hooks/roommates/useLifestyleForm'
 import type { Schema } from '@/lib/api/types'
 
@@ -36,16 +36,11 @@ export function Questionnaire({ profile }: QuestionnaireProps): ReactElement {
   const isAnswerMissing = isChoiceStep && fieldNames.some((field) => field in form.formState.errors)
   const isLastStep = stepIndex === STEPS.length - 1
 
-  useFocusEffect(
-    useCallback(() => {
-      if (stepIndex === 0) return
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStepIndex(stepIndex - 1)
-        return true
-      })
-      return () => subscription.remove()
-    }, [stepIndex])
-  )
+  function showPreviousStep(): void {
+    setStepIndex(stepIndex - 1)
+  }
+
+  useHardwareBack(showPreviousStep, stepIndex > 0)
 
   async function showNextStep(): Promise<void> {
     if (await form.trigger(fieldNames)) setStepIndex(stepIndex + 1)
@@ -61,7 +56,7 @@ export function Questionnaire({ profile }: QuestionnaireProps): ReactElement {
             label={t('common:actions.back')}
             variant="secondary"
             className="min-w-24"
-            onPress={() => setStepIndex(stepIndex - 1)}
+            onPress={showPreviousStep}
           />
         )}
         <Button

@@ -7,7 +7,8 @@ export function formatCompactPesos(amountPhp: number): string {
   return wholeThousands < 1000 ? `₱${wholeThousands}k` : `₱${Math.round(thousands / 100) / 10}M`
 }
 
-/** "₱2.5k–₱8k", or one amount when both ends read the same. */
+/** "₱2.5k–8k", or one amount when both ends read the same. */
 export function formatCompactPesoRange(minPhp: number, maxPhp: number): string {
-  return [...new Set([minPhp, maxPhp].map(formatCompactPesos))].join('–')
+  const [min, max] = [formatCompactPesos(minPhp), formatCompactPesos(maxPhp)]
+  return min === max ? min : `${min}–${max.replace('₱', '')}`
 }

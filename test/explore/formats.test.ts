@@ -16,7 +16,7 @@ test.each([
   [{}, 'Any date or price'],
   [{ minPricePhp: 2500 }, '₱2.5k+'],
   [{ maxPricePhp: 8000 }, 'Up to ₱8k'],
-  [{ minPricePhp: 2500, maxPricePhp: 8000 }, '₱2.5k–₱8k'],
+  [{ minPricePhp: 2500, maxPricePhp: 8000 }, '₱2.5k–8k'],
   [{ minPricePhp: 8000, maxPricePhp: 8000 }, '₱8k'],
   [{ moveInDate: '2099-07-01', maxPricePhp: 8000 }, 'Jul 1, 2099 · Up to ₱8k']
 ])('the filters %j are summarized as "%s"', (filters, expected) => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { BackHandler } from 'react-native'
 
 import { LifestyleEditorScreen } from '@/app/roommates/LifestyleEditorScreen'
 import type { Schema } from '@/lib/api/types'
@@ -58,6 +59,17 @@ test('a budget is saved as an integer however it is typed', async () => {
   expect(getRequestBodies('put', '/me/lifestyle-profile')).toMatchObject([
     { budgetMin: 4500, budgetMax: 5000, smoking: false, cityCode: lifestyleProfile.cityCode }
   ])
+})
+
+test("Android's back button returns to the previous step", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener')
+  await renderEditor(lifestyleProfile)
+  await pressButton('Continue')
+  const [, handleBack] = addListener.mock.lastCall
+
+  act(() => void handleBack())
+
+  expect(screen.getByText('Your routine')).toBeOnTheScreen()
 })
 
 test('closing an edited profile asks first', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { BlockedUsersScreen } from '@/app/safety/BlockedUsersScreen'
 import { ReportQueueScreen } from '@/app/safety/ReportQueueScreen'
@@ -21,7 +21,7 @@ async function pressAndConfirm(name: string, sheetTitle: string) {
   fireEvent.press(await screen.findByRole('button', { name }))
   await screen.findByText(sheetTitle)
   const confirmButton = screen.getAllByRole('button', { name }).at(-1)
-  if (confirmButton) fireEvent.press(confirmButton)
+  await act(async () => fireEvent.press(confirmButton))
 }
 
 function renderQueue() {

@@ -79,7 +79,7 @@ export function ResultsMap({ viewSwitch }: ResultsMapProps): ReactElement {
               <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
             </View>
           )}
-          <View className="ml-auto rounded-[14px]" style={floatingShadow}>
+          <View className="ml-auto rounded-[14px] bg-white" style={floatingShadow}>
             {viewSwitch}
           </View>
         </View>

@@ -19,6 +19,7 @@ await connection.query(
      ('successor', 'Ramon Mendoza', NULL, '', 'active', NULL, NOW());
    INSERT INTO workspaces (id, name, owner_id, named_after_id, created_at) VALUES
      ('default', 'Cora Reyes', 'leaving', 'leaving', NOW()),
+     ('retyped', 'Cora Reyes', 'leaving', NULL, NOW()),
      ('renamed', 'Taft Rooms', 'leaving', NULL, NOW()),
      ('transferred', 'Former landlord', 'successor', 'erased', NOW()),
      ('ownerless', 'Former landlord', 'erased', NULL, NOW())`,
@@ -32,6 +33,7 @@ test.each([
   ['users', 'leaving', ''],
   ['users', 'successor', 'Ramon Mendoza'],
   ['workspaces', 'default', ''],
+  ['workspaces', 'retyped', ''],
   ['workspaces', 'renamed', 'Taft Rooms'],
   ['workspaces', 'transferred', 'Ramon Mendoza'],
   ['workspaces', 'ownerless', '']

@@ -31,6 +31,16 @@ test('a workspace that was never renamed follows its landlord’s name', async (
   expect(body.workspaces).toMatchObject([{ name: 'Cora Lim' }])
 })
 
+test("a workspace that was given its owner's name by hand follows it too", async () => {
+  const landlord = await createLandlord(server)
+  await landlord.api.patch(`/workspaces/${landlord.workspaceId}`, { name: landlord.name })
+  await landlord.api.post('/workspaces', { name: landlord.name })
+
+  const { body } = await landlord.api.patch('/me', { name: 'Cora Lim' })
+
+  expect(body.workspaces).toMatchObject([{ name: 'Cora Lim' }, { name: 'Cora Lim' }])
+})
+
 test('an added mobile number keeps the email', async () => {
   const user = await createUser(server)
 

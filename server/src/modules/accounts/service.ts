@@ -47,7 +47,7 @@ export function grantRole(context: Context, userId: string, role: UserRole): Pro
     await queries.updateUserRole(transaction.db, userId, role)
     if (role !== 'landlord') return
     if (!user.isLandlord || (await listMemberships(transaction, userId)).length === 0) {
-      await createWorkspace(transaction, userId, user.name, userId)
+      await createWorkspace(transaction, userId, user.name)
     }
   })
 }

@@ -9,19 +9,15 @@ export type MembershipRow = {
   isOwner: boolean
 }
 
+/** `named_after_id` is set when `name` is the owner's own. */
 export async function insertWorkspace(
   db: Database,
-  workspace: {
-    id: string
-    name: string
-    ownerId: string
-    namedAfterId: string | null
-    createdAt: Date
-  }
+  { id, name, ownerId, createdAt }: { id: string; name: string; ownerId: string; createdAt: Date }
 ): Promise<void> {
   await db.execute(
-    'INSERT INTO workspaces (id, name, owner_id, named_after_id, created_at) VALUES (?)',
-    [[workspace.id, workspace.name, workspace.ownerId, workspace.namedAfterId, workspace.createdAt]]
+    `INSERT INTO workspaces (id, name, owner_id, created_at, named_after_id)
+     VALUES (?, (SELECT id FROM users WHERE id = ? AND name = ?))`,
+    [[id, name, ownerId, createdAt], ownerId, name]
   )
 }
 

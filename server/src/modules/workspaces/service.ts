@@ -10,22 +10,17 @@ import {
 import * as queries from './queries.ts'
 
 /** Creates a solo workspace with `ownerId` as its admin, and returns its id. */
-export function createWorkspace(
-  context: Context,
-  ownerId: string,
-  name: string,
-  namedAfterId: string | null = null
-): Promise<string> {
+export function createWorkspace(context: Context, ownerId: string, name: string): Promise<string> {
   return runInTransaction(context, async ({ db, clock }) => {
     const id = createId()
     const createdAt = clock.now()
-    await queries.insertWorkspace(db, { id, name, ownerId, namedAfterId, createdAt })
+    await queries.insertWorkspace(db, { id, name, ownerId, createdAt })
     await queries.insertMember(db, { workspaceId: id, userId: ownerId, role: 'admin', createdAt })
     return id
   })
 }
 
-/** Copies the user's current name to those of their workspaces that were never renamed. */
+/** Copies the user's current name to their workspaces that are named after their owner. */
 export function syncDefaultWorkspaceNames({ db }: Context, ownerId: string): Promise<void> {
   return queries.updateDefaultWorkspaceNames(db, ownerId)
 }

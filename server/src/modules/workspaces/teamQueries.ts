@@ -53,7 +53,12 @@ export async function hasOwnedTeam(db: Database, userId: string): Promise<boolea
 }
 
 export async function updateWorkspaceName(db: Database, id: string, name: string): Promise<void> {
-  await db.execute('UPDATE workspaces SET name = ?, named_after_id = NULL WHERE id = ?', [name, id])
+  await db.execute(
+    `UPDATE workspaces w
+     SET w.name = ?, w.named_after_id = (SELECT id FROM users WHERE id = w.owner_id AND name = ?)
+     WHERE w.id = ?`,
+    [name, name, id]
+  )
 }
 
 export async function clearOwnedWorkspaceNames(db: Database, ownerId: string): Promise<void> {

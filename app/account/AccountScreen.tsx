@@ -3,9 +3,11 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
+import { AddRoleRows } from '@/components/account/AddRoleRows'
+import { HelpRow } from '@/components/account/HelpRow'
 import { IdStatusCard } from '@/components/account/IdStatusCard'
 import { ModeSwitch } from '@/components/account/ModeSwitch'
-import { ProfileHeader } from '@/components/account/ProfileHeader'
+import { ProfileCard } from '@/components/account/ProfileCard'
 import { Button } from '@/components/common/Button'
 import { CountBadge } from '@/components/common/CountBadge'
 import { ListRow } from '@/components/common/ListRow'
@@ -41,7 +43,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
     <Screen>
       <ScreenHeader title={t('common:account')} />
       <ScreenBody onRefresh={invalidateQueries}>
-        <ProfileHeader />
+        <ProfileCard />
         <ModeSwitch />
         <IdStatusCard />
         <View>
@@ -77,6 +79,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
               onPress={() => navigation.navigate('SavedListings')}
             />
           )}
+          {!workspace && <AddRoleRows />}
           {roles.includes('moderator') && (
             <ListRow
               icon="shield-half-outline"
@@ -89,6 +92,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
             title={t('settings.title')}
             onPress={() => navigation.navigate('Settings')}
           />
+          <HelpRow />
         </View>
         <Button
           label={t('signOut.confirm')}

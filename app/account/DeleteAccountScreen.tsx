@@ -87,12 +87,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
             />
           ))}
         </View>
-        <PasswordField
-          control={form.control}
-          name="currentPassword"
-          label={t('password.current')}
-          returnKeyType="done"
-        />
+        {!hasTeam && (
+          <PasswordField
+            control={form.control}
+            name="currentPassword"
+            label={t('password.current')}
+            returnKeyType="done"
+          />
+        )}
       </ScreenBody>
     </Screen>
   )

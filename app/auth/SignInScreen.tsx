@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
 import { AuthSwitchLink } from '@/components/auth/AuthSwitchLink'
+import { SuspensionNotice } from '@/components/auth/SuspensionNotice'
 import { Button } from '@/components/common/Button'
 import { IdentifierField } from '@/components/common/IdentifierField'
 import { Logo } from '@/components/common/Logo'
@@ -20,6 +21,7 @@ import { confirmAction } from '@/lib/feedback'
 import { existingPassword, identifierText } from '@/lib/formRules'
 import type { ScreenProps } from '@/lib/navigation/routes'
 import { useSessionStore } from '@/lib/stores/session'
+import { formatPhoneNumber } from '@/utils/phoneNumbers'
 
 const schema = z.object({ identifier: identifierText, password: existingPassword })
 
@@ -27,14 +29,17 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   const { t } = useTranslation('auth')
   const expiredUser = useSessionStore((state) => state.user)
   const { startSession } = useSessionActions()
-  const identifier = route.params?.identifier ?? expiredUser?.email ?? expiredUser?.phone ?? ''
+  const [isSuspended, setIsSuspended] = useState(false)
+  const identifier =
+    route.params?.identifier ?? expiredUser?.email ?? formatPhoneNumber(expiredUser?.phone ?? '')
   const form = useAppForm(schema, { identifier, password: '' })
   const signIn = useApiWrite('post', '/auth/sign-in', {
     form,
     onSuccess: startSession,
     onError: ({ code }, { body }) => {
+      setIsSuspended(code === 'account_suspended')
       if (code === 'deletion_pending') void offerToCancelDeletion(body)
-      return code === 'deletion_pending'
+      return code === 'deletion_pending' || code === 'account_suspended'
     }
   })
   const submit = form.handleSubmit((body) => signIn.run({ body }))
@@ -54,7 +59,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
       <ScreenBody>
         <Logo size={48} />
         <PageHeading title={t('signIn.title')} subtitle={t('signIn.subtitle')} />
-        {expiredUser && <Notice tone="info" message={t('signIn.sessionExpired')} />}
+        {isSuspended && <SuspensionNotice />}
+        {expiredUser && !isSuspended && <Notice tone="info" message={t('signIn.sessionExpired')} />}
         <IdentifierField
           control={form.control}
           name="identifier"

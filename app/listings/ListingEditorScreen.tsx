@@ -38,7 +38,7 @@ export function ListingEditorScreen({ route }: ScreenProps<'ListingEditor'>): Re
         }
       />
       {propertyId ? (
-        <QueryView query={{ ...query, data: hasSettled ? query.data : undefined }}>
+        <QueryView query={{ ...query, data: hasSettled ? query.data : undefined }} skeleton="form">
           {(property) => <ListingEditor workspaceId={property.workspaceId} property={property} />}
         </QueryView>
       ) : (

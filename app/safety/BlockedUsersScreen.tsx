@@ -34,6 +34,7 @@ export function BlockedUsersScreen(): ReactElement {
       <ScreenHeader title={t('blocked.title')} />
       <QueryList
         query={blockedUsers}
+        skeleton="people"
         getKey={({ id }) => id}
         header={
           blockedUsers.items.length > 0 ? (

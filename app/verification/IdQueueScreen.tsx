@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
+import { Avatar } from '@/components/common/Avatar'
 import { ListRow } from '@/components/common/ListRow'
 import { QueryList } from '@/components/common/QueryList'
 import { Screen } from '@/components/common/Screen'
@@ -18,11 +19,11 @@ export function IdQueueScreen({ navigation }: ScreenProps<'IdQueue'>): ReactElem
       <ScreenHeader title={t('queue.title')} />
       <QueryList
         query={submissions}
+        skeleton="people"
         getKey={({ id }) => id}
         renderItem={(submission) => (
           <ListRow
-            icon="id-card-outline"
-            tone="warning"
+            leading={<Avatar name={submission.userName} />}
             title={submission.userName}
             subtitle={t('queue.sent', { time: formatTimeAgo(submission.createdAt) })}
             onPress={() => navigation.navigate('IdReview', { submission })}

@@ -29,7 +29,7 @@ export function IdVerificationScreen({
 
   return (
     <Screen>
-      <ScreenHeader title={t('title')} />
+      <ScreenHeader title={t(idStatus === 'verified' ? 'status.verified.header' : 'title')} />
       {idStatus === 'none' || isResubmitting ? (
         <IdCaptureSteps isForApplication={Boolean(propertyId)} onSubmitted={handleSubmitted} />
       ) : (

@@ -4,6 +4,7 @@ import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
+import { AppText } from '@/components/common/AppText'
 import { Button } from '@/components/common/Button'
 import { EmptyState } from '@/components/common/EmptyState'
 import { FieldFrame } from '@/components/common/FieldFrame'
@@ -65,6 +66,7 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>):
       ) : (
         <ScreenBody
           footer={<Button label={t('invite.submit')} isBusy={invite.isPending} onPress={submit} />}>
+          <AppText color="muted">{t('invite.introduction', { name })}</AppText>
           <IdentifierField control={form.control} name="identifier" returnKeyType="done" />
           <Controller
             control={form.control}

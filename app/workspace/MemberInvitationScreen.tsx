@@ -39,6 +39,7 @@ export function MemberInvitationScreen({
       <ScreenHeader title={t('invitation.title')} leading="close" />
       <QueryView
         query={invitation}
+        skeleton="profile"
         unavailable={{ ...closedState, title: t('invitation.unknown') }}>
         {({ status, workspaceName, role }) =>
           status === 'pending' ? (
@@ -53,7 +54,7 @@ export function MemberInvitationScreen({
               <EmptyState
                 icon={WORKSPACE_ROLE_ICONS[role]}
                 title={t('invitation.join', { name: workspaceName })}
-                message={`${t('yourRole', { role: t(`roles.${role}.name`) })}\n${t(`roles.${role}.description`)}`}
+                message={t(`invitation.roles.${role}`)}
               />
             </ScreenBody>
           ) : (

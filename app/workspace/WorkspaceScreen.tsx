@@ -37,11 +37,12 @@ export function WorkspaceScreen({ navigation }: ScreenProps<'Workspace'>): React
       <ScreenHeader title={t('title')} />
       <QueryList
         query={members}
+        skeleton="detail"
         getKey={({ user }) => user.id}
         renderItem={(member) => <MemberRow member={member} />}
         empty={{ icon: 'people-outline', title: t('empty.title'), message: t('empty.message') }}
         header={
-          <View className="gap-4">
+          <View className="gap-4 pb-2">
             <WorkspaceCard />
             <WorkspaceLinks />
             {canManage && <PendingInvitations />}

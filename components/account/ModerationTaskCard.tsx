@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
@@ -20,7 +21,11 @@ export function ModerationTaskCard({ queue, ...row }: ModerationTaskCardProps): 
       <ListRow
         {...row}
         trailing={
-          itemCount > 0 ? <Badge label={t('moderation.waiting', { size })} tone="warning" /> : null
+          itemCount > 0 ? (
+            <View role="img" aria-label={t('moderation.waiting', { size })}>
+              <Badge label={size} tone="warning" />
+            </View>
+          ) : null
         }
       />
     </Card>

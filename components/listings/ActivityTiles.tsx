@@ -50,7 +50,7 @@ export function ActivityTiles({ occupancyPercent }: ActivityTilesProps): ReactEl
           role={onPress && 'button'}
           disabled={!onPress}
           onPress={onPress}
-          className="flex-1 rounded-control px-3 py-2.5 active:opacity-70"
+          className="flex-1 rounded-control py-2.5 pl-2.5 active:opacity-70"
           style={{ backgroundColor: colors[background] }}>
           <AppText variant="heading" color={foreground}>
             {value}

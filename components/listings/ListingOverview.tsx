@@ -7,10 +7,10 @@ import { AppText } from '@/components/common/AppText'
 import { Notice } from '@/components/common/Notice'
 import { Photo } from '@/components/common/Photo'
 import type { Schema } from '@/lib/api/types'
+import { formatMonthlyRent } from '@/lib/listings/format'
 import { listUnmetPropertyRequirements } from '@/lib/listings/requirements'
 import { joinDetails } from '@/lib/text'
 import { formatAddress } from '@/server/src/rules/addresses'
-import { formatPesos } from '@/server/src/rules/money'
 
 import { ListingStatusBadges } from './ListingStatusBadges'
 import { OccupancyBar } from './OccupancyBar'
@@ -25,22 +25,22 @@ const NOTICE_BY_STATUS = {
 type ListingOverviewProps = { property: Schema<'Property'> }
 
 export function ListingOverview({ property }: ListingOverviewProps): ReactElement {
-  const { t } = useTranslation(['listings', 'common'])
+  const { t } = useTranslation('listings')
   const { status, rejectReason, pricePhp, address, city } = property
-  const rent = pricePhp > 0 && `${formatPesos(pricePhp)}${t('common:perMonth')}`
+  const [coverUrl] = property.thumbnails
   const location = city ? formatAddress(address, city) : address
   const unmetRequirements = listUnmetPropertyRequirements(property)
 
   return (
     <>
-      <Photo url={property.thumbnails[0]} className="aspect-[2/1] rounded-photo" />
+      {coverUrl ? <Photo url={coverUrl} className="aspect-[2/1] rounded-photo" /> : null}
       <View className="gap-1.5">
         <ListingStatusBadges property={property} />
         <AppText role="heading" variant="heading">
           {property.title || t('untitled')}
         </AppText>
         <AppText variant="detail" color="muted">
-          {joinDetails([rent, location])}
+          {joinDetails([formatMonthlyRent(pricePhp), location])}
         </AppText>
         <OccupancyBar capacity={property.capacity} vacancyCount={property.vacancyCount} />
       </View>

@@ -28,19 +28,19 @@ export function ManageListingFooter({ property }: ManageListingFooterProps): Rea
   const isEditPrimary = !isAwaitingPublication(property)
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label={t('actions.edit')}
         icon="create-outline"
         variant={isEditPrimary ? 'primary' : 'secondary'}
-        className="flex-1"
+        className="min-w-[40%] grow"
         onPress={() => navigation.navigate('ListingEditor', { propertyId: property.id })}
       />
       {statusAction && (
         <Button
           {...statusAction}
           variant={isEditPrimary ? 'secondary' : 'primary'}
-          className="flex-1"
+          className="min-w-[40%] grow"
           isBusy={isChangingStatus}
         />
       )}

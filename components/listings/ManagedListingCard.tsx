@@ -8,8 +8,8 @@ import { IconButton } from '@/components/common/IconButton'
 import { Photo } from '@/components/common/Photo'
 import type { Schema } from '@/lib/api/types'
 import { formatTimeAgo } from '@/lib/dates'
+import { formatMonthlyRent } from '@/lib/listings/format'
 import { joinDetails } from '@/lib/text'
-import { formatPesos } from '@/server/src/rules/money'
 import { isApproved } from '@/server/src/rules/properties'
 
 import { ListingStatusBadges } from './ListingStatusBadges'
@@ -26,10 +26,9 @@ export function ManagedListingCard({
   onPress,
   onMenuPress
 }: ManagedListingCardProps): ReactElement {
-  const { t } = useTranslation(['listings', 'common', 'explore'])
+  const { t } = useTranslation(['listings', 'explore'])
   const { status, submittedAt, rejectReason, unmetRequirements, pricePhp } = property
   const title = property.title || t('untitled')
-  const rent = pricePhp > 0 && `${formatPesos(pricePhp)}${t('common:perMonth')}`
 
   function getProgressText(): string {
     if (submittedAt) return t('manager.sent', { time: formatTimeAgo(submittedAt) })
@@ -42,7 +41,7 @@ export function ManagedListingCard({
       <Pressable
         role="button"
         onPress={() => onPress()}
-        className="flex-row items-center gap-3 rounded-card border border-border p-3 active:opacity-70">
+        className="flex-row items-start gap-3 rounded-card border border-border p-3 active:opacity-70">
         <Photo url={property.photoUrl} className="aspect-square w-[28%] rounded-control" />
         <View className="flex-1 gap-0.5">
           <View className="mb-0.5 pr-8">
@@ -52,7 +51,7 @@ export function ManagedListingCard({
             {title}
           </AppText>
           <AppText variant="detail" color="muted">
-            {joinDetails([rent, t(`explore:types.${property.type}`)])}
+            {joinDetails([formatMonthlyRent(pricePhp), t(`explore:types.${property.type}`)])}
           </AppText>
           {isApproved(status) ? (
             <OccupancyBar capacity={property.capacity} vacancyCount={property.vacancyCount} />

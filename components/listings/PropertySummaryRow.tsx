@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { ListRow, type ListRowProps } from '@/components/common/ListRow'
 import { Photo } from '@/components/common/Photo'
 import type { Schema } from '@/lib/api/types'
-import { formatPesos } from '@/server/src/rules/money'
+import { formatMonthlyRent } from '@/lib/listings/format'
 
 type PropertySummaryRowProps = Pick<ListRowProps, 'subtitle' | 'trailing' | 'onPress'> & {
   property: Schema<'PropertySummary'>
@@ -17,13 +17,13 @@ export function PropertySummaryRow({
   subtitle,
   ...row
 }: PropertySummaryRowProps): ReactElement {
-  const { t } = useTranslation(['listings', 'common'])
+  const { t } = useTranslation('listings')
   return (
     <ListRow
       {...row}
       leading={<Photo url={property.photoUrl} className="h-14 w-14 rounded-[14px]" />}
       title={property.title || t('untitled')}
-      subtitle={subtitle ?? `${formatPesos(property.pricePhp)}${t('common:perMonth')}`}
+      subtitle={subtitle ?? formatMonthlyRent(property.pricePhp)}
     />
   )
 }

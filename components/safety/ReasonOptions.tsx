@@ -23,7 +23,7 @@ export function ReasonOptions({ value, onChange }: ReasonOptionsProps): ReactEle
             playSelectionHaptic()
             onChange(reason)
           }}
-          className="min-h-[52px] flex-row items-center gap-3 border-b border-border active:opacity-70">
+          className="min-h-[52px] flex-row items-center gap-3 border-b border-border py-2 active:opacity-70">
           <AppText variant={reason === value ? 'bodyBold' : 'body'} className="flex-1">
             {t(`reasons.${reason}`)}
           </AppText>

@@ -32,6 +32,7 @@ export function SuspensionList(): ReactElement {
   return (
     <QueryList
       query={suspensions}
+      skeleton="people"
       getKey={({ id }) => id}
       empty={{
         icon: 'shield-checkmark-outline',

@@ -22,18 +22,18 @@ export function DecisionButtons({
   const { t } = useTranslation('verification')
   const [isRejecting, setIsRejecting] = useState(false)
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label={t('decision.reject')}
         variant="dangerSoft"
-        className="flex-1"
+        className="min-w-[40%] grow"
         isDisabled={isPending}
         onPress={() => setIsRejecting(true)}
       />
       <Button
         label={t('decision.approve')}
         icon="checkmark"
-        className="flex-1"
+        className="min-w-[40%] grow"
         isBusy={isPending}
         onPress={() => onDecide({ approved: true })}
       />

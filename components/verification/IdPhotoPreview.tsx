@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { Badge } from '@/components/common/Badge'
+import { Icon } from '@/components/common/Icon'
 import { IconButton } from '@/components/common/IconButton'
 import { Photo } from '@/components/common/Photo'
 import { Sheet } from '@/components/common/Sheet'
@@ -25,8 +25,8 @@ export function IdPhotoPreview({ kind, url, onRetake }: IdPhotoPreviewProps): Re
         onPress={() => setIsEnlarged(true)}
         className="flex-1 active:opacity-70">
         <Photo url={url} label={name} isPrivate contentFit="contain" className="flex-1" />
-        <View className="absolute bottom-3 right-3">
-          <Badge label={name} icon="expand" isOnPhoto />
+        <View className="absolute bottom-2 right-2 rounded-full bg-white p-1.5">
+          <Icon name="expand" size={16} />
         </View>
       </Pressable>
       {onRetake && (
@@ -34,7 +34,7 @@ export function IdPhotoPreview({ kind, url, onRetake }: IdPhotoPreviewProps): Re
           icon="camera-reverse-outline"
           label={t('retakePhoto', { name })}
           variant="floating"
-          className="absolute right-3 top-3"
+          className="absolute right-2 top-2"
           onPress={onRetake}
         />
       )}

@@ -10,6 +10,8 @@ import { Notice } from '@/components/common/Notice'
 import { ScreenBody } from '@/components/common/ScreenBody'
 import { invalidateQueries } from '@/lib/api/queryClient'
 
+import { BadgePreview } from './BadgePreview'
+
 const APPEARANCE_BY_STATUS = {
   pending: { icon: 'time', tone: 'warning' },
   verified: { icon: 'shield-checkmark', tone: 'success' },
@@ -54,6 +56,7 @@ export function IdStatusView({
             {t(`status.${status}.message`)}
           </AppText>
         </View>
+        {status === 'verified' && <BadgePreview />}
         {rejectReason ? (
           <Notice
             tone="danger"

@@ -8,8 +8,7 @@ import { ListRow } from '@/components/common/ListRow'
 import { Notice } from '@/components/common/Notice'
 import { Sheet } from '@/components/common/Sheet'
 import { useWorkspace } from '@/hooks/account/useCurrentUser'
-import { useApiQuery } from '@/hooks/common/useApiQuery'
-import { useDevice } from '@/lib/device/DeviceServices'
+import { useOperatorContact } from '@/hooks/account/useOperatorContact'
 
 const BENEFITS = [
   { key: 'members', icon: 'people-outline' },
@@ -22,9 +21,7 @@ type EnterprisePromptProps = { onClose: () => void }
 export function EnterprisePrompt({ onClose }: EnterprisePromptProps): ReactElement {
   const { t } = useTranslation('workspace')
   const { id } = useWorkspace()
-  const { openUrl } = useDevice()
-  const operator = useApiQuery('/operator', {}).data
-  const subject = encodeURIComponent(t('enterprise.emailSubject', { id }))
+  const operator = useOperatorContact()
 
   return (
     <Sheet
@@ -36,7 +33,7 @@ export function EnterprisePrompt({ onClose }: EnterprisePromptProps): ReactEleme
           <Button
             label={t('enterprise.contact')}
             icon="mail-outline"
-            onPress={() => openUrl(`mailto:${operator.email}?subject=${subject}`)}
+            onPress={() => operator.composeEmail(t('enterprise.emailSubject', { id }))}
           />
         )
       }>

@@ -44,13 +44,13 @@ export function WorkspaceCard(): ReactElement {
       <AppText variant="heading" color="white">
         {workspace.name}
       </AppText>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('switch')}
           icon="swap-horizontal"
           variant="onDark"
           size="small"
-          className="flex-1"
+          className="grow"
           onPress={openSwitcher}
         />
         {canManage && (
@@ -59,7 +59,7 @@ export function WorkspaceCard(): ReactElement {
             icon="pencil"
             variant="onDark"
             size="small"
-            className="flex-1"
+            className="grow"
             onPress={() => setOpenSheet('rename')}
           />
         )}

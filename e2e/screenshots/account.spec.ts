@@ -1,3 +1,4 @@
+import { setIdStatus } from '../../server/src/modules/accounts/service.ts'
 import { createLease } from '../../server/test/support/leases.ts'
 import { createProperty } from '../../server/test/support/properties.ts'
 import {
@@ -7,11 +8,14 @@ import {
   createUser,
   TEST_PASSWORD
 } from '../../server/test/support/users.ts'
+import { setSampleEmail } from '../support/sampleEmail.ts'
 import { test } from '../support/test.ts'
 
 test('account', async ({ app, server, t }) => {
+  const user = await setSampleEmail(await createUser(server))
   for (const idStatus of ['none', 'pending', 'rejected']) {
-    await app.open({ user: await createUser(server, { idStatus }), link: '/account' })
+    await setIdStatus(server.context, user.id, idStatus)
+    await app.open({ user, link: '/account' })
     await app.expectText(t(`account:idStatus.${idStatus}.title`))
     await app.capture(`account/id-${idStatus}`)
   }
@@ -20,7 +24,7 @@ test('account', async ({ app, server, t }) => {
 
   const { workspaceId } = await createLandlord(server)
   await app.open({
-    user: await createMember(server, workspaceId, 'admin'),
+    user: await setSampleEmail(await createMember(server, workspaceId, 'admin')),
     mode: 'managing',
     link: '/account'
   })
@@ -33,7 +37,7 @@ test('account', async ({ app, server, t }) => {
 })
 
 test('settings', async ({ app, page, server, t }) => {
-  const user = await createUser(server)
+  const user = await setSampleEmail(await createUser(server))
   await createLease(server, (await createProperty(server, await createLandlord(server))).id, user)
   await app.open({ user, link: '/settings' })
   await app.expectText(t('account:settings.signIn'))

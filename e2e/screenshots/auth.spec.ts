@@ -1,5 +1,6 @@
 import { setUserStatus } from '../../server/src/modules/accounts/service.ts'
 import { createUser, TEST_PASSWORD } from '../../server/test/support/users.ts'
+import { setSampleEmail } from '../support/sampleEmail.ts'
 import { test } from '../support/test.ts'
 
 test('welcome and sign-up', async ({ app, t }) => {
@@ -50,7 +51,7 @@ for (const [status, messageKey] of [
   ['deleting', 'auth:cancelDeletion.title']
 ] as const) {
   test(`signing in again to an account that is ${status}`, async ({ app, server, t }) => {
-    const user = await createUser(server)
+    const user = await setSampleEmail(await createUser(server))
     await app.open({ user })
     await app.expectText(t('tabs.Explore'))
     await setUserStatus(server.context, user.id, status)

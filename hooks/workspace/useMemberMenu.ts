@@ -11,9 +11,15 @@ import { WORKSPACE_ROLES } from '@/server/src/rules/workspaces'
 export function useMemberMenu(): (member: Schema<'Member'>) => void {
   const { t } = useTranslation('workspace')
   const { id, isOwner } = useWorkspace()
-  const changeRole = useApiWrite('patch', '/workspaces/{id}/members/{userId}')
-  const removeMember = useApiWrite('delete', '/workspaces/{id}/members/{userId}')
-  const transferOwnership = useApiWrite('put', '/workspaces/{id}/owner')
+  const changeRole = useApiWrite('patch', '/workspaces/{id}/members/{userId}', {
+    successMessage: t('roleChanged')
+  })
+  const removeMember = useApiWrite('delete', '/workspaces/{id}/members/{userId}', {
+    successMessage: t('remove.done')
+  })
+  const transferOwnership = useApiWrite('put', '/workspaces/{id}/owner', {
+    successMessage: t('transfer.done')
+  })
 
   function confirmChange(change: 'remove' | 'transfer', name: string): Promise<boolean> {
     return confirmAction({

@@ -61,6 +61,16 @@ h2 {
 a {
   color: inherit;
 }
+ul,
+ol {
+  padding-left: 22px;
+}
+li + li {
+  margin-top: 6px;
+}
+.card ol {
+  margin: 0;
+}
 .muted {
   color: var(--muted);
 }

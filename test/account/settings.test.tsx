@@ -8,6 +8,7 @@ import { SettingsScreen } from '@/app/account/SettingsScreen'
 
 import { getRequestBodies, mockApi } from '../support/mockApi'
 import { renderScreen } from '../support/renderScreen'
+import { landlord } from '../support/users'
 
 test('the data export is downloaded with the session token', async () => {
   const { device } = await renderScreen(SettingsScreen)
@@ -56,6 +57,18 @@ test('a new number is sent with the current password', async () => {
   )
 })
 
+test.each([
+  ['email', 'Email', '0917 555 0142', 'Enter a valid email'],
+  ['phone', 'Mobile number', 'bea@example.com', 'Enter a Philippine mobile number']
+])('the %s form refuses the other kind of identifier', async (kind, label, text, message) => {
+  await renderScreen(ChangeIdentifierScreen, { params: { kind } })
+
+  fireEvent.changeText(screen.getByLabelText(label), text)
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }))
+
+  expect(await screen.findByText(message)).toBeOnTheScreen()
+})
+
 test('a wrong current password shows under its field', async () => {
   const code = 'wrong_password'
   mockApi.onPut('/me/password').reply(400, { code, fieldCodes: { currentPassword: code } })
@@ -74,4 +87,13 @@ test('deletion warns a user with an active lease', async () => {
   await renderScreen(DeleteAccountScreen)
 
   expect(await screen.findByText(/You have an active lease/)).toBeOnTheScreen()
+})
+
+test("deletion leads a team's owner to the workspace", async () => {
+  mockApi.onGet('/me/deletion-impact').reply(200, { hasActiveLease: false, hasTeam: true })
+  const { onNavigate } = await renderScreen(DeleteAccountScreen, { user: landlord })
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open Workspace' }))
+
+  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'Workspace' }))
 })

@@ -52,3 +52,12 @@ test('a pending deletion can be cancelled', async () => {
     expect(getRequestBodies('post', '/auth/sign-in')[1]).toMatchObject({ cancelDeletion: true })
   )
 })
+
+test('a suspended user is offered an appeal', async () => {
+  mockApi.onGet('/operator').reply(200, { email: 'help@pugad.test' })
+  mockApi.onPost('/auth/sign-in').reply(403, { code: 'account_suspended' })
+
+  submitCredentials()
+
+  expect(await screen.findByRole('button', { name: 'Appeal' })).toBeOnTheScreen()
+})

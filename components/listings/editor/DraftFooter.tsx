@@ -1,12 +1,14 @@
-import { useEffect, type ReactElement } from 'react'
-import { BackHandler, View } from 'react-native'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
-import { useIsScreenFocused } from '@/hooks/common/useIsScreenFocused'
+import { useHardwareBack } from '@/hooks/common/useHardwareBack'
 import type { ListingEditorState } from '@/hooks/listings/useListingEditor'
 import { EDITOR_STEPS } from '@/lib/listings/steps'
+
+const [, ...FOLLOWING_STEPS] = EDITOR_STEPS
 
 type DraftFooterProps = { editor: ListingEditorState }
 
@@ -15,17 +17,8 @@ export function DraftFooter({ editor }: DraftFooterProps): ReactElement {
   const { step, showStep, advanceTo, submit, pendingIntent } = editor
   const stepIndex = EDITOR_STEPS.indexOf(step)
   const previousStep = EDITOR_STEPS[stepIndex - 1]
-  const nextStep = EDITOR_STEPS[stepIndex + 1]
-  const isFocused = useIsScreenFocused()
-
-  useEffect(() => {
-    if (!previousStep || !isFocused) return
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      showStep(previousStep)
-      return true
-    })
-    return () => subscription.remove()
-  }, [isFocused, previousStep, showStep])
+  const nextStep = FOLLOWING_STEPS[stepIndex]
+  useHardwareBack(() => previousStep && showStep(previousStep), previousStep !== undefined)
 
   return (
     <>

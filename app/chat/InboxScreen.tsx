@@ -8,6 +8,7 @@ import { QueryList } from '@/components/common/QueryList'
 import { Screen } from '@/components/common/Screen'
 import { SegmentedControl } from '@/components/common/SegmentedControl'
 import { TabHeader } from '@/components/common/TabHeader'
+import { NotificationsButton } from '@/components/notifications/NotificationsButton'
 import { useInboxCounts, useInboxWorkspaceId } from '@/hooks/chat/useInboxCounts'
 import { useApiList } from '@/hooks/common/useApiQuery'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
@@ -51,7 +52,9 @@ export function InboxScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader title={t('common:tabs.Inbox')} />
+      <TabHeader title={t('common:tabs.Inbox')}>
+        <NotificationsButton />
+      </TabHeader>
       {workspaceId ? (
         <SegmentedControl
           options={filterOptions}

@@ -52,17 +52,20 @@ export function Composer({ conversation: { id, side, workspaceId } }: ComposerPr
         </AppText>
       )}
       <View className="flex-row items-end gap-2 px-5 pt-0.5">
-        <TextInput
-          ref={input}
-          aria-label={t('composer.label')}
-          placeholder={t('composer.label')}
-          placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          multiline
-          value={draft}
-          onChangeText={(text) => saveMessageDraft(id, text)}
-          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-photo bg-surface px-4 py-3 font-medium text-[15px] text-primary"
-        />
+        <View className="min-w-0 flex-1 rounded-photo bg-surface py-1.5">
+          <TextInput
+            ref={input}
+            aria-label={t('composer.label')}
+            placeholder={t('composer.label')}
+            placeholderTextColor={colors.muted}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            multiline
+            value={draft}
+            onChangeText={(text) => saveMessageDraft(id, text)}
+            className="max-h-28 min-h-8 px-4 py-1.5 font-medium text-[15px] text-primary"
+            hitSlop={6}
+          />
+        </View>
         <IconButton
           icon="arrow-up"
           label={t('composer.send')}

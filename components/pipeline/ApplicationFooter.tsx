@@ -36,6 +36,13 @@ export function ApplicationFooter({ application }: ApplicationFooterProps): Reac
           onPress={() => navigation.navigate('Lease', { leaseId: lease.id })}
         />
       )}
+      {!lease && stage === 'declined' && (
+        <Button
+          label={t('application.keepLooking')}
+          className="shrink grow-[2]"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Explore' })}
+        />
+      )}
       {!lease && !moveInDate && canWithdraw(stage) && (
         <Button
           label={t('apply.title')}

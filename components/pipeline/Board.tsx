@@ -39,6 +39,7 @@ export function Board({ board, fallbackCounts }: BoardProps): ReactElement {
   const bottomInset = useBottomInset()
   const [cardToAssign, setCardToAssign] = useState<Card>()
   const scrollViewRef = useRef<ScrollView>(null)
+  const hasOpened = useRef(false)
   const scroll = useBoardScroll(scrollViewRef)
   const { layout, activeIndex, scrollToColumn } = scroll
 
@@ -57,6 +58,12 @@ export function Board({ board, fallbackCounts }: BoardProps): ReactElement {
     void moveCard(card, stage)
   })
   const { draggedCard, hoveredStage } = drag
+
+  function showFirstCardOnce(): void {
+    if (hasOpened.current) return
+    hasOpened.current = true
+    scrollToColumn(STAGES.findIndex((stage) => isOpenStage(stage) && counts[stage] > 0))
+  }
 
   function getDropState(stage: Stage): DropState {
     if (!draggedCard || stage === draggedCard.stage) return 'idle'
@@ -92,6 +99,7 @@ export function Board({ board, fallbackCounts }: BoardProps): ReactElement {
         removeClippedSubviews={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
+        onContentSizeChange={showFirstCardOnce}
         onScroll={scroll.handleScroll}
         className="flex-1"
         contentContainerStyle={{

@@ -61,7 +61,7 @@ export function StaffSlotCard({
         )}
       </View>
       {booked > 0 && (
-        <View className="mt-2.5 border-t border-border">
+        <View className="-mb-2 mt-2.5 border-t border-border">
           {attendees.map(({ inquiryId, renter }) => (
             <ListRow
               key={inquiryId}

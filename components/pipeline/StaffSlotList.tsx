@@ -52,10 +52,13 @@ export function StaffSlotList({
   }
 
   async function confirmCancellation({ id, startsAt, booked }: Slot): Promise<void> {
+    const time = formatDateTime(startsAt)
     const isConfirmed = await confirmAction({
-      title: t('slots.cancelTitle', { time: formatDateTime(startsAt) }),
+      title: t('slots.cancelTitle'),
       message:
-        booked > 0 ? t('slots.cancelMessage', { count: booked }) : t('slots.cancelEmptyMessage'),
+        booked > 0
+          ? t('slots.cancelMessage', { count: booked, time })
+          : t('slots.cancelEmptyMessage', { time }),
       confirmLabel: t('slots.cancel'),
       isDestructive: true
     })

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/common/Card'
 import type { Schema } from '@/lib/api/types'
 import { formatShortDate } from '@/lib/dates'
+import type { Stage } from '@/server/src/rules/pipeline'
 import { buildTimeline } from '@/utils/timeline'
 
 import { TimelineRow } from './TimelineRow'
@@ -13,10 +14,16 @@ type StageTimelineProps = { application: Schema<'Application'> }
 
 export function StageTimeline({ application }: StageTimelineProps): ReactElement {
   const { t } = useTranslation('pipeline')
-  const { stage: currentStage, history, isWithdrawn, lease } = application
+  const { stage: currentStage, history, isWithdrawn, lease, viewingAt } = application
   const steps = buildTimeline(currentStage, history)
   const hintKey = lease?.isSigned === false ? 'leaseReady' : currentStage
   const hint = t(`application.hints.${isWithdrawn ? 'withdrawn' : hintKey}`)
+
+  function getTitle(stage: Stage): string {
+    if (stage === 'declined' && isWithdrawn) return t('withdrawn')
+    if (stage === 'viewing' && viewingAt) return t('application.viewingBooked')
+    return t(`application.steps.${stage}`)
+  }
 
   return (
     <Card>
@@ -24,9 +31,7 @@ export function StageTimeline({ application }: StageTimelineProps): ReactElement
         <TimelineRow
           key={stage}
           marker={stage === 'declined' ? 'stopped' : status}
-          title={
-            stage === 'declined' && isWithdrawn ? t('withdrawn') : t(`application.steps.${stage}`)
-          }
+          title={getTitle(stage)}
           detail={status === 'current' ? hint : undefined}
           time={reachedAt && formatShortDate(reachedAt)}
           isLast={index === steps.length - 1}

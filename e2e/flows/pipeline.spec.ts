@@ -78,6 +78,16 @@ test('a drag to the next column moves the card', async ({ app, page, server }) =
   expect((await getInquiryRecord(server.context, id)).stage).toBe('viewing')
 })
 
+test('the board opens on the first column that has a card', async ({ app, page, server }) => {
+  const { admin, propertyId } = await createTeam(server)
+  await createInquiry(server, propertyId, await createUser(server), { stage: 'screened' })
+  await app.open({ user: admin, mode: 'managing' })
+
+  await app.press('Pipeline')
+
+  await expect(getColumn(page, 'Screened').getByText('Bea Santos')).toBeInViewport({ ratio: 1 })
+})
+
 test('a column loads its next page when scrolled', async ({ app, page, server }) => {
   const { admin, propertyId } = await createTeam(server)
   for (let index = 0; index < 25; index++) {

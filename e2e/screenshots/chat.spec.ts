@@ -70,7 +70,12 @@ test('a new thread, its cautions and blocking', async ({ app, server, t }) => {
 
 test('sending, offline and failed messages', async ({ app, page, server, t }) => {
   const { renter, landlord, conversationId } = await createListingChat(server)
-  await createMessage(server, renter, conversationId, `https://example.com/${'long'.repeat(20)}`)
+  await createMessage(
+    server,
+    renter,
+    conversationId,
+    'Ito po ba yun? https://example.com/maps/place/DapitanStreetSampalocManila?zoom=17'
+  )
   const { id } = await createMessage(server, landlord, conversationId, 'Removed by a moderator')
   await removeMessage(server.context, id)
   let isSocketRefused = true

@@ -1,6 +1,7 @@
 import { addDays, toManilaDate } from '../../server/src/rules/calendar.ts'
 import { createInquiry } from '../../server/test/support/inquiries.ts'
 import { DEFAULT_LEASE_TERMS } from '../../server/test/support/leases.ts'
+import { createProperty } from '../../server/test/support/properties.ts'
 import { createTeam } from '../../server/test/support/team.ts'
 import { createUser } from '../../server/test/support/users.ts'
 import { createSlot } from '../../server/test/support/viewings.ts'
@@ -167,9 +168,11 @@ test('booking and applying', async ({ app, page, server, t }) => {
 
 test('applications in My Rentals', async ({ app, server, t }) => {
   const renter = await createUser(server)
-  for (const stage of ['inquiry', 'approved'] as const) {
-    await createInquiry(server, (await createTeam(server)).propertyId, renter, { stage })
-  }
+  const { admin, propertyId } = await createTeam(server)
+  const studio = await createProperty(server, admin, { title: 'Studio across Ateneo Gate 3' })
+  await createInquiry(server, propertyId, renter, { stage: 'approved' })
+  const slot = await createSlot(server, admin, studio.id)
+  await renter.api.post(`/viewing-slots/${slot.id}/bookings`).expect(200)
   await app.open({ user: renter })
   await app.press(t('tabs.MyRentals'))
   await app.expectText(t('pipeline:applications.sectionTitle'))

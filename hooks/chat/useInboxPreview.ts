@@ -22,7 +22,7 @@ export function useInboxPreview(item: Schema<'InboxItem'>): { text: string; hasF
     if (!item.lastMessage) return t('preview.none')
     const { body: text, isRemoved, senderId, senderType } = item.lastMessage
     if (isRemoved) return t('message.removed')
-    if (senderType === 'assistant') return t('preview.assistant', { text })
+    if (senderType === 'assistant') return item.flaggedQuestion || t('preview.assistant', { text })
     return senderId === user.id ? t('preview.own', { text }) : text
   }
 

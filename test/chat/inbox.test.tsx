@@ -37,6 +37,7 @@ function createItem(
     lastMessage: createMessage(day),
     unreadCount: 0,
     isFlagged: false,
+    flaggedQuestion: null,
     updatedAt: `2025-03-0${day}T02:00:00.000Z`,
     ...overrides
   }
@@ -60,6 +61,16 @@ test('the user\'s own last message starts with "You"', async () => {
   await renderScreen(InboxScreen)
 
   expect(await screen.findByText('You: Salamat!')).toBeVisible()
+})
+
+test("a flagged row shows the question in place of the assistant's reply", async () => {
+  const lastMessage = createMessage(2, { senderType: 'assistant' })
+  const item = createItem(1, { lastMessage, isFlagged: true, flaggedQuestion: 'May gym ba?' })
+  mockApi.onGet('/conversations').reply(200, createPage([item]))
+
+  await renderScreen(InboxScreen, { user: landlord })
+
+  expect(await screen.findByText('May gym ba?')).toBeVisible()
 })
 
 test('an erased user is shown as deleted', async () => {

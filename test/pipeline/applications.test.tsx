@@ -26,8 +26,9 @@ async function submitWithDate() {
 
 async function renderApplication(overrides: Partial<Schema<'Application'>> = {}) {
   mockApi.onGet('/applications/inquiry-1').reply(200, { ...application, ...overrides })
-  await renderScreen(ApplicationScreen, { params: { inquiryId: 'inquiry-1' } })
+  const rendered = await renderScreen(ApplicationScreen, { params: { inquiryId: 'inquiry-1' } })
   await screen.findByText('Progress')
+  return rendered
 }
 
 test('Apply sends the answers', async () => {
@@ -74,6 +75,14 @@ test('an unsigned lease is offered for review', async () => {
   await renderApplication({ stage: 'approved', lease: { id: 'lease-1', isSigned: false } })
 
   expect(screen.getByRole('button', { name: 'Review lease' })).toBeOnTheScreen()
+})
+
+test('a declined application leads back to Explore', async () => {
+  const { onNavigate } = await renderApplication({ stage: 'declined' })
+
+  fireEvent.press(screen.getByRole('button', { name: 'Keep looking' }))
+
+  expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'Tabs', params: { screen: 'Explore' } }])
 })
 
 test('Withdraw is not offered once the lease is signed', async () => {

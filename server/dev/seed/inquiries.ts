@@ -6,7 +6,7 @@ import { assignInquiry, moveInquiry, saveNotes } from '../../src/modules/inquiri
 import { getPropertyRecord } from '../../src/modules/properties/access.ts'
 import { bookSlot } from '../../src/modules/viewings/bookings.ts'
 import { createSlots } from '../../src/modules/viewings/slots.ts'
-import { addDays, HOUR_MS, toInstant, toManilaDate } from '../../src/rules/calendar.ts'
+import { addDays, MINUTE_MS, toInstant, toManilaDate } from '../../src/rules/calendar.ts'
 import { isStageBefore, STAGES, type Stage } from '../../src/rules/pipeline.ts'
 import type { SeedContext } from './seedContext.ts'
 
@@ -34,11 +34,11 @@ async function seedSlots(context: Context, manager: User): Promise<SampleListing
   )
   const today = toManilaDate(context.clock.now())
   const listings: SampleListing[] = []
-  for (const { id } of properties) {
+  for (const [listingIndex, { id }] of properties.entries()) {
     for (const [index, { dayOffset, time, capacity }] of WEEKLY_SLOTS.entries()) {
       const startsAt = toInstant(addDays(today, dayOffset), time)
       const slot = await createSlots(context, manager.id, id, { startsAt, capacity, weekCount: 3 })
-      if (index === 0) listings.push({ id, slotId: slot.id })
+      if (index === listingIndex % 2) listings.push({ id, slotId: slot.id })
     }
   }
   return listings
@@ -54,17 +54,21 @@ async function seedInquiry(
 ): Promise<void> {
   if (!renter) return
   const now = context.clock.now()
-  const getPastContext = (hourCount: number): Context => ({
-    ...context,
-    clock: { now: () => new Date(now.getTime() - (hourCount + index) * HOUR_MS) }
-  })
+  // During office hours on an earlier day, and at another time for each sample.
+  const getPastContext = (dayCount: number, time: string): Context => {
+    const instant = toInstant(addDays(toManilaDate(now), -dayCount), time)
+    return {
+      ...context,
+      clock: { now: () => new Date(instant.getTime() - index * 17 * MINUTE_MS) }
+    }
+  }
   const property = await getPropertyRecord(context, listing.id)
-  const { id } = await openInquiry(getPastContext(50), property, renter.id, 'inquiry')
-  if (assignee) await assignInquiry(getPastContext(49), manager.id, id, assignee.id)
-  if (stage === 'viewing') await bookSlot(getPastContext(5), renter.id, listing.slotId)
+  const { id } = await openInquiry(getPastContext(3, '19:40'), property, renter.id, 'inquiry')
+  if (assignee) await assignInquiry(getPastContext(2, '11:30'), manager.id, id, assignee.id)
+  if (stage === 'viewing') await bookSlot(getPastContext(1, '15:10'), renter.id, listing.slotId)
   if (isStageBefore(stage, 'applied')) return
 
-  await submitApplication(getPastContext(26), renter.id, listing.id, {
+  await submitApplication(getPastContext(2, '20:25'), renter.id, listing.id, {
     moveInDate: addDays(toManilaDate(now), 14 + index * 3),
     months: index % 2 === 0 ? 12 : 6,
     occupants: 1,
@@ -74,11 +78,14 @@ async function seedInquiry(
     stage === 'declined'
       ? [stage]
       : STAGES.slice(STAGES.indexOf('screened'), STAGES.indexOf(stage) + 1)
-  for (const toStage of staffStages) {
-    await moveInquiry(getPastContext(2), manager.id, id, { stage: toStage })
+  for (const [moveIndex, toStage] of staffStages.entries()) {
+    await moveInquiry(getPastContext(1, `${12 + moveIndex * 4}:05`), manager.id, id, {
+      stage: toStage
+    })
   }
   if (staffStages.includes('screened')) {
-    const notes = 'Called her previous landlord: always paid on time. Prefers a lower bunk.'
+    const notes =
+      'Called her previous landlord: always paid on time. Can pay the deposit this week.'
     await saveNotes(context, manager.id, id, { notes })
   }
 }

@@ -52,6 +52,16 @@ test('the flagged filter lists only flagged conversations', async () => {
   expect(body.items).toMatchObject([{ id: conversationId, isFlagged: true }])
 })
 
+test("the staff's inbox quotes the unanswered question", async () => {
+  const { landlord, conversationId, flag } = await createQuestion()
+  await postAutomatedMessage(server.context, conversationId, reply)
+  await flag()
+
+  const { body } = await landlord.api.get('/conversations', { workspaceId: landlord.workspaceId })
+
+  expect(body.items).toMatchObject([{ flaggedQuestion: question }])
+})
+
 test('a staff reply clears the flag', async () => {
   const { landlord, conversationId, flag, getFlag } = await createQuestion()
   await flag()

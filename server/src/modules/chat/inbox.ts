@@ -29,6 +29,7 @@ function toInboxItem(context: Context, row: queries.InboxRow): InboxItem {
     lastMessage: senderType && { sequence, senderType, senderId, body: body ?? '', isRemoved },
     unreadCount: row.unreadCount,
     isFlagged: row.isFlagged,
+    flaggedQuestion: row.flaggedQuestion,
     updatedAt: row.updatedAt
   }
 }

@@ -22,6 +22,7 @@ export type InboxRow = {
   isRemoved: boolean
   unreadCount: number
   isFlagged: boolean
+  flaggedQuestion: string | null
   updatedAt: Date
 }
 
@@ -35,6 +36,7 @@ function buildPageQuery(side: ConversationSide, condition: string): string {
       ${isFirstSide ? 'c.second_user_id' : 'c.first_user_id'} AS counterpart_user_id,
       ${isFirstSide ? 'c.workspace_id' : 'NULL'} AS counterpart_workspace_id,
       ${isFirstSide ? 'FALSE' : 'c.is_flagged'} AS is_flagged,
+      ${isFirstSide ? 'NULL' : 'c.flagged_sequence'} AS flagged_sequence,
       c.${side}_unread_count AS unread_count
     FROM conversations c WHERE ${condition} AND c.activity_id < ?
     ORDER BY c.activity_id DESC LIMIT ?`
@@ -45,12 +47,14 @@ function selectInboxRows(db: Database, pageQuery: string, values: SqlValue[]): P
     `SELECT c.id, c.activity_id, c.side, c.unread_count, c.is_flagged, c.last_sequence AS sequence,
        u.name AS user_name, u.avatar_id, w.name AS workspace_name,
        p.title AS property_title, p.cover_photo_id, m.sender_type, m.sender_id, m.is_removed,
-       LEFT(m.body, ${PREVIEW_LENGTH}) AS body, COALESCE(m.created_at, c.created_at) AS updated_at
+       LEFT(m.body, ${PREVIEW_LENGTH}) AS body, COALESCE(m.created_at, c.created_at) AS updated_at,
+       LEFT(f.body, ${PREVIEW_LENGTH}) AS flagged_question
      FROM (${pageQuery}) c
      LEFT JOIN users u ON u.id = c.counterpart_user_id
      LEFT JOIN workspaces w ON w.id = c.counterpart_workspace_id
      LEFT JOIN properties p ON p.id = c.property_id
      LEFT JOIN messages m ON m.conversation_id = c.id AND m.sequence = c.last_sequence
+     LEFT JOIN messages f ON f.conversation_id = c.id AND f.sequence = c.flagged_sequence
      ORDER BY c.activity_id DESC`,
     values
   )

@@ -57,6 +57,8 @@ export const inboxItemSchema = z
       .nullable(),
     unreadCount: z.number(),
     isFlagged: z.boolean(),
+    /** The start of the message that the assistant could not answer. Always null for a renter. */
+    flaggedQuestion: z.string().nullable(),
     updatedAt: instantOutput
   })
   .meta({ id: 'InboxItem' })

@@ -65,6 +65,7 @@ export function InboxScreen(): ReactElement {
       ) : null}
       <QueryList
         query={conversations}
+        skeleton="people"
         getKey={({ id }) => id}
         renderItem={(item) => <InboxRow item={item} />}
         empty={getEmptyState()}

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PinnedListing } from '@/components/chat/PinnedListing'
 import { ThreadFooter } from '@/components/chat/ThreadFooter'
 import { ThreadHeader } from '@/components/chat/ThreadHeader'
-import { ThreadSkeleton } from '@/components/chat/ThreadSkeleton'
 import { ThreadTimeline } from '@/components/chat/ThreadTimeline'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
@@ -41,13 +40,9 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
       {conversation && <PinnedListing conversation={conversation} />}
       {/* The keyboard covers the home indicator, so the footer's inset is not needed above it. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
-        {query.data || error ? (
-          <QueryView query={query}>
-            {(data) => <ThreadTimeline {...data} history={history} />}
-          </QueryView>
-        ) : (
-          <ThreadSkeleton />
-        )}
+        <QueryView query={query} skeleton="chat">
+          {(data) => <ThreadTimeline {...data} history={history} />}
+        </QueryView>
         {conversation && <ThreadFooter conversation={conversation} />}
       </KeyboardAvoidingView>
     </Screen>

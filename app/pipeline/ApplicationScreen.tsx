@@ -45,7 +45,7 @@ export function ApplicationScreen({ navigation, route }: ScreenProps<'Applicatio
   return (
     <Screen>
       <ScreenHeader title={t('application.title')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="record">
         {(application) => {
           const { propertyId, stage, bookingId, viewingAt } = application
           const answers = getAnswers(application)

@@ -37,7 +37,7 @@ export function ApplyScreen({ navigation, route }: ScreenProps<'Apply'>): ReactE
           />
         </ScreenBody>
       ) : (
-        <QueryView query={propertyQuery}>
+        <QueryView query={propertyQuery} skeleton="form">
           {(property) => (
             <ApplicationForm property={property} answers={answers} onSent={showApplication} />
           )}

@@ -63,7 +63,7 @@ export function InquiryScreen({ navigation, route }: ScreenProps<'Inquiry'>): Re
           )
         }
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="record">
         {(inquiry) => {
           const answers = getAnswers(inquiry)
           return (

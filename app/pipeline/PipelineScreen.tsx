@@ -62,7 +62,7 @@ export function PipelineScreen(): ReactElement {
           onPress={() => setIsFilterOpen(true)}
         />
       </TabHeader>
-      <QueryView query={{ ...countsQuery, refetch: refetchBoard }} skeleton="cards">
+      <QueryView query={{ ...countsQuery, refetch: refetchBoard }} skeleton="board">
         {(counts) =>
           Object.values(counts).some((count) => count > 0) ? (
             <Board board={board} fallbackCounts={counts} />

@@ -3,7 +3,6 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { Icon } from '@/components/common/Icon'
 import { ListRow } from '@/components/common/ListRow'
 import { Photo } from '@/components/common/Photo'
 import { Toggle } from '@/components/common/Toggle'
@@ -31,11 +30,10 @@ export function AssistantPropertyRow({ property }: AssistantPropertyRowProps): R
           subtitle={
             faqCount > 0 ? t('settings.faqCount', { count: faqCount }) : t('settings.noFaqs')
           }
-          trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+          trailing={<View className="h-7 w-px bg-border" />}
           onPress={() => navigation.navigate('Faqs', { propertyId: id })}
         />
       </View>
-      <View className="h-7 w-px bg-border" />
       <Toggle
         label={t('settings.switchLabel', { title })}
         value={aiEnabled}

@@ -19,13 +19,16 @@ type OfficeDayRowProps = {
   onChange: (value: OfficeDayValues) => void
   errorCode?: string
   isReadOnly: boolean
+  /** Shows the day as open all day, whatever `value` holds. */
+  isAlwaysOpen: boolean
 }
 
 export function OfficeDayRow({
   value,
   onChange,
   errorCode,
-  isReadOnly
+  isReadOnly,
+  isAlwaysOpen
 }: OfficeDayRowProps): ReactElement {
   const { t } = useTranslation('assistant')
   const [editedBound, setEditedBound] = useState<(typeof BOUNDS)[number]>()
@@ -39,7 +42,7 @@ export function OfficeDayRow({
           {formatPattern(date, 'EEE')}
         </AppText>
         <View className="flex-1 flex-row items-center gap-1.5 pr-1">
-          {value.isOpen ? (
+          {value.isOpen && !isAlwaysOpen ? (
             BOUNDS.map((bound) => (
               <Pressable
                 key={bound}
@@ -57,13 +60,15 @@ export function OfficeDayRow({
               </Pressable>
             ))
           ) : (
-            <AppText color="muted">{t('officeHours.closed')}</AppText>
+            <AppText color="muted">
+              {t(isAlwaysOpen ? 'officeHours.allDay' : 'officeHours.closed')}
+            </AppText>
           )}
         </View>
         <Toggle
           label={dayName}
-          value={value.isOpen}
-          isDisabled={isReadOnly}
+          value={value.isOpen || isAlwaysOpen}
+          isDisabled={isReadOnly || isAlwaysOpen}
           onChange={(isOpen) => onChange({ ...value, isOpen })}
         />
       </View>

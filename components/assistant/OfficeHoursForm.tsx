@@ -73,21 +73,20 @@ export function OfficeHoursForm({ workspaceId, officeHours }: OfficeHoursFormPro
           }
         />
         <FieldError code={errors.isAlwaysOpen?.message} />
-        {!isAlwaysOpen && (
-          <View className="pt-2">
-            {days.map((day, index) => (
-              <OfficeDayRow
-                key={day.day}
-                value={day}
-                errorCode={errors.days?.[index]?.message}
-                isReadOnly={!canManage}
-                onChange={(changed) =>
-                  setDays(days.map((other) => (other === day ? changed : other)))
-                }
-              />
-            ))}
-          </View>
-        )}
+        <View className="pt-2">
+          {days.map((day, index) => (
+            <OfficeDayRow
+              key={day.day}
+              value={day}
+              errorCode={isAlwaysOpen ? undefined : errors.days?.[index]?.message}
+              isReadOnly={!canManage}
+              isAlwaysOpen={isAlwaysOpen}
+              onChange={(changed) =>
+                setDays(days.map((other) => (other === day ? changed : other)))
+              }
+            />
+          ))}
+        </View>
       </View>
       {canManage && !isAlwaysOpen && hasMixedTimes && (
         <Button

@@ -35,7 +35,7 @@ export function TryQuestionBox({ workspaceId, propertyId }: TryQuestionBoxProps)
     invalidates: [],
     onSuccess: (reply, { body }) => {
       setExchange({ question: body.question, reply })
-      form.reset()
+      if (reply.outcome !== 'failed') form.reset()
     }
   })
   const submit = form.handleSubmit((body) => preview.run({ params: { id: propertyId }, body }))

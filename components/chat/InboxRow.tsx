@@ -11,17 +11,11 @@ import { Photo } from '@/components/common/Photo'
 import { useInboxPreview } from '@/hooks/chat/useInboxPreview'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
-import { formatRelativeDay, formatTime, getToday } from '@/lib/dates'
+import { formatTimeOrDay } from '@/lib/dates'
 import { formatPersonName } from '@/lib/text'
-import { toManilaDate } from '@/server/src/rules/calendar'
 import { haveEqualProps } from '@/utils/haveEqualProps'
 
 type InboxRowProps = { item: Schema<'InboxItem'> }
-
-function formatActivityTime(instant: string): string {
-  const isToday = toManilaDate(new Date(instant)) === getToday()
-  return isToday ? formatTime(instant) : formatRelativeDay(instant)
-}
 
 export const InboxRow = memo(function InboxRow({ item }: InboxRowProps): ReactElement {
   const { t } = useTranslation(['chat', 'common'])
@@ -29,7 +23,7 @@ export const InboxRow = memo(function InboxRow({ item }: InboxRowProps): ReactEl
   const preview = useInboxPreview(item)
   const { propertyTitle, unreadCount, isFlagged } = item
   const title = formatPersonName(item.title)
-  const time = formatActivityTime(item.updatedAt)
+  const time = formatTimeOrDay(item.updatedAt)
   const isUnread = unreadCount > 0
   const spokenParts = [
     title,

@@ -116,6 +116,13 @@ const TILES = (
   </View>
 )
 
+const MESSAGES = (
+  <View className="gap-4">
+    <View className="h-10 w-1/2 rounded-card bg-surface" />
+    <View className="h-20 w-3/4 self-end rounded-card bg-surface" />
+  </View>
+)
+
 function repeatBlock(block: ReactElement, count: number): ReactElement[] {
   return Array.from({ length: count }, () => block)
 }
@@ -131,6 +138,7 @@ export const SKELETON_BLOCKS = {
   /** The row that names a listing or a person, above cards. */
   record: [ROW, SUMMARY, TABLE],
   board: [CHIPS, COLUMNS],
+  chat: repeatBlock(MESSAGES, 3),
   form: [HEADING, ...repeatBlock(FIELD, 4)],
   listing: [HEADING, TILES, SUMMARY, PERSON_ROW],
   profile: [AVATAR, CENTERED_HEADING, TABLE],

@@ -4,7 +4,6 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/common/AppText'
 import { Card } from '@/components/common/Card'
-import { Icon } from '@/components/common/Icon'
 import { Photo } from '@/components/common/Photo'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useProgressText } from '@/hooks/pipeline/useProgressText'
@@ -33,7 +32,6 @@ export function ApplicationCardView({ application }: ApplicationCardViewProps): 
             {progressText}
           </AppText>
         </View>
-        <Icon name="chevron-forward" size={18} color="muted" />
       </View>
       {isOpenStage(stage) && (
         <View aria-hidden>

@@ -51,19 +51,19 @@ export function BookedViewingCard({
       <AppText selectable variant="detail" color="onPrimaryMuted">
         {address}
       </AppText>
-      <View className="mt-3 flex-row gap-2">
+      <View className="mt-3 flex-row flex-wrap gap-2">
         <Button
           label={t('viewing.reschedule')}
           variant="accent"
           size="small"
-          className="flex-1"
+          className="grow"
           onPress={onReschedule}
         />
         <Button
           label={t('viewing.cancel')}
           variant="onDark"
           size="small"
-          className="flex-1"
+          className="grow"
           isBusy={cancel.isPending}
           onPress={confirmCancellation}
         />

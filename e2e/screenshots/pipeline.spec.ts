@@ -6,7 +6,7 @@ import { createTeam } from '../../server/test/support/team.ts'
 import { createUser } from '../../server/test/support/users.ts'
 import { createSlot } from '../../server/test/support/viewings.ts'
 import { dragToColumn, getColumn, liftCard } from '../support/board.ts'
-import { test } from '../support/test.ts'
+import { expect, test } from '../support/test.ts'
 
 test.describe.configure({ timeout: 240_000 })
 
@@ -27,6 +27,7 @@ test('board and inquiry', async ({ app, page, t }) => {
   await app.expectText(t('pipeline:errors.stage_skipped'))
   await app.capture('pipeline/board-snapped-back')
 
+  await expect(page.getByText(t('pipeline:errors.stage_skipped'))).not.toBeInViewport()
   await app.press(t('pipeline:board.cardActions', { name: 'Paolo Garcia' }))
   await app.capture('pipeline/board-menu')
   await app.press(t('pipeline:move.decline'))
@@ -134,6 +135,7 @@ test('booking and applying', async ({ app, page, server, t }) => {
   await page.getByRole('dialog').getByRole('button').last().click()
   await app.expectText(t('pipeline:booking.booked'))
 
+  await expect(page.getByText(t('pipeline:booking.booked'))).not.toBeInViewport()
   await app.press(t('explore:detail.apply'))
   await app.press(t('pipeline:apply.submit'))
   await app.expectText(t('errors.required'))
@@ -145,6 +147,7 @@ test('booking and applying', async ({ app, page, server, t }) => {
 
   await app.press(t('pipeline:apply.submit'))
   await app.expectText(t('pipeline:application.hints.applied'))
+  await expect(page.getByText(t('pipeline:apply.sent'))).not.toBeInViewport()
   await app.capture('pipeline/application')
   await app.press(t('pipeline:viewing.reschedule'))
   await app.expectText(t('pipeline:booking.yours'))

@@ -47,6 +47,14 @@ test('a tried question shows the answer and its FAQ', async () => {
   expect(screen.getByText('From FAQ “Elevators”')).toBeOnTheScreen()
 })
 
+test('a question that the assistant failed on stays in the field', async () => {
+  await tryQuestion({ outcome: 'failed', body: null, sourceLabel: null })
+
+  await screen.findByText(/didn't respond/)
+
+  expect(screen.getByLabelText('Try a question')).toHaveDisplayValue('May elevator ba?')
+})
+
 test('an unanswered question opens the editor with that question', async () => {
   const { onNavigate } = await tryQuestion({ outcome: 'unsure', body: 'A staff member will reply' })
 

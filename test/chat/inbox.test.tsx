@@ -5,7 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { InboxScreen } from '@/app/chat/InboxScreen'
 import { useChatSync } from '@/hooks/chat/useChatSync'
 import type { Schema } from '@/lib/api/types'
-import { formatRelativeDay } from '@/lib/dates'
+import { formatTimeOrDay } from '@/lib/dates'
 
 import { createMessage } from '../support/chat'
 import { createPage, mockApi } from '../support/mockApi'
@@ -15,7 +15,7 @@ import { landlord, renter } from '../support/users'
 // Each row formats its date once for each render, so the calls count renders.
 jest.mock('@/lib/dates', () => {
   const dates = jest.requireActual('@/lib/dates')
-  return { ...dates, formatRelativeDay: jest.fn(dates.formatRelativeDay) }
+  return { ...dates, formatTimeOrDay: jest.fn(dates.formatTimeOrDay) }
 })
 
 function SyncedInbox(): ReactElement {
@@ -102,10 +102,10 @@ test('a new message renders only its own row again', async () => {
   mockApi
     .onGet('/conversations')
     .reply(200, createPage([updatedItem, createItem(3), createItem(2)]))
-  jest.mocked(formatRelativeDay).mockClear()
+  jest.mocked(formatTimeOrDay).mockClear()
 
   act(() => void socket.emit('message:new', message))
 
   await screen.findByText('Still there?')
-  expect(jest.mocked(formatRelativeDay).mock.calls).toEqual([[updatedItem.updatedAt]])
+  expect(jest.mocked(formatTimeOrDay).mock.calls).toEqual([[updatedItem.updatedAt]])
 })

@@ -11,10 +11,7 @@ WHERE w.name = u.name;
 UPDATE users SET hidden_name = name, hidden_avatar_id = avatar_id WHERE status = 'deleting';
 UPDATE users SET name = '', avatar_id = NULL WHERE status = 'deleting';
 
-DELETE n FROM notifications n JOIN users u ON u.id = n.actor_id
-WHERE u.status = 'deleting' AND n.user_id <> u.id AND n.created_at < u.status_changed_at;
-
--- A workspace that was never renamed carries its current owner's name, also after a transfer.
+-- A workspace that is named after its owner follows the current one, also after a transfer.
 UPDATE workspaces w JOIN users u ON u.id = w.owner_id
 SET w.name = u.name, w.named_after_id = u.id
 WHERE w.named_after_id IS NOT NULL;

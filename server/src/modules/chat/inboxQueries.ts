@@ -28,36 +28,33 @@ export type InboxRow = {
 
 const PREVIEW_LENGTH = 120
 
-/** Returns a query for one page of the conversations that match `condition`, seen from `side`. */
-function buildPageQuery(side: ConversationSide, condition: string): string {
-  const isFirstSide = side === 'first'
-  return `
-    SELECT c.id, c.activity_id, '${side}' AS side, c.property_id, c.last_sequence, c.created_at,
-      ${isFirstSide ? 'c.second_user_id' : 'c.first_user_id'} AS counterpart_user_id,
-      ${isFirstSide ? 'c.workspace_id' : 'NULL'} AS counterpart_workspace_id,
-      ${isFirstSide ? 'FALSE' : 'c.is_flagged'} AS is_flagged,
-      ${isFirstSide ? 'NULL' : 'c.flagged_sequence'} AS flagged_sequence,
-      c.${side}_unread_count AS unread_count
-    FROM conversations c WHERE ${condition} AND c.activity_id < ?
-    ORDER BY c.activity_id DESC LIMIT ?`
+/** What each side sees of the conversation `c`: only a renter sees a workspace, and no flag. */
+const SIDE_SQL = {
+  first: {
+    columns: 'w.name AS workspace_name, FALSE AS is_flagged, NULL AS flagged_question',
+    joins: `LEFT JOIN users u ON u.id = c.second_user_id
+      LEFT JOIN workspaces w ON w.id = c.workspace_id`
+  },
+  second: {
+    columns: `NULL AS workspace_name, c.is_flagged,
+      LEFT(f.body, ${PREVIEW_LENGTH}) AS flagged_question`,
+    joins: `LEFT JOIN users u ON u.id = c.first_user_id
+      LEFT JOIN messages f ON f.conversation_id = c.id AND f.sequence = c.flagged_sequence`
+  }
 }
 
-function selectInboxRows(db: Database, pageQuery: string, values: SqlValue[]): Promise<InboxRow[]> {
-  return db.selectAll(
-    `SELECT c.id, c.activity_id, c.side, c.unread_count, c.is_flagged, c.last_sequence AS sequence,
-       u.name AS user_name, u.avatar_id, w.name AS workspace_name,
-       p.title AS property_title, p.cover_photo_id, m.sender_type, m.sender_id, m.is_removed,
-       LEFT(m.body, ${PREVIEW_LENGTH}) AS body, COALESCE(m.created_at, c.created_at) AS updated_at,
-       LEFT(f.body, ${PREVIEW_LENGTH}) AS flagged_question
-     FROM (${pageQuery}) c
-     LEFT JOIN users u ON u.id = c.counterpart_user_id
-     LEFT JOIN workspaces w ON w.id = c.counterpart_workspace_id
-     LEFT JOIN properties p ON p.id = c.property_id
-     LEFT JOIN messages m ON m.conversation_id = c.id AND m.sequence = c.last_sequence
-     LEFT JOIN messages f ON f.conversation_id = c.id AND f.sequence = c.flagged_sequence
-     ORDER BY c.activity_id DESC`,
-    values
-  )
+/** Returns a query for one page of the conversations that match `condition`, seen from `side`. */
+function buildPageQuery(side: ConversationSide, condition: string, indexHint = ''): string {
+  const { columns, joins } = SIDE_SQL[side]
+  return `
+    SELECT c.id, c.activity_id, '${side}' AS side, c.${side}_unread_count AS unread_count,
+      c.last_sequence AS sequence, u.name AS user_name, u.avatar_id, p.title AS property_title,
+      p.cover_photo_id, m.sender_type, m.sender_id, m.is_removed, ${columns},
+      LEFT(m.body, ${PREVIEW_LENGTH}) AS body, COALESCE(m.created_at, c.created_at) AS updated_at
+    FROM conversations c ${indexHint} ${joins}
+    LEFT JOIN properties p ON p.id = c.property_id
+    LEFT JOIN messages m ON m.conversation_id = c.id AND m.sequence = c.last_sequence
+    WHERE ${condition} AND c.activity_id < ? ORDER BY c.activity_id DESC LIMIT ?`
 }
 
 function buildScopeCondition({ workspaceId, agentId }: WorkspaceScope): [string, SqlValue[]] {
@@ -71,8 +68,7 @@ export function selectPersonalInbox(
   { beforeActivityId, rowCount }: PageBounds
 ): Promise<InboxRow[]> {
   const sideValues = [userId, beforeActivityId, rowCount]
-  return selectInboxRows(
-    db,
+  return db.selectAll(
     `(${buildPageQuery('first', 'c.first_user_id = ?')}) UNION ALL
      (${buildPageQuery('second', 'c.second_user_id = ?')}) ORDER BY activity_id DESC LIMIT ?`,
     [...sideValues, ...sideValues, rowCount]
@@ -88,7 +84,10 @@ export function selectWorkspaceInbox(
   const [scopeCondition, scopeValues] = buildScopeCondition(scope)
   const condition = `${scopeCondition} ${isFlaggedOnly ? 'AND c.is_flagged = TRUE' : ''}`
   const values = [...scopeValues, beforeActivityId, rowCount]
-  return selectInboxRows(db, buildPageQuery('second', condition), values)
+  // An unnamed index takes the name of its first column.
+  const unfilteredIndexName = scope.agentId ? 'assignee_id' : 'workspace_id'
+  const indexHint = `FORCE INDEX (${isFlaggedOnly ? 'flagged_inbox' : unfilteredIndexName})`
+  return db.selectAll(buildPageQuery('second', condition, indexHint), values)
 }
 
 export function selectPersonalCounts(

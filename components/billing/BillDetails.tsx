@@ -9,14 +9,19 @@ import { Card } from '@/components/common/Card'
 import { DetailRow } from '@/components/common/DetailRow'
 import { Section } from '@/components/common/Section'
 import type { Schema } from '@/lib/api/types'
-import { formatBillDate, formatReminderDay, getBillBadge } from '@/lib/billing/format'
-import { formatDate, formatShortDate, formatTime, getToday } from '@/lib/dates'
+import {
+  formatBillDate,
+  formatItemLabel,
+  formatReminderDay,
+  getBillBadge
+} from '@/lib/billing/format'
+import { formatDate, getToday } from '@/lib/dates'
 import { formatPersonName } from '@/lib/text'
 import { isUnsettled } from '@/server/src/rules/billing'
 import { formatPesos } from '@/server/src/rules/money'
 
 import { BillNotices } from './BillNotices'
-import { PaymentRow } from './PaymentRow'
+import { BillPayment } from './BillPayment'
 import { UtilityCalculation } from './UtilityCalculation'
 
 type BillDetailsProps = { bill: Schema<'Bill'> }
@@ -44,7 +49,11 @@ export function BillDetails({ bill }: BillDetailsProps): ReactElement {
       <BillNotices bill={bill} />
       <Card>
         {bill.items.map(({ label, amountPhp }, index) => (
-          <DetailRow key={index} label={label} value={formatPesos(amountPhp)} />
+          <DetailRow
+            key={index}
+            label={formatItemLabel(bill.kind, label)}
+            value={formatPesos(amountPhp)}
+          />
         ))}
         <DetailRow isTotal label={t('total')} value={formatPesos(bill.totalPhp)} />
       </Card>
@@ -64,18 +73,9 @@ export function BillDetails({ bill }: BillDetailsProps): ReactElement {
       )}
       {bill.payments.length > 0 && (
         <Section title={t('bill.payments')}>
-          {bill.payments.map((payment) => {
-            const instant = payment.paidAt ?? payment.createdAt
-            const reference = t('bill.reference', { reference: payment.providerRef })
-            return (
-              <PaymentRow
-                key={payment.id}
-                payment={payment}
-                title={t(`methods.${payment.method}`)}
-                subtitle={`${formatShortDate(instant)}, ${formatTime(instant)}\n${reference}`}
-              />
-            )
-          })}
+          {bill.payments.map((payment) => (
+            <BillPayment key={payment.id} payment={payment} />
+          ))}
         </Section>
       )}
       <Section title={t('bill.details')}>

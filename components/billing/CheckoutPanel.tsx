@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 
+import { clsx } from 'clsx'
 import { useTranslation } from 'react-i18next'
 import QRCode from 'react-native-qrcode-svg'
 import type Svg from 'react-native-svg'
@@ -78,7 +79,7 @@ export function CheckoutPanel({
         style={{ height: method === 'qr' ? QR_SIZE : WALLET_PICTURE_HEIGHT }}>
         {renderPicture()}
       </View>
-      <View className="min-h-6 max-w-full">
+      <View className={clsx('max-w-full', method === 'qr' && 'min-h-6')}>
         {state.phase === 'waiting' && (
           <Badge
             tone="warning"

@@ -25,7 +25,7 @@ export function ClearedBillRow({ bill }: ClearedBillRowProps): ReactElement {
       title={formatBillTitle(bill)}
       subtitle={joinDetails([
         closedAt && formatShortDate(closedAt),
-        t(`methods.${paidMethod ?? 'outside'}`)
+        t(`history.methods.${paidMethod ?? 'outside'}`)
       ])}
       icon={refundStatus ? 'arrow-undo-outline' : methodIcon}
       tone={badge.tone}

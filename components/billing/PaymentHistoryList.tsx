@@ -40,7 +40,7 @@ export function PaymentHistoryList({ workspaceId, filter }: PaymentHistoryListPr
             ? formatPersonName(payment.tenantName)
             : formatBillTitle({ kind, dueDate, items })
         }
-        subtitle={joinDetails([date, t(`methods.${payment.method}`)])}
+        subtitle={joinDetails([date, t(`history.methods.${payment.method}`)])}
         onPress={() => navigation.navigate('Bill', { billId })}
       />
     )

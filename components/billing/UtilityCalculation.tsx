@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/common/Card'
 import { DetailRow } from '@/components/common/DetailRow'
 import type { Schema } from '@/lib/api/types'
-import { formatShortDate } from '@/lib/dates'
+import { formatDate } from '@/lib/dates'
 import { formatPesos } from '@/server/src/rules/money'
 import { getConsumption, METER_DECIMAL_COUNT } from '@/server/src/rules/utilitySplit'
 
@@ -28,10 +28,8 @@ export function UtilityCalculation({
   const unit = t(`utility.units.${utility}`)
   return (
     <Card variant="surface">
-      <DetailRow
-        label={t('utility.period')}
-        value={t('dateRange', { start: formatShortDate(startDate), end: formatShortDate(endDate) })}
-      />
+      <DetailRow label={t('utility.startDate')} value={formatDate(startDate)} />
+      <DetailRow label={t('utility.endDate')} value={formatDate(endDate)} />
       {meter && (
         <>
           <DetailRow

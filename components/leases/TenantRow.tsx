@@ -8,9 +8,10 @@ import { Avatar } from '@/components/common/Avatar'
 import { ListRow } from '@/components/common/ListRow'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import type { Schema } from '@/lib/api/types'
-import { formatShortDate } from '@/lib/dates'
+import { formatShortDate, getToday } from '@/lib/dates'
 import { formatPersonName, joinDetails } from '@/lib/text'
 import { formatPesos } from '@/server/src/rules/money'
+import { getLeasePhase } from '@/utils/leases'
 
 import { LeaseBadge } from './LeaseBadge'
 
@@ -25,10 +26,11 @@ export function TenantRow({ lease }: TenantRowProps): ReactElement {
   const date = hasTakenEffect
     ? t('tenants.until', { date: formatShortDate(lease.endDate) })
     : t('tenants.from', { date: formatShortDate(lease.startDate) })
+  const isDateInBadge = getLeasePhase(lease, getToday()) === 'ending'
   return (
     <ListRow
       title={formatPersonName(tenant.name)}
-      subtitle={joinDetails([unitLabel, date])}
+      subtitle={joinDetails([unitLabel, !isDateInBadge && date])}
       leading={<Avatar name={tenant.name} url={tenant.avatarUrl} />}
       trailing={
         <View className="max-w-[45%] items-end gap-0.5">

@@ -21,7 +21,7 @@ test("the renter's bills and history", async ({ app, page, t }) => {
   await app.expectText(t('billing:otherBills'))
   await app.capture('billing/my-rentals')
 
-  await app.press('Electricity')
+  await app.press(t('billing:utility.names.electricity'))
   await app.expectText(t('billing:utility.calculation'))
   await app.capture('billing/utility-bill')
   await app.press(t('actions.back'))

@@ -29,7 +29,7 @@ export const billFormSchema = z.object({
   reminderDays: z.array(z.number())
 })
 
-export type BillFormValues = z.input<typeof billFormSchema>
+type BillFormValues = z.input<typeof billFormSchema>
 export type BillTerms = z.output<typeof billFormSchema>
 export type BillFormControl = Control<BillFormValues, unknown, BillTerms>
 

@@ -3,6 +3,7 @@ import type { Schema } from '@/lib/api/types'
 import { formatPattern, formatShortDate, getToday } from '@/lib/dates'
 import { i18n } from '@/lib/i18n'
 import { countDaysBetween } from '@/server/src/rules/calendar'
+import { UTILITIES, UTILITY_LABELS } from '@/server/src/rules/utilitySplit'
 
 type BillSummary = Schema<'BillSummary'>
 
@@ -13,6 +14,12 @@ export function formatMonth(month: string): string {
   return formatPattern(`${month}-01`, 'MMMM yyyy')
 }
 
+/** The server labels a utility bill's item in English. Other labels are the landlord's own words. */
+export function formatItemLabel(kind: BillSummary['kind'], label: string): string {
+  const utility = kind === 'utility' && UTILITIES.find((name) => UTILITY_LABELS[name] === label)
+  return utility ? i18n.t(`billing:utility.names.${utility}`) : label
+}
+
 /** A bill with one item is named after it, unless it is the monthly rent. */
 export function formatBillTitle({
   kind,
@@ -20,7 +27,9 @@ export function formatBillTitle({
   items
 }: Pick<BillSummary, 'kind' | 'dueDate' | 'items'>): string {
   if (kind === 'move_in') return i18n.t('billing:title.moveIn')
-  if (kind !== 'scheduled' && items.length === 1 && items[0]) return items[0].label
+  if (kind !== 'scheduled' && items.length === 1 && items[0]) {
+    return formatItemLabel(kind, items[0].label)
+  }
   const month = formatPattern(dueDate, 'MMMM')
   return i18n.t(kind === 'scheduled' ? 'billing:title.monthly' : 'billing:title.statement', {
     month

@@ -6,6 +6,8 @@ import { LeaseBillsScreen } from '@/app/billing/LeaseBillsScreen'
 import { TransactionsScreen } from '@/app/billing/TransactionsScreen'
 import { DueBillsSection } from '@/components/billing/DueBillsSection'
 import { RecentTransactionsSection } from '@/components/billing/RecentTransactionsSection'
+import { formatItemLabel } from '@/lib/billing/format'
+import { i18n } from '@/lib/i18n'
 
 import { createPage, getRequestBodies, mockApi } from '../support/mockApi'
 import { renderScreen } from '../support/renderScreen'
@@ -139,4 +141,16 @@ test("a lease's bills are named by month", async () => {
   await renderScreen(LeaseBillsScreen, { params: { leaseId: 'lease-1' } })
 
   expect(await screen.findByText('February bill')).toBeOnTheScreen()
+})
+
+describe('in Filipino', () => {
+  beforeAll(() => i18n.changeLanguage('fil'))
+  afterAll(() => i18n.changeLanguage('en'))
+
+  test.each([
+    ['utility', 'Kuryente'],
+    ['statement', 'Electricity']
+  ] as const)('the item Electricity on a %s bill reads %s', (kind, expected) => {
+    expect(formatItemLabel(kind, 'Electricity')).toBe(expected)
+  })
 })

@@ -7,8 +7,17 @@ export const MAX_RATE_PHP = 10_000
 export const METER_DECIMAL_COUNT = 4
 export const MAX_UTILITY_PERIOD_DAYS = 366
 
-export type Utility = (typeof UTILITIES)[number]
-export type Meter = { previousReading: number; currentReading: number; ratePhp: number }
+type Utility = (typeof UTILITIES)[number]
+
+/** The label of a utility bill's line item. */
+export const UTILITY_LABELS: Record<Utility, string> = {
+  electricity: 'Electricity',
+  water: 'Water',
+  internet: 'Internet',
+  gas: 'Gas'
+}
+
+type Meter = { previousReading: number; currentReading: number; ratePhp: number }
 
 const METER_SCALE = 10 ** METER_DECIMAL_COUNT
 

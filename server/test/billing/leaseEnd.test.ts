@@ -1,3 +1,4 @@
+import { extractText } from 'unpdf'
 import { describe, expect, test } from 'vitest'
 
 import { HOUR_MS, toInstant } from '../../src/rules/calendar.ts'
@@ -143,10 +144,26 @@ describe('rent paid for a due date after the new end date', () => {
     expect(await listBills(tenancy)).toMatchObject([{ refundStatus: 'refunded' }])
   })
 
-  test('the tenant can still download the acknowledgement', async () => {
+  test('the acknowledgement states that the money is owed back', async () => {
     const { tenant, billId } = await endLeaseAfterPayment()
 
-    expect((await tenant.api.get(`/bills/${billId}/acknowledgement`)).type).toBe('application/pdf')
+    const { body } = await tenant.api.get(`/bills/${billId}/acknowledgement`).expect(200)
+
+    const { text } = await extractText(new Uint8Array(body), { mergePages: true })
+    expect(text).toContain('Owed to the tenant')
+  })
+
+  test('the bill names the payment that paid it, and not an older attempt that arrived later', async () => {
+    const tenancy = await createMarchRent()
+    const latePayment = await startPayment(tenancy, tenancy.billId, 'wallet')
+    const payment = await startPayment(tenancy, tenancy.billId, 'qr')
+    await sendWebhook(server, payment)
+    server.clock.advance(HOUR_MS)
+    await sendWebhook(server, latePayment)
+
+    await endLease(tenancy, '2027-02-28')
+
+    expect((await getBill(tenancy, tenancy.billId)).paymentId).toBe(payment.id)
   })
 
   test('the CSV states that a refund is due', async () => {

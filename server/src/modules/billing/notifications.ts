@@ -3,7 +3,7 @@ import { TIME_ZONE, toInstant, type CalendarDate } from '../../rules/calendar.ts
 import { formatPesos } from '../../rules/money.ts'
 import type { NotificationTemplate } from '../notifications/delivery.ts'
 
-export type BillParams = { totalPhp: number; dueDate: CalendarDate }
+type BillParams = { totalPhp: number; dueDate: CalendarDate }
 
 const dayFormat = new Intl.DateTimeFormat('en-US', {
   month: 'short',

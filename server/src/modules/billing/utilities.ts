@@ -7,7 +7,7 @@ import {
   countOverlapDays,
   getMeterTotal,
   splitByWeight,
-  type Utility
+  UTILITY_LABELS
 } from '../../rules/utilitySplit.ts'
 import type { DateRange } from '../../rules/vacancy.ts'
 import { requireWorkspaceProperty } from '../properties/access.ts'
@@ -16,13 +16,6 @@ import { issueBills } from './bills.ts'
 import { billingErrors } from './errors.ts'
 import { selectOccupancies, type OccupancyRow } from './utilityQueries.ts'
 import { utilityShareSchema, type UtilitySplit, type UtilitySplitBody } from './utilitySchemas.ts'
-
-const UTILITY_LABELS: Record<Utility, string> = {
-  electricity: 'Electricity',
-  water: 'Water',
-  internet: 'Internet',
-  gas: 'Gas'
-}
 
 type Occupant = OccupancyRow & { dayCount: number }
 type Calculation = Omit<UtilitySplit, 'shares'> & {

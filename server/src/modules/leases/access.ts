@@ -5,7 +5,7 @@ import { requirePermission } from '../workspaces/service.ts'
 import { selectLease, type LeaseRecord } from './queries.ts'
 
 export type { LeaseRecord }
-export type LeaseParty = 'tenant' | 'workspace'
+type LeaseParty = 'tenant' | 'workspace'
 
 export async function getLeaseRecord({ db }: Context, leaseId: string): Promise<LeaseRecord> {
   return requireFound(await selectLease(db, leaseId))

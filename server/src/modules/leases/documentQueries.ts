@@ -1,7 +1,7 @@
 import type { Database } from '../../database/database.ts'
 import type { LeaseContent } from './leasePdf.ts'
 
-export type LeaseDocumentRow = {
+type LeaseDocumentRow = {
   content: LeaseContent
   fileId: string | null
   sha256: string | null

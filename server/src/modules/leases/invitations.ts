@@ -25,8 +25,8 @@ const INVITATION_EMAILS = {
     text: `${workspaceName} invited you to sign your lease for ${propertyTitle || 'your rental'} on Pugad. This link works once, for ${INVITATION_VALID_DAYS} days: ${url}`
   }),
   fil: ({ workspaceName, propertyTitle }: queries.InvitationRow, url: string) => ({
-    subject: `In-invite ka ng ${workspaceName} sa Pugad`,
-    text: `In-invite ka ng ${workspaceName} na pirmahan sa Pugad ang lease mo sa ${propertyTitle || 'uupahan mo'}. Isang beses lang magagamit ang link na ito, sa loob ng ${INVITATION_VALID_DAYS} araw: ${url}`
+    subject: `In-invite ka ni ${workspaceName} sa Pugad`,
+    text: `In-invite ka ni ${workspaceName} na pirmahan sa Pugad ang lease mo sa ${propertyTitle || 'uupahan mo'}. Isang beses lang magagamit ang link na ito, sa loob ng ${INVITATION_VALID_DAYS} araw: ${url}`
   })
 }
 

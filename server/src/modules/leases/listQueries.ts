@@ -18,7 +18,7 @@ export type LeaseSummaryRow = Omit<
   idStatus: IdStatus
 }
 
-export type TenantSearch = {
+type TenantSearch = {
   workspaceId: string
   filter: TenantFilter
   endingByDate: CalendarDate

@@ -6,7 +6,7 @@ import { sendNotifications, type NotificationTemplate } from '../notifications/d
 import { listAdminIds } from '../workspaces/service.ts'
 import type { LeaseRecord } from './queries.ts'
 
-export type LeaseTemplate = NotificationTemplate<LeaseRecord>
+type LeaseTemplate = NotificationTemplate<LeaseRecord>
 
 function defineTemplate(wording: Pick<LeaseTemplate, 'en' | 'fil'>): LeaseTemplate {
   return { category: 'leases', isEmailed: true, ...wording }

@@ -2,7 +2,7 @@ import type { Database } from '../../database/database.ts'
 import type { CalendarDate } from '../../rules/calendar.ts'
 import type { LeaseEndReason, LeaseStatus, LeaseTerms } from '../../rules/leases.ts'
 
-export type LeaseRow = LeaseTerms & {
+type LeaseRow = LeaseTerms & {
   id: string
   workspaceId: string
   propertyId: string
@@ -23,7 +23,7 @@ export type LeaseRecord = LeaseRow & {
   workspaceName: string
 }
 
-export type NewLease = Omit<LeaseRow, 'originalEndDate' | 'status' | 'endReason' | 'tenantSignedAt'>
+type NewLease = Omit<LeaseRow, 'originalEndDate' | 'status' | 'endReason' | 'tenantSignedAt'>
 
 type Occupancy = Pick<LeaseRow, 'tenantId' | 'unitLabel' | 'startDate' | 'endDate'>
 

@@ -1,6 +1,35 @@
 import { createProperty } from '../../server/test/support/properties.ts'
 import { createLandlord, createUser } from '../../server/test/support/users.ts'
+import { seedSample } from '../support/sample.ts'
+import { getScreens } from '../support/screens.ts'
 import { expect, test } from '../support/test.ts'
+
+test('offline, every screen keeps its data under the banner', async ({ app, page, server, t }) => {
+  test.setTimeout(400_000)
+  const sample = await seedSample(server)
+  await app.open()
+
+  for (const [name, { login, params, loadedText }] of Object.entries(getScreens(sample, t))) {
+    if (!loadedText) continue
+    await test.step(name, async () => {
+      await app.openScreen(name, { user: sample.users[login], params })
+      await app.waitForQueries()
+      await app.setOffline(true)
+
+      const failedRequest = page.waitForEvent('requestfailed')
+      await page
+        .getByRole('button', { name: t('actions.retry') })
+        .first()
+        .click()
+      await failedRequest
+      await app.waitForQueries()
+
+      await app.expectText(t('offline.title'))
+      await app.expectText(loadedText)
+      await app.setOffline(false)
+    })
+  }
+})
 
 test('reopening the app draws cached listings before any response', async ({
   app,

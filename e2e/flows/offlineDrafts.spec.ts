@@ -1,3 +1,7 @@
+import type { Page } from '@playwright/test'
+
+import { createUser } from '../../server/test/support/users.ts'
+import { pickPhotos } from '../support/photos.ts'
 import { seedSample } from '../support/sample.ts'
 import { getScreens } from '../support/screens.ts'
 import { runSteps } from '../support/steps.ts'
@@ -7,34 +11,15 @@ import type { Control } from '../support/writeControls.ts'
 /** `steps` reveal the field whose label has the locale key `fieldKey`. */
 type Draft = Omit<Control, 'steps'> & { steps?: Control['steps']; fieldKey: string }
 
-test('offline, every screen keeps its data under the banner', async ({ app, page, server, t }) => {
-  test.setTimeout(400_000)
-  const sample = await seedSample(server)
-  await app.open()
+async function waitUntilStored(page: Page, storeName: string, text: string): Promise<void> {
+  await page.waitForFunction(
+    ([key, text]) => localStorage[key]?.includes(text),
+    [`pugad.${storeName}`, text]
+  )
+}
 
-  for (const [name, { login, params, loadedText }] of Object.entries(getScreens(sample, t))) {
-    if (!loadedText) continue
-    await test.step(name, async () => {
-      await app.openScreen(name, { user: sample.users[login], params })
-      await app.waitForQueries()
-      await app.setOffline(true)
-
-      const failedRequest = page.waitForEvent('requestfailed')
-      await page
-        .getByRole('button', { name: t('actions.retry') })
-        .first()
-        .click()
-      await failedRequest
-      await app.waitForQueries()
-
-      await app.expectText(t('offline.title'))
-      await app.expectText(loadedText)
-      await app.setOffline(false)
-    })
-  }
-})
-
-test('every draft typed offline survives a restart', async ({ app, page, server, t }) => {
+test('every text draft typed offline survives a restart', async ({ app, page, server, t }) => {
+  test.setTimeout(240_000)
   const sample = await seedSample(server)
   const screens = getScreens(sample, t)
   const drafts: Draft[] = [
@@ -66,9 +51,7 @@ test('every draft typed offline survives a restart', async ({ app, page, server,
     const field = await openField(draft)
     await app.setOffline(true)
     await field.fill(`Draft ${index}`)
-    await expect
-      .poll(() => page.evaluate(() => localStorage['pugad.formDrafts'] ?? ''))
-      .toContain(`Draft ${index}`)
+    await waitUntilStored(page, 'formDrafts', `Draft ${index}`)
     await app.setOffline(false)
   }
 
@@ -77,4 +60,36 @@ test('every draft typed offline survives a restart', async ({ app, page, server,
   for (const [index, draft] of drafts.entries()) {
     await expect(await openField(draft), draft.screen).toHaveValue(`Draft ${index}`)
   }
+})
+
+test('lifestyle answers chosen offline survive a restart', async ({ app, page, server, t }) => {
+  const user = await createUser(server)
+  const answer = page.getByRole('radio', { name: t('roommates:editor.routine.late') })
+  await app.open()
+  await app.openScreen('LifestyleEditor', { user })
+  await app.waitForQueries()
+  await app.setOffline(true)
+  await answer.click()
+  await waitUntilStored(page, 'formDrafts', 'late')
+  await app.setOffline(false)
+
+  await app.restart()
+
+  await app.openScreen('LifestyleEditor', { user })
+  await expect(answer).toBeChecked()
+})
+
+test('an ID photo taken offline survives a restart', async ({ app, page, server, t }) => {
+  const user = await createUser(server, { idStatus: 'none' })
+  await app.open()
+  await app.openScreen('IdVerification', { user })
+  await app.setOffline(true)
+  await pickPhotos({ app, page }, t('verification:front.take'), ['room-1'])
+  await waitUntilStored(page, 'idPhotos', 'image/jpeg')
+  await app.setOffline(false)
+
+  await app.restart()
+
+  await app.openScreen('IdVerification', { user })
+  await app.expectText(t('verification:selfie.title'))
 })

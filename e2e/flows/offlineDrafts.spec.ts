@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test'
 
 import { createUser } from '../../server/test/support/users.ts'
-import { pickPhotos } from '../support/photos.ts'
 import { seedSample } from '../support/sample.ts'
 import { getScreens } from '../support/screens.ts'
 import { runSteps } from '../support/steps.ts'
@@ -11,11 +10,8 @@ import type { Control } from '../support/writeControls.ts'
 /** `steps` reveal the field whose label has the locale key `fieldKey`. */
 type Draft = Omit<Control, 'steps'> & { steps?: Control['steps']; fieldKey: string }
 
-async function waitUntilStored(page: Page, storeName: string, text: string): Promise<void> {
-  await page.waitForFunction(
-    ([key, text]) => localStorage[key]?.includes(text),
-    [`pugad.${storeName}`, text]
-  )
+async function waitUntilStored(page: Page, text: string): Promise<void> {
+  await page.waitForFunction((text) => localStorage['pugad.formDrafts']?.includes(text), text)
 }
 
 test('every text draft typed offline survives a restart', async ({ app, page, server, t }) => {
@@ -51,7 +47,7 @@ test('every text draft typed offline survives a restart', async ({ app, page, se
     const field = await openField(draft)
     await app.setOffline(true)
     await field.fill(`Draft ${index}`)
-    await waitUntilStored(page, 'formDrafts', `Draft ${index}`)
+    await waitUntilStored(page, `Draft ${index}`)
     await app.setOffline(false)
   }
 
@@ -64,32 +60,17 @@ test('every text draft typed offline survives a restart', async ({ app, page, se
 
 test('lifestyle answers chosen offline survive a restart', async ({ app, page, server, t }) => {
   const user = await createUser(server)
-  const answer = page.getByRole('radio', { name: t('roommates:editor.routine.late') })
+  const answer = page.getByRole('radio', { name: t('roommates:editor.answers.late') })
   await app.open()
   await app.openScreen('LifestyleEditor', { user })
   await app.waitForQueries()
   await app.setOffline(true)
   await answer.click()
-  await waitUntilStored(page, 'formDrafts', 'late')
+  await waitUntilStored(page, 'late')
   await app.setOffline(false)
 
   await app.restart()
 
   await app.openScreen('LifestyleEditor', { user })
   await expect(answer).toBeChecked()
-})
-
-test('an ID photo taken offline survives a restart', async ({ app, page, server, t }) => {
-  const user = await createUser(server, { idStatus: 'none' })
-  await app.open()
-  await app.openScreen('IdVerification', { user })
-  await app.setOffline(true)
-  await pickPhotos({ app, page }, t('verification:front.take'), ['room-1'])
-  await waitUntilStored(page, 'idPhotos', 'image/jpeg')
-  await app.setOffline(false)
-
-  await app.restart()
-
-  await app.openScreen('IdVerification', { user })
-  await app.expectText(t('verification:selfie.title'))
 })

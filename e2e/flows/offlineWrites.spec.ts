@@ -31,6 +31,7 @@ async function seedWriteSample(server: LaunchedServer): Promise<SeededSample & W
   await sendWebhook(server, payment)
 
   const draft = await tenancy.landlord.api.post(`/properties/${sample.listing.id}/duplicate`)
+  await tenancy.landlord.api.patch(`/properties/${draft.body.id}`, { title: 'Annex' }).expect(200)
   await suspendUser(server.context, (await createUser(server)).id, 'Scam')
   const appliedInquiry = await selectRow(
     server,

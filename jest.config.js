@@ -25,7 +25,10 @@ function createProject(platform) {
       '^@/(.*)$': '<rootDir>/$1'
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setup.ts',
+      '<rootDir>/test/support/failOnConsole.ts'
+    ],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`]
   }
 }

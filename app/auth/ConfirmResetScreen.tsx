@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
 import { NewPasswordField } from '@/components/account/NewPasswordField'
+import { ConnectionBanner } from '@/components/auth/ConnectionBanner'
 import { Button } from '@/components/common/Button'
 import { IconTile } from '@/components/common/IconTile'
 import { PageHeading } from '@/components/common/PageHeading'
@@ -43,6 +44,7 @@ export function ConfirmResetScreen({
   return (
     <Screen>
       <ScreenHeader />
+      <ConnectionBanner />
       <ScreenBody>
         <IconTile icon="mail-open-outline" tone="warning" size={56} />
         <PageHeading

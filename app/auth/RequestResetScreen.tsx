@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
+import { ConnectionBanner } from '@/components/auth/ConnectionBanner'
 import { Button } from '@/components/common/Button'
 import { IconTile } from '@/components/common/IconTile'
 import { IdentifierField } from '@/components/common/IdentifierField'
@@ -32,6 +33,7 @@ export function RequestResetScreen({
   return (
     <Screen>
       <ScreenHeader />
+      <ConnectionBanner />
       <ScreenBody>
         <IconTile icon="key-outline" tone="warning" size={56} />
         <PageHeading title={t('reset.title')} subtitle={t('reset.subtitle')} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
 import { AuthSwitchLink } from '@/components/auth/AuthSwitchLink'
+import { ConnectionBanner } from '@/components/auth/ConnectionBanner'
 import { SuspensionNotice } from '@/components/auth/SuspensionNotice'
 import { Button } from '@/components/common/Button'
 import { IdentifierField } from '@/components/common/IdentifierField'
@@ -56,6 +57,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   return (
     <Screen>
       <ScreenHeader />
+      <ConnectionBanner />
       <ScreenBody>
         <Logo size={48} />
         <PageHeading title={t('signIn.title')} subtitle={t('signIn.subtitle')} />

@@ -7,6 +7,7 @@ import { z } from 'zod'
 import { FullNameField } from '@/components/account/FullNameField'
 import { NewPasswordField } from '@/components/account/NewPasswordField'
 import { AuthSwitchLink } from '@/components/auth/AuthSwitchLink'
+import { ConnectionBanner } from '@/components/auth/ConnectionBanner'
 import { LegalConsent } from '@/components/auth/LegalConsent'
 import { Button } from '@/components/common/Button'
 import { IdentifierField } from '@/components/common/IdentifierField'
@@ -63,6 +64,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   return (
     <Screen>
       <ScreenHeader />
+      <ConnectionBanner />
       <ScreenBody>
         <PageHeading title={t('signUp.title')} subtitle={t('signUp.subtitle')} />
         <Controller

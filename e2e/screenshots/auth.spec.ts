@@ -26,6 +26,11 @@ test('sign-in and reset', async ({ app, server, t }) => {
   await app.expectText(t('auth:errors.invalid_credentials'))
   await app.capture('auth/sign-in-error')
 
+  await app.setOffline(true)
+  await app.expectText(t('offline.title'))
+  await app.capture('auth/sign-in-offline')
+  await app.setOffline(false)
+
   await app.press(t('auth:signIn.forgotPassword'))
   await app.capture('auth/reset-request')
 

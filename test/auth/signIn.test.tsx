@@ -42,6 +42,14 @@ test('offline, submitting shows the toast and sends nothing', async () => {
   expect(mockApi.history.post).toEqual([])
 })
 
+test('an unreachable server shows the offline banner', async () => {
+  mockApi.onAny().networkError()
+
+  submitCredentials()
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen()
+})
+
 test('a pending deletion can be cancelled', async () => {
   mockApi.onPost('/auth/sign-in').reply(409, { code: 'deletion_pending' })
   submitCredentials()

@@ -7,6 +7,7 @@ import { SIGN_UP_ROLE_ICONS } from '@/constants/roles'
 import { useCurrentUser } from '@/hooks/account/useCurrentUser'
 import { useAppNavigation } from '@/hooks/common/useAppNavigation'
 import { useApiWrite } from '@/hooks/common/useWrite'
+import { confirmAction } from '@/lib/feedback'
 import { useSessionStore } from '@/lib/stores/session'
 import { SIGN_UP_ROLES } from '@/server/src/rules/accounts'
 
@@ -29,6 +30,15 @@ export function AddRoleRows(): ReactElement {
     }
   })
 
+  async function confirmRole(role: (typeof SIGN_UP_ROLES)[number]): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t(`addRole.${role}.title`),
+      message: t(`addRole.${role}.message`),
+      confirmLabel: t('addRole.confirm')
+    })
+    if (isConfirmed) await addRole.run({ body: { role } })
+  }
+
   return (
     <>
       {offeredRoles.map((role) => (
@@ -38,7 +48,7 @@ export function AddRoleRows(): ReactElement {
           tone="warning"
           title={t(`addRole.${role}.title`)}
           subtitle={t(`addRole.${role}.subtitle`)}
-          onPress={() => addRole.run({ body: { role } })}
+          onPress={() => confirmRole(role)}
         />
       ))}
     </>

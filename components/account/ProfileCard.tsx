@@ -21,7 +21,7 @@ export function ProfileCard(): ReactElement {
       <View className="flex-row items-start justify-between">
         <Avatar name={name} url={avatarUrl} size={60} />
         <IconButton
-          icon="pencil"
+          icon="create-outline"
           label={t('profile.title')}
           onPress={() => navigation.navigate('EditProfile')}
         />

@@ -56,7 +56,7 @@ export function WorkspaceCard(): ReactElement {
         {canManage && (
           <Button
             label={t('rename')}
-            icon="pencil"
+            icon="create-outline"
             variant="onDark"
             size="small"
             className="grow"

@@ -62,6 +62,7 @@ test('a renter adds the landlord role and switches back', async ({ app, server }
   await app.open({ user: await createUser(server), link: '/settings' })
 
   await app.press('List a property')
+  await app.press('Add to my account')
   await app.expectText('Pipeline')
   await app.press('Account')
   await app.press('Renting')

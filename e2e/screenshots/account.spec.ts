@@ -19,6 +19,9 @@ test('account', async ({ app, server, t }) => {
     await app.expectText(t(`account:idStatus.${idStatus}.title`))
     await app.capture(`account/id-${idStatus}`)
   }
+  await app.press(t('account:addRole.landlord.title'))
+  await app.capture('account/add-role')
+  await app.press(t('actions.close'))
   await app.press(t('account:signOut.confirm'))
   await app.capture('account/sign-out')
 

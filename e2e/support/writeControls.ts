@@ -86,7 +86,10 @@ export function getWriteControls(
     },
     'put /me/identifier': { screen: 'ChangeIdentifier', steps: [currentPassword, save] },
     'put /me/password': { screen: 'ChangePassword', steps: [currentPassword, newPassword, save] },
-    'post /me/roles': { screen: 'Settings', steps: [t('account:addRole.landlord.title')] },
+    'post /me/roles': {
+      screen: 'Settings',
+      steps: [t('account:addRole.landlord.title'), t('account:addRole.confirm')]
+    },
     'post /me/deletion': {
       screen: 'DeleteAccount',
       steps: [currentPassword, ...pressTwice('account:deletion.submit')]

@@ -1,8 +1,8 @@
 import { submitSampleId } from '../../server/dev/seed/idSubmissions.ts'
+import { runOperatorCommand } from '../../server/test/support/operator.ts'
 import { createProperty } from '../../server/test/support/properties.ts'
 import { createTestPost } from '../../server/test/support/social.ts'
 import { createLandlord, createUser, TEST_PASSWORD } from '../../server/test/support/users.ts'
-import { runOperatorCommand } from '../support/operator.ts'
 import { expect, test } from '../support/test.ts'
 
 const EMAIL = 'miguel@example.com'

@@ -1,7 +1,7 @@
 import { createInquiry } from '../../server/test/support/inquiries.ts'
+import { runOperatorCommand } from '../../server/test/support/operator.ts'
 import { createProperty } from '../../server/test/support/properties.ts'
 import { createUser, TEST_PASSWORD } from '../../server/test/support/users.ts'
-import { runOperatorCommand } from '../support/operator.ts'
 import { expect, test } from '../support/test.ts'
 
 const WORKSPACE_NAME = 'Katipunan Studios'

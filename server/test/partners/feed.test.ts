@@ -2,8 +2,8 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser'
 import { beforeEach, expect, test } from 'vitest'
 
 import { seedListings } from '../../bench/listings.ts'
-import { partnersModule } from '../../src/modules/partners/module.ts'
 import { createLease } from '../support/leases.ts'
+import { runOperatorCommand } from '../support/operator.ts'
 import { createProperty } from '../support/properties.ts'
 import { unpublishListings } from '../support/search.ts'
 import { startTestServer } from '../support/testServer.ts'
@@ -11,14 +11,9 @@ import { createLandlord, createUser } from '../support/users.ts'
 
 const server = await startTestServer()
 const landlord = await createLandlord(server)
-const { key } = await runCommand('issue-partner-key', 'Trovit')
+const { key } = await runOperatorCommand(server, 'issue-partner-key', 'Trovit')
 
 beforeEach(() => unpublishListings(server))
-
-function runCommand(commandName, ...commandArguments) {
-  const command = partnersModule.commands.find(({ name }) => name === commandName)
-  return command.run(server.context, commandArguments)
-}
 
 function createPromoted(overrides = {}) {
   return createProperty(server, landlord, { promoted: true, ...overrides })
@@ -105,9 +100,9 @@ test.each([[{}], [{ key: 'wrong' }]])('the query %j gets 401', async (query) => 
 test.each(['revoke-partner-key', 'issue-partner-key'])(
   '%s invalidates the previous key',
   async (commandName) => {
-    const previous = await runCommand('issue-partner-key', 'Mitula')
+    const previous = await runOperatorCommand(server, 'issue-partner-key', 'Mitula')
 
-    await runCommand(commandName, 'mitula')
+    await runOperatorCommand(server, commandName, 'mitula')
 
     expect((await server.api.get('/partner-feed.json', { key: previous.key })).status).toBe(401)
   }

@@ -1,13 +1,13 @@
-import type { LaunchedServer } from '../../server/test/support/launchServer.ts'
+import type { LaunchedServer } from './launchServer.ts'
 
 /** Runs what `npm run admin -- <commandName> <commandArguments>` runs. */
-export async function runOperatorCommand(
+export function runOperatorCommand(
   { context }: LaunchedServer,
   commandName: string,
   ...commandArguments: string[]
-): Promise<void> {
+): Promise<unknown> {
   const commands = context.modules.flatMap((module) => module.commands ?? [])
   const command = commands.find(({ name }) => name === commandName)
   if (!command) throw new Error(`No operator command is named "${commandName}"`)
-  await command.run(context, commandArguments)
+  return command.run(context, commandArguments)
 }

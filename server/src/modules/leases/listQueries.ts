@@ -76,10 +76,8 @@ export function selectWorkspaceLeases(
   if (propertyId) conditions.push(['l.property_id = ?', propertyId])
   for (const word of words) {
     const pattern = toContainsPattern(word)
-    conditions.push([
-      "CONCAT_WS(' ', l.tenant_name, l.unit_label, l.property_title) LIKE ?",
-      pattern
-    ])
+    const sql = '(l.tenant_name LIKE ? OR l.unit_label LIKE ? OR l.property_title LIKE ?)'
+    conditions.push([sql, pattern, pattern, pattern])
   }
   if (after) {
     const [afterPropertyId, afterUnit, afterId] = after

@@ -1,6 +1,6 @@
 export type Size = { width: number; height: number }
 
-export const MAX_ZOOM_SCALE = 4
+const MAX_ZOOM_SCALE = 4
 
 export function clampScale(scale: number): number {
   'worklet'

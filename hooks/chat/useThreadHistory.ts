@@ -1,6 +1,6 @@
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useIsScreenFocused } from '@/hooks/common/useIsScreenFocused'
 import { callApi } from '@/lib/api/client'
@@ -40,19 +40,26 @@ export function useThreadHistory(conversationId: string): ThreadHistory {
     gcTime: PERSISTED_QUERY_AGE_MS,
     meta: { isPersisted: true }
   })
-  const earlierLoad = useMutation({
-    mutationFn: (sequence: number) => fetchMessagesBefore(sequence, fetchPage),
-    onSuccess: (messages) => cacheMessages(conversationId, messages)
-  })
+  const [earlierLoadStatus, setEarlierLoadStatus] = useState<'idle' | 'loading' | 'failed'>('idle')
   useEffect(() => () => trimCachedMessages(conversationId), [conversationId])
 
   const firstSequence = query.data?.[0]?.sequence ?? 1
+
+  async function loadEarlierMessages(): Promise<void> {
+    if (firstSequence === 1 || earlierLoadStatus === 'loading') return
+    setEarlierLoadStatus('loading')
+    try {
+      cacheMessages(conversationId, await fetchMessagesBefore(firstSequence, fetchPage))
+      setEarlierLoadStatus('idle')
+    } catch {
+      setEarlierLoadStatus('failed')
+    }
+  }
+
   return {
     query,
     hasEarlierMessages: firstSequence > 1,
-    hasEarlierLoadFailed: earlierLoad.isError,
-    loadEarlierMessages() {
-      if (firstSequence > 1 && !earlierLoad.isPending) earlierLoad.mutate(firstSequence)
-    }
+    hasEarlierLoadFailed: earlierLoadStatus === 'failed',
+    loadEarlierMessages
   }
 }

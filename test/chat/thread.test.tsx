@@ -225,3 +225,17 @@ test('a cached message loses the name of a sender who deleted their account', as
 
   await waitFor(() => expect(screen.queryByText(/Ramon Mendoza/)).toBeNull())
 })
+
+test('earlier messages that failed to load can be loaded again', async () => {
+  let failRequest = () => {}
+  const response = new Promise<[number]>((resolve) => (failRequest = () => resolve([503])))
+  mockApi.onGet(MESSAGES_URL, { params: { afterSequence: 0, limit: 50 } }).replyOnce(() => response)
+  await renderThread([createMessage(2)])
+  await act(async () => failRequest())
+  const retryButton = await screen.findByRole('button', { name: 'Load earlier messages' })
+  mockApi.onGet(MESSAGES_URL).reply(200, createPage([createMessage(1), createMessage(2)]))
+
+  fireEvent.press(retryButton)
+
+  expect(await screen.findByText('Message 1')).toBeVisible()
+})

@@ -33,17 +33,20 @@ export function ListRow({
   const content = (
     <View className="min-h-[60px] flex-row items-center gap-3 py-2">
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View className="flex-1">
-        <AppText variant="bodyBold" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="detail" color="muted" numberOfLines={3}>
-            {subtitle}
+      {/* A wide `trailing` wraps below the text, where it would otherwise break the text's words. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-24">
+          <AppText variant="bodyBold" numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="detail" color="muted" numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing ?? chevron}
       </View>
-      {trailing ?? chevron}
     </View>
   )
   if (!onPress) return content

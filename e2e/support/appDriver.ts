@@ -94,7 +94,9 @@ export async function createAppDriver({
 
   async function createStoredSession(userId: string, preferredMode: OpenOptions['mode']) {
     const token = await createSession(server.context, userId)
-    return { token, user: await getUser(server.context, userId), preferredMode }
+    // As in a response, `createdAt` must be a string.
+    const user = JSON.parse(JSON.stringify(await getUser(server.context, userId)))
+    return { token, user, preferredMode }
   }
 
   return {

@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   name: 'Pugad',
   slug: 'pugad',
   scheme: 'pugad',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   primaryColor: tokens.colors.primary,

@@ -64,6 +64,6 @@ export function createOpenApiDocument(modules: readonly Module[]): object {
 
   return new OpenApiGeneratorV31([...registry.definitions, ...socketSchemas]).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Pugad API', version: '1.0.0' }
+    info: { title: 'Pugad API', version: '1.1.0' }
   })
 }

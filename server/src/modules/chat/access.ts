@@ -23,6 +23,19 @@ export function requireParticipant({ participants }: Thread, userId: string): Pa
   return requireFound(participants.find((participant) => participant.userId === userId))
 }
 
+/** Throws 404 unless the user can read the conversation. Only staff need the participant query. */
+export async function requireReader(
+  { db }: Context,
+  userId: string,
+  conversationId: string
+): Promise<{ conversation: ConversationRow; side: ConversationSide }> {
+  const conversation = requireFound(await queries.selectConversation(db, conversationId))
+  if (userId === conversation.firstUserId) return { conversation, side: 'first' }
+  if (userId === conversation.secondUserId) return { conversation, side: 'second' }
+  const participants = await queries.selectParticipants(db, conversation)
+  return { conversation, side: requireParticipant({ conversation, participants }, userId).side }
+}
+
 /** Returns the user who stands for `side`: its only participant, or the workspace's owner. */
 export function getPrincipal({ participants }: Thread, side: ConversationSide): Participant {
   return requireFound(participants.find((entry) => entry.side === side && entry.isPrincipal))

@@ -18,14 +18,15 @@ import { markNotificationsRead } from '../notifications/service.ts'
 import {
   canReply,
   getPrincipal,
-  getThread,
   isClosed,
   lockThread,
   requireParticipant,
+  requireReader,
   type Thread
 } from './access.ts'
 import { emitToParticipants } from './broadcast.ts'
 import * as conversationQueries from './conversationQueries.ts'
+import type { ConversationRow } from './conversationQueries.ts'
 import { chatErrors } from './errors.ts'
 import * as queries from './messageQueries.ts'
 import { enqueueMessageNotification, getConversationPath } from './notifications.ts'
@@ -36,15 +37,19 @@ type MessageContent = Pick<
   'side' | 'senderType' | 'senderId' | 'senderName' | 'clientMessageId' | 'body' | 'sourceLabel'
 >
 
-function isFromWorkspace({ conversation }: Thread, { side }: MessageContent): boolean {
+function isFromWorkspace(conversation: ConversationRow, { side }: MessageContent): boolean {
   return side === 'second' && conversation.workspaceId !== null
 }
 
 /** Returns `message` with only the fields that `viewerSide` may see. */
-function redactMessage(thread: Thread, message: Message, viewerSide: ConversationSide): Message {
+function redactMessage(
+  conversation: ConversationRow,
+  message: Message,
+  viewerSide: ConversationSide
+): Message {
   return {
     ...message,
-    senderName: isFromWorkspace(thread, message) ? message.senderName : null,
+    senderName: isFromWorkspace(conversation, message) ? message.senderName : null,
     // A sender who saw the caution could reword the message until it disappeared.
     caution: message.side === viewerSide ? null : message.caution
   }
@@ -89,7 +94,7 @@ export async function appendMessage(
     const stored = await queries.selectMessageByKey(db, conversation.id, idempotencyKey)
     return { message: requireFound(stored), isNew: false }
   }
-  const isStaffReply = content.senderType === 'user' && isFromWorkspace(thread, content)
+  const isStaffReply = content.senderType === 'user' && isFromWorkspace(conversation, content)
   await conversationQueries.updateLastMessage(db, message, isStaffReply)
 
   // One notification covers a run of unread messages, but the assistant's never covers a person's.
@@ -99,7 +104,12 @@ export async function appendMessage(
   if (isFirstUnread) await enqueueMessageNotification(context, thread, message)
   for (const side of CONVERSATION_SIDES) {
     const recipients = participants.filter((participant) => participant.side === side)
-    emitToParticipants(context, recipients, 'message:new', redactMessage(thread, message, side))
+    emitToParticipants(
+      context,
+      recipients,
+      'message:new',
+      redactMessage(conversation, message, side)
+    )
   }
   return { message, isNew: true }
 }
@@ -123,7 +133,7 @@ export function sendMessage(
         idempotencyKey
       )
       if (!stored) throw chatErrors.conversation_closed()
-      return redactMessage(thread, stored, side)
+      return redactMessage(thread.conversation, stored, side)
     }
 
     const { message, isNew } = await appendMessage(
@@ -148,7 +158,7 @@ export function sendMessage(
         messageId: message.id
       })
     }
-    return redactMessage(thread, message, side)
+    return redactMessage(thread.conversation, message, side)
   })
 }
 
@@ -184,15 +194,14 @@ export async function listMessages(
   conversationId: string,
   { afterSequence, cursor, limit }: MessagesQuery
 ): Promise<Page<Message>> {
-  const thread = await getThread(context, conversationId)
-  const { side } = requireParticipant(thread, userId)
+  const { conversation, side } = await requireReader(context, userId, conversationId)
   const { sequence, isAscending } = decodeCursor(cursor, messageCursor) ?? {
-    sequence: afterSequence ?? thread.conversation.lastSequence + 1,
+    sequence: afterSequence ?? conversation.lastSequence + 1,
     isAscending: afterSequence !== undefined
   }
   const first = isAscending ? sequence + 1 : sequence - limit - 1
   const rows = await queries.selectMessageRange(context.db, conversationId, first, first + limit)
-  const messages = rows.map((row) => redactMessage(thread, row, side))
+  const messages = rows.map((row) => redactMessage(conversation, row, side))
   return createPage(isAscending ? messages : messages.reverse(), limit, (last) => ({
     sequence: last.sequence,
     isAscending

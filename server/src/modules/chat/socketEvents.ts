@@ -4,7 +4,7 @@ import type { Socket } from 'socket.io'
 import type { Context } from '../../context.ts'
 import { commonErrors } from '../../http/errors.ts'
 import { defineSocketEvent } from '../../realtime/socketEvent.ts'
-import { getThread, requireParticipant } from './access.ts'
+import { requireReader } from './access.ts'
 import { getConversationRoom } from './broadcast.ts'
 import { markRead, sendMessage } from './messages.ts'
 import {
@@ -45,7 +45,7 @@ export const chatSocketEvents = [
     payload: conversationReferenceSchema,
     handle: ({ payload: { conversationId }, ...caller }) =>
       runInOrder(caller, 'presence', async () => {
-        requireParticipant(await getThread(caller.context, conversationId), caller.user.id)
+        await requireReader(caller.context, caller.user.id, conversationId)
         await caller.socket.join(getConversationRoom(conversationId))
       })
   }),

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/common/ListRow'
 import { usePermission } from '@/hooks/account/useCurrentUser'
 import { useMemberMenu } from '@/hooks/workspace/useMemberMenu'
 import type { Schema } from '@/lib/api/types'
-import { joinDetails } from '@/lib/text'
+import { formatPersonName, joinDetails } from '@/lib/text'
 
 type MemberRowProps = { member: Schema<'Member'> }
 
@@ -16,16 +16,17 @@ export function MemberRow({ member }: MemberRowProps): ReactElement {
   const { t } = useTranslation('workspace')
   const canManage = usePermission('manage')
   const openMenu = useMemberMenu()
-  const { user, role, isOwner, openInquiryCount } = member
+  const { user, role, isOwner, isInactive, openInquiryCount } = member
+  const name = formatPersonName(user.name)
   const hasInquiries = role === 'agent' || openInquiryCount > 0
 
   return (
     <ListRow
-      leading={<Avatar name={user.name} url={user.avatarUrl} />}
-      title={user.name}
+      leading={<Avatar name={name} url={user.avatarUrl} />}
+      title={name}
       subtitle={joinDetails([
         t(`roles.${role}.name`),
-        hasInquiries && t('openInquiries', { count: openInquiryCount })
+        isInactive ? t('inactive') : hasInquiries && t('openInquiries', { count: openInquiryCount })
       ])}
       trailing={isOwner ? <Badge label={t('owner')} /> : undefined}
       onPress={canManage && !isOwner ? () => openMenu(member) : undefined}

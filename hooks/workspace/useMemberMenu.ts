@@ -5,6 +5,7 @@ import { useWorkspace } from '@/hooks/account/useCurrentUser'
 import { useApiWrite } from '@/hooks/common/useWrite'
 import type { Schema } from '@/lib/api/types'
 import { confirmAction, showActionMenu } from '@/lib/feedback'
+import { formatPersonName } from '@/lib/text'
 import { WORKSPACE_ROLES } from '@/server/src/rules/workspaces'
 
 /** Returns a function that opens an admin's actions for one member. */
@@ -30,7 +31,9 @@ export function useMemberMenu(): (member: Schema<'Member'>) => void {
     })
   }
 
-  return ({ user: { id: userId, name }, role: currentRole }) => {
+  return ({ user, role: currentRole, isInactive }) => {
+    const userId = user.id
+    const name = formatPersonName(user.name)
     const params = { id, userId }
     showActionMenu(name, [
       ...WORKSPACE_ROLES.map((role) => ({
@@ -39,14 +42,15 @@ export function useMemberMenu(): (member: Schema<'Member'>) => void {
         isSelected: role === currentRole,
         onPress: () => changeRole.run({ params, body: { role } })
       })),
-      isOwner && {
-        label: t('transfer.action'),
-        icon: 'ribbon-outline',
-        onPress: async () => {
-          if (await confirmChange('transfer', name))
-            await transferOwnership.run({ params: { id }, body: { userId } })
-        }
-      },
+      isOwner &&
+        !isInactive && {
+          label: t('transfer.action'),
+          icon: 'ribbon-outline',
+          onPress: async () => {
+            if (await confirmChange('transfer', name))
+              await transferOwnership.run({ params: { id }, body: { userId } })
+          }
+        },
       {
         label: t('remove.action'),
         icon: 'person-remove-outline',

@@ -15,8 +15,8 @@ const agent = {
   openInquiryCount: 3
 }
 
-async function renderWorkspace(user) {
-  mockApi.onGet('/workspaces/workspace-1/members').reply(200, createPage([agent]))
+async function renderWorkspace(user, member = agent) {
+  mockApi.onGet('/workspaces/workspace-1/members').reply(200, createPage([member]))
   await renderScreen(WorkspaceScreen, { user })
   await screen.findByText('Ramon Mendoza')
 }
@@ -25,6 +25,12 @@ test("an admin sees each agent's open count", async () => {
   await renderWorkspace(createStaff('admin'))
 
   expect(screen.getByText('Agent · 3 open inquiries')).toBeOnTheScreen()
+})
+
+test('a suspended member is shown as inactive', async () => {
+  await renderWorkspace(createStaff('admin'), { ...agent, isInactive: true })
+
+  expect(screen.getByText('Agent · Account inactive')).toBeOnTheScreen()
 })
 
 test('inviting on a solo plan shows the enterprise prompt', async () => {

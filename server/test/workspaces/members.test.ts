@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 
+import { setUserStatus } from '../../src/modules/accounts/service.ts'
 import { createInquiry } from '../support/inquiries.ts'
 import { createProperty } from '../support/properties.ts'
 import { startTestServer } from '../support/testServer.ts'
@@ -125,4 +126,27 @@ test('only the owner can transfer', async () => {
   const { member, path } = await createTeam('admin')
 
   expect((await member.api.put(`${path}/owner`, { userId: member.id })).status).toBe(403)
+})
+
+test.each(['suspended', 'deleting'])('a %s member is listed as inactive', async (status) => {
+  const { owner, member, path } = await createTeam('agent')
+  await setUserStatus(server.context, member.id, status)
+
+  const { body } = await owner.api.get(`${path}/members`)
+
+  expect(body.items).toMatchObject([
+    { user: { id: owner.id }, isInactive: false },
+    { user: { id: member.id }, isInactive: true }
+  ])
+})
+
+test('a member who is removed while suspended does not regain access', async () => {
+  const { owner, member, path } = await createTeam('agent')
+  await setUserStatus(server.context, member.id, 'suspended')
+
+  await owner.api.delete(`${path}/members/${member.id}`).expect(200)
+  await setUserStatus(server.context, member.id, 'active')
+
+  const { body } = await owner.api.get(`${path}/members`)
+  expect(body.items).toMatchObject([{ user: { id: owner.id } }])
 })

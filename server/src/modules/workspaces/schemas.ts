@@ -16,6 +16,8 @@ export const memberSchema = z
     user: userSummarySchema,
     role: roleField,
     isOwner: z.boolean(),
+    /** Suspended or awaiting deletion. The member regains access if that is reversed. */
+    isInactive: z.boolean(),
     openInquiryCount: z.number()
   })
   .meta({ id: 'Member' })

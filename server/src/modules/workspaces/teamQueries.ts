@@ -11,6 +11,7 @@ type MemberRow = {
   idStatus: IdStatus
   role: WorkspaceRole
   isOwner: boolean
+  isInactive: boolean
   openInquiryCount: number
 }
 
@@ -31,10 +32,11 @@ export function selectMembers(
 ): Promise<MemberRow[]> {
   return db.selectAll(
     `SELECT u.id, u.name, u.avatar_id, u.id_status, m.role, w.owner_id = u.id AS is_owner,
+       u.status <> 'active' AS is_inactive,
        (SELECT COUNT(*) FROM inquiries i
         WHERE i.assignee_id = u.id AND i.workspace_id = w.id AND i.is_open) AS open_inquiry_count
      FROM members m JOIN users u ON u.id = m.user_id JOIN workspaces w ON w.id = m.workspace_id
-     WHERE m.workspace_id = ? AND m.user_id > ? AND u.status = 'active'
+     WHERE m.workspace_id = ? AND m.user_id > ?
      ORDER BY m.user_id LIMIT ?`,
     [workspaceId, afterUserId, rowCount]
   )

@@ -9,6 +9,9 @@ import { playSelectionHaptic } from '@/lib/haptics'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 
+// Above this, a word such as "Bedspace" is wider than a third of a small phone.
+const MAX_LABEL_SCALE = 1.2
+
 type OptionTilesProps<Value> = {
   options: readonly { value: Value; label: string; icon: IconName }[]
   value: Value | undefined
@@ -36,11 +39,11 @@ export function OptionTiles<Value extends string>({
           className={clsx(
             'min-h-[74px] flex-1 items-center justify-center gap-1 rounded-control active:opacity-70',
             option.value === value
-              ? 'border-2 border-primary bg-surface p-[7px]'
-              : 'border border-border p-2'
+              ? 'border-2 border-primary bg-surface px-px py-[7px]'
+              : 'border border-border px-0.5 py-2'
           )}>
           <Icon name={option.icon} size={22} />
-          <AppText variant="label" className="text-center">
+          <AppText variant="label" maxFontSizeMultiplier={MAX_LABEL_SCALE} className="text-center">
             {option.label}
           </AppText>
         </Pressable>

@@ -26,6 +26,14 @@ const [instance, secondInstance] = await Promise.all([
   startInstance(settings)
 ])
 
+async function runOperatorCommand(...commandArguments) {
+  const { stdout } = await run('npm', ['run', '--silent', 'admin', '--', ...commandArguments], {
+    cwd,
+    env: { ...process.env, ...instance.env }
+  })
+  return JSON.parse(stdout)
+}
+
 async function signUp(identifier, role) {
   const { body } = await instance.api
     .post('/auth/sign-up', { name: 'Cora Reyes', identifier, password, role })
@@ -53,10 +61,7 @@ test('two instances that start together on an empty database both serve', async 
 test('a listing goes from sign-up to a verified search result', async () => {
   const landlord = await signUp('cora@example.com', 'landlord')
   const moderator = await signUp('miguel@example.com', 'renter')
-  await run('npm', ['run', 'admin', '--', 'grant-moderator', moderator.email], {
-    cwd,
-    env: { ...process.env, ...instance.env }
-  })
+  await runOperatorCommand('grant-moderator', moderator.email)
   const { body: submission } = await landlord.api.post('/id-submissions', {
     frontUrl: await uploadPhoto(landlord, 'id_document'),
     selfieUrl: await uploadPhoto(landlord, 'id_document')
@@ -91,7 +96,9 @@ test('a listing goes from sign-up to a verified search result', async () => {
 })
 
 test('the partner feed streams to its end', async () => {
-  const response = await fetch(`${instance.url}/partner-feed.xml`)
+  const { key } = await runOperatorCommand('issue-partner-key', 'Trovit')
+
+  const response = await fetch(`${instance.url}/partner-feed.xml?key=${key}`)
 
   expect(await response.text()).toMatch(/<\/trovit>\s*$/)
 })

@@ -5,13 +5,13 @@ import { requireFound } from '../../http/errors.ts'
 import type { InvitationStatus } from '../../rules/leases.ts'
 import { grantRole } from '../accounts/service.ts'
 import { lockPropertyRecord } from '../properties/access.ts'
-import { toPropertySummary } from '../properties/summary.ts'
 import { findMemberRole } from '../workspaces/service.ts'
 import { leaseErrors } from './errors.ts'
 import * as queries from './invitationQueries.ts'
+import { toLeasedProperty } from './leasedProperty.ts'
 import { issueLease } from './issuing.ts'
 import { adminNotifications, notifyAdmins } from './notifications.ts'
-import type { Invitation, InvitationPreview } from './schemas.ts'
+import type { InvitationPreview } from './schemas.ts'
 import { pickTerms } from './terms.ts'
 
 export function getInvitationStatus(
@@ -27,13 +27,6 @@ export function requirePending(status: InvitationStatus): void {
   if (status !== 'pending') throw leaseErrors[`tenant_invitation_${status}`]()
 }
 
-export function toInvitedProperty(
-  context: Context,
-  row: queries.InvitationRow
-): Invitation['property'] {
-  return toPropertySummary(context, { ...row, id: row.propertyId, title: row.propertyTitle })
-}
-
 /** Returns undefined for an unknown token. A spent link reveals nothing but its status. */
 export async function findInvitationPreview(
   context: Context,
@@ -44,7 +37,7 @@ export async function findInvitationPreview(
   if (!invitation) return undefined
   const status = getInvitationStatus(context, invitation)
   const { workspaceName, expiresAt } = invitation
-  const property = toInvitedProperty(context, invitation)
+  const property = toLeasedProperty(context, invitation)
   const offer = { ...pickTerms(invitation), workspaceName, expiresAt, property }
   return {
     status,

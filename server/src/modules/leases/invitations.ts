@@ -9,10 +9,11 @@ import { INVITATION_VALID_DAYS } from '../../rules/leases.ts'
 import { lockPropertyRecord, requireWorkspaceProperty } from '../properties/access.ts'
 import { enqueueEmail, getDeliveryAddress } from '../system/email.ts'
 import { requirePermission } from '../workspaces/service.ts'
-import { getInvitationStatus, requirePending, toInvitedProperty } from './acceptance.ts'
+import { getInvitationStatus, requirePending } from './acceptance.ts'
 import { requireUploadedFile } from './documents.ts'
 import { leaseErrors } from './errors.ts'
 import * as queries from './invitationQueries.ts'
+import { toLeasedProperty } from './leasedProperty.ts'
 import { RESEND_LIMIT } from './rateLimits.ts'
 import type { Invitation, InvitationBody, InvitationLink } from './schemas.ts'
 import { getOfferExpiry, requireFreeBed, resolveTerms } from './terms.ts'
@@ -143,7 +144,7 @@ export async function listInvitations(
     ...row,
     identifier: row.email ?? row.phone ?? '',
     status: getInvitationStatus(context, row),
-    property: toInvitedProperty(context, row)
+    property: toLeasedProperty(context, row)
   }))
   return createPage(invitations, limit, ({ id }) => id)
 }

@@ -7,10 +7,10 @@ import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/
 import { addDays, toManilaDate, type CalendarDate } from '../../rules/calendar.ts'
 import { ENDING_SOON_DAYS } from '../../rules/leases.ts'
 import { toUserSummary } from '../accounts/service.ts'
-import { toPropertySummary } from '../properties/summary.ts'
 import { requirePermission } from '../workspaces/service.ts'
 import { requireLeaseParty } from './access.ts'
 import { selectLeaseDocument } from './documentQueries.ts'
+import { toLeasedProperty } from './leasedProperty.ts'
 import * as queries from './listQueries.ts'
 import { selectRenewal } from './queries.ts'
 import type { Lease, LeaseSummary, TenantCounts, TenantListQuery } from './schemas.ts'
@@ -23,10 +23,11 @@ function getEndingByDate({ clock }: Context): CalendarDate {
 }
 
 function toLeaseSummary(context: Context, row: queries.LeaseSummaryRow): LeaseSummary {
+  const { avatarId, idStatus } = row
   return {
     ...row,
-    property: toPropertySummary(context, { ...row, id: row.propertyId, title: row.propertyTitle }),
-    tenant: toUserSummary(context, { ...row, id: row.tenantId, name: row.tenantName })
+    property: toLeasedProperty(context, row),
+    tenant: toUserSummary(context, { id: row.tenantId, name: row.tenantName, avatarId, idStatus })
   }
 }
 
